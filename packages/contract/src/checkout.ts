@@ -1,0 +1,86 @@
+import { MAX_LINES, MAX_NOTE_LENGTH, MAX_QUANTITY } from '@cafe/domain/cart';
+import { z } from 'zod';
+import type { EndpointTable } from './endpoint';
+import {
+  allergenList,
+  cents,
+  id,
+  idempotencyKey,
+  instant,
+  mobileNumber,
+  personName,
+  text,
+} from './fields';
+import { order } from './orders';
+import { confirmation, paymentChoice } from './payments';
+
+const MAX_OPTIONS_A_LINE = 50;
+const QUANTITY_RULE = `Choose a quantity from 1 to ${MAX_QUANTITY}.`;
+
+export const cartLine = z.object({
+  itemId: id,
+  optionIds: z.array(id).max(MAX_OPTIONS_A_LINE).default([]),
+  quantity: z.int(QUANTITY_RULE).min(1, QUANTITY_RULE).max(MAX_QUANTITY, QUANTITY_RULE),
+  note: text(MAX_NOTE_LENGTH).default(''),
+  allergyAlert: allergenList.default([]),
+});
+
+const orderRequest = z.object({
+  idempotencyKey,
+  cafeId: id,
+  pickup: z.discriminatedUnion('mode', [
+    z.object({ mode: z.literal('asap'), quotedMinutes: z.int().min(0) }),
+    z.object({ mode: z.literal('scheduled'), at: instant }),
+  ]),
+  lines: z
+    .array(cartLine)
+    .min(1, 'Add something to your cart.')
+    .max(MAX_LINES, `An order holds up to ${MAX_LINES} lines.`),
+  /** The total that the customer saw. Any other total is refused rather than charged. */
+  expectedTotalCents: cents,
+  /** Required unless signed in. */
+  guest: z.object({ name: personName, phone: mobileNumber }).optional(),
+  rewardId: id.optional(),
+  creditCents: cents.default(0),
+  /** Pays what credit leaves. Not needed when that is nothing. */
+  payment: paymentChoice.optional(),
+});
+export type OrderRequest = z.output<typeof orderRequest>;
+
+const placedOrder = z.object({
+  order,
+  /** A guest's proof of this order, sent back as `X-Order-Token`. */
+  orderToken: z.string().nullable(),
+  /** An account's balance afterwards, including any auto top-up. */
+  balanceCents: z.int().nullable(),
+});
+export type PlacedOrder = z.infer<typeof placedOrder>;
+
+export const checkoutEndpoints = {
+  'POST /api/orders': {
+    summary:
+      'Place and pay for an order. Safe to repeat with the same key. The order stays `pending_payment` while PayPal awaits approval or the outcome is unknown',
+    access: 'anyone',
+    body: orderRequest,
+    response: placedOrder,
+  },
+  'POST /api/orders/recover': {
+    summary:
+      'Find the order that a key made, after a lost reply. `not_found` is not final, since the request may still arrive: keep the key',
+    access: 'anyone',
+    body: z.object({ idempotencyKey }),
+    response: placedOrder,
+  },
+  'POST /api/orders/:orderId/confirm': {
+    summary: 'Ask the gateway about a pending payment now, and capture it if PayPal has approval',
+    access: 'order',
+    body: confirmation,
+    response: order,
+  },
+  'POST /api/orders/:orderId/cancel': {
+    summary:
+      'Give up on a pending order, or cancel a paid one for a full refund before preparation starts',
+    access: 'order',
+    response: order,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,98 @@
+import type { z } from 'zod';
+import type { HasParams, Media, Params } from './endpoint';
+import type { Endpoints } from './endpoints';
+import { type Refusal, Refused } from './refusals';
+
+export type Route = keyof Endpoints;
+
+export type Body<R extends Route> = Endpoints[R] extends { body: infer S } ? z.input<S> : never;
+
+export type Reply<R extends Route> = Endpoints[R]['response'] extends Media
+  ? Response
+  : z.output<Endpoints[R]['response']>;
+
+type Input<R extends Route> = (HasParams<R> extends true ? { params: Params<R> } : unknown) &
+  (Endpoints[R] extends { body: unknown } ? { body: Body<R> } : unknown) &
+  (Endpoints[R] extends { upload: unknown } ? { file: Blob } : unknown) &
+  (Endpoints[R] extends { query: infer S } ? { query?: z.input<S> } : unknown) & {
+    orderToken?: string | null;
+    timeoutMs?: number;
+  } & (Endpoints[R]['response'] extends Media ? { raw: true } : unknown);
+
+export type Client = <R extends Route>(
+  route: R,
+  ...input: Record<never, never> extends Input<R> ? [input?: Input<R>] : [input: Input<R>]
+) => Promise<Reply<R>>;
+
+/** No trustworthy answer came back, so the request may or may not have taken effect. */
+export class NoAnswer extends Error {}
+
+export interface ClientOptions {
+  baseUrl: string;
+  sessionToken: () => string | null;
+  fetch?: (url: string, init: RequestInit) => Promise<Response>;
+}
+
+interface AnyInput {
+  params?: Record<string, string>;
+  query?: Record<string, unknown>;
+  body?: unknown;
+  file?: Blob;
+  orderToken?: string | null;
+  timeoutMs?: number;
+  raw?: true;
+}
+
+const DEFAULT_TIMEOUT_MS = 10_000;
+
+/** Calls resolve with the reply, or throw `Refused` or `NoAnswer`. */
+export function createClient(options: ClientOptions): Client {
+  const call = async (route: string, input: AnyInput = {}): Promise<unknown> => {
+    const [method, path = ''] = route.split(' ');
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), input.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+    try {
+      const response = await (options.fetch ?? fetch)(options.baseUrl + urlFor(path, input), {
+        method,
+        headers: headersFor(options.sessionToken(), input),
+        body: input.file ?? (input.body === undefined ? undefined : JSON.stringify(input.body)),
+        signal: abort.signal,
+      });
+      return input.raw && response.ok ? response : await readReply(response);
+    } catch (error) {
+      throw error instanceof Refused ? error : new NoAnswer('No answer', { cause: error });
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+  return call as Client;
+}
+
+// A Wi-Fi sign-in page answers 200 with HTML, which fails to parse here and so counts as no answer.
+async function readReply(response: Response): Promise<unknown> {
+  const reply = (await response.json()) as { error?: Refusal };
+  if (response.ok) return reply;
+  const { error } = reply;
+  if (error?.code && error.code !== 'internal_error') throw new Refused(error.code, error);
+  throw new Error(`HTTP ${response.status}`);
+}
+
+function urlFor(path: string, { params = {}, query = {} }: AnyInput): string {
+  const filled = path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(params[name] ?? ''),
+  );
+  const search = new URLSearchParams();
+  for (const [name, value] of Object.entries(query)) {
+    if (value !== undefined) search.set(name, String(value));
+  }
+  return search.toString() === '' ? filled : `${filled}?${search}`;
+}
+
+function headersFor(sessionToken: string | null, input: AnyInput): Record<string, string> {
+  return {
+    ...(sessionToken && { authorization: `Bearer ${sessionToken}` }),
+    ...(input.orderToken && { 'x-order-token': input.orderToken }),
+    ...(input.body !== undefined && { 'content-type': 'application/json' }),
+    ...(input.file && { 'content-type': 'application/octet-stream' }),
+  };
+}

@@ -1,0 +1,27 @@
+import { cafeEndpoints } from './cafes';
+import { checkoutEndpoints } from './checkout';
+import { counterEndpoints } from './counter';
+import { accountClosureEndpoints, identityEndpoints } from './identity';
+import { menuEndpoints } from './menu';
+import { notificationEndpoints } from './notifications';
+import { orderEndpoints } from './orders';
+import { rewardEndpoints } from './rewards';
+import { siteEndpoints } from './site';
+import { topUpEndpoints, walletEndpoints } from './wallet';
+
+export const endpoints = {
+  ...siteEndpoints,
+  ...cafeEndpoints,
+  ...menuEndpoints,
+  ...checkoutEndpoints,
+  ...orderEndpoints,
+  ...notificationEndpoints,
+  ...counterEndpoints,
+  ...identityEndpoints,
+  ...accountClosureEndpoints,
+  ...walletEndpoints,
+  ...topUpEndpoints,
+  ...rewardEndpoints,
+};
+
+export type Endpoints = typeof endpoints;

@@ -1,0 +1,83 @@
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, ROLES } from '@cafe/domain/account';
+import { z } from 'zod';
+import type { EndpointTable } from './endpoint';
+import { done, email, personName, text, topic } from './fields';
+
+const password = z
+  .string()
+  .min(1, 'Enter your password.')
+  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
+
+export const newPassword = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
+  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
+
+const user = z.object({
+  id: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  role: z.enum(ROLES),
+  staffCafeId: z.string().nullable(),
+  /** Changes with this user's orders, wallet, rewards and notices. */
+  topic,
+});
+export type User = z.infer<typeof user>;
+
+export const session = z.object({ token: z.string(), user });
+export type Session = z.infer<typeof session>;
+
+export const identityEndpoints = {
+  'POST /api/accounts': {
+    summary: 'Register, and sign in',
+    access: 'anyone',
+    body: z.object({ email, password: newPassword, displayName: personName }),
+    response: session,
+  },
+  'POST /api/sessions': {
+    summary: 'Sign in. Send the token back as `Authorization: Bearer`',
+    access: 'anyone',
+    body: z.object({ email, password }),
+    response: session,
+  },
+  'POST /api/sessions/current/renew': {
+    summary: 'Get a fresh 30-day token for this sign-in',
+    access: 'account',
+    response: session,
+  },
+  'DELETE /api/sessions/current': { summary: 'Sign out', access: 'account', response: done },
+  'POST /api/password-resets': {
+    summary: 'Mail a link to `/reset-password#token`. The reply is the same for an unknown email',
+    access: 'anyone',
+    body: z.object({ email }),
+    response: done,
+  },
+  'POST /api/password-resets/complete': {
+    summary: 'Set a new password from a mailed link, ending every other sign-in',
+    access: 'anyone',
+    body: z.object({ token: text(100), password: newPassword }),
+    response: session,
+  },
+  'GET /api/me': { summary: 'Your profile', access: 'account', response: user },
+  'PUT /api/me': {
+    summary: 'Change your name, or with your password your email',
+    access: 'account',
+    body: z.object({ displayName: personName, email, password: password.optional() }),
+    response: user,
+  },
+  'POST /api/me/password': {
+    summary: 'Change your password, ending every other sign-in',
+    access: 'account',
+    body: z.object({ currentPassword: password, newPassword }),
+    response: done,
+  },
+} as const satisfies EndpointTable;
+
+export const accountClosureEndpoints = {
+  'POST /api/me/delete': {
+    summary: 'Delete your account. A balance must be refunded with it',
+    access: 'account',
+    body: z.object({ password, refundBalance: z.boolean().default(false) }),
+    response: z.object({ refundCents: z.int() }),
+  },
+} as const satisfies EndpointTable;

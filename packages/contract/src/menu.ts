@@ -1,0 +1,72 @@
+import { DIETARY_TAGS, type Menu } from '@cafe/domain/menu';
+import { z } from 'zod';
+import type { EndpointTable } from './endpoint';
+import { allergenList, topic } from './fields';
+
+export const declaration = z
+  .object({ contains: allergenList, mayContain: allergenList })
+  .nullable();
+
+export const period = z.object({
+  open: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time such as 06:30.'),
+  close: z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Enter a time such as 17:00.'),
+});
+
+const option = z.object({
+  id: z.string(),
+  name: z.string(),
+  priceDeltaCents: z.int(),
+  preselected: z.boolean(),
+  soldOut: z.boolean(),
+  allergens: declaration,
+});
+
+const menuItem = z.object({
+  id: z.string(),
+  categoryId: z.string(),
+  name: z.string(),
+  description: z.string(),
+  priceCents: z.int(),
+  imageUrl: z.string().nullable(),
+  soldOut: z.boolean(),
+  optionGroupIds: z.array(z.string()),
+  gstFree: z.boolean(),
+  rewardEligible: z.boolean(),
+  allergens: declaration,
+  dietaryTags: z.array(z.enum(DIETARY_TAGS)),
+  kilojoules: z.int().nullable(),
+});
+
+const cafeMenu = z.object({
+  cafeId: z.string(),
+  version: z.int(),
+  topic,
+  categories: z.array(
+    z.object({ id: z.string(), name: z.string(), servingHours: period.nullable() }),
+  ),
+  items: z.array(menuItem),
+  optionGroups: z.array(
+    z.object({
+      id: z.string(),
+      name: z.string(),
+      minSelect: z.int(),
+      maxSelect: z.int(),
+      options: z.array(option),
+    }),
+  ),
+}) satisfies z.ZodType<Menu>;
+export type CafeMenu = z.infer<typeof cafeMenu>;
+
+export const menuEndpoints = {
+  'GET /api/cafes/:cafeId/menu': {
+    summary: "A cafe's whole menu, in display order",
+    access: 'anyone',
+    response: cafeMenu,
+  },
+  'GET /api/images/:imageId': {
+    summary: 'A menu picture: `small` is 192 px square and `large` is 960 by 540',
+    access: 'anyone',
+    query: z.object({ size: z.enum(['small', 'large']).default('large') }),
+    response: { contentType: 'image/webp' },
+  },
+} as const satisfies EndpointTable;

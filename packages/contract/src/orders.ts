@@ -1,0 +1,79 @@
+import { CANCEL_REASONS, ORDER_STATUSES } from '@cafe/domain/order-status';
+import { z } from 'zod';
+import type { EndpointTable } from './endpoint';
+import { allergenList, id, moment, pageQuery, topic } from './fields';
+import { payment } from './payments';
+
+export const orderLine = z.object({
+  id: z.string(),
+  itemId: z.string(),
+  name: z.string(),
+  optionIds: z.array(z.string()),
+  optionNames: z.array(z.string()),
+  unitPriceCents: z.int(),
+  quantity: z.int(),
+  note: z.string(),
+  /** Whose cup this is, in a ward run. */
+  cupName: z.string().nullable(),
+  allergens: z.object({
+    contains: allergenList,
+    mayContain: allergenList,
+    undeclared: z.boolean(),
+  }),
+  allergyAlert: allergenList,
+  /** There was an alert, erased for privacy. A repeat must say so. */
+  allergyAlertErased: z.boolean(),
+  refunded: z.boolean(),
+});
+export type OrderLine = z.infer<typeof orderLine>;
+
+export const order = z
+  .object({
+    id: z.string(),
+    /** Given when payment succeeds. */
+    number: z.string().nullable(),
+    version: z.int(),
+    status: z.enum(ORDER_STATUSES),
+    cancellation: z.object({ reason: z.enum(CANCEL_REASONS), note: z.string() }).nullable(),
+    noShow: z.boolean(),
+    /** Whether the customer may still cancel it or move its pickup. */
+    canChange: z.boolean(),
+    cafe: z.object({ id: z.string(), name: z.string(), locationHint: z.string() }),
+    customerName: z.string(),
+    pickupMode: z.enum(['asap', 'scheduled']),
+    pickupAt: moment,
+    estimatedReadyAt: moment,
+    placedAt: moment,
+    lines: z.array(orderLine),
+    subtotalCents: z.int(),
+    discountCents: z.int(),
+    totalCents: z.int(),
+    gstCents: z.int(),
+    payments: z.array(payment),
+    /** Where to send the customer while PayPal waits for their approval. */
+    approvalUrl: z.string().nullable(),
+    topic,
+    asOf: moment,
+  })
+  .meta({ id: 'Order' });
+export type Order = z.infer<typeof order>;
+
+export const orderEndpoints = {
+  'GET /api/orders/:orderId': {
+    summary: 'An order as it stands',
+    access: 'order',
+    response: order,
+  },
+  'GET /api/me/orders': {
+    summary: 'Your orders, newest first, 20 at a time. Failed checkouts are left out',
+    access: 'account',
+    query: pageQuery,
+    response: z.object({ orders: z.array(order), next: z.string().nullable() }),
+  },
+  'GET /api/me/last-order': {
+    summary: 'The order to repeat: your latest paid one at this cafe, or else anywhere',
+    access: 'account',
+    query: z.object({ cafeId: id }),
+    response: z.object({ order: order.nullable() }),
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,28 @@
+import { REWARD_KINDS } from '@cafe/domain/rewards';
+import { z } from 'zod';
+import type { EndpointTable } from './endpoint';
+import { moment } from './fields';
+
+const terms = z.object({ kind: z.enum(REWARD_KINDS), value: z.int() });
+
+const reward = terms.extend({ id: z.string(), expiresAt: moment, daysLeft: z.int() });
+export type Reward = z.infer<typeof reward>;
+
+const rewards = z.object({
+  /** Below zero when the cafe cancelled an order whose stamp had already been spent. */
+  stamps: z.int(),
+  stampsPerReward: z.int(),
+  stampMinimumCents: z.int(),
+  prize: terms,
+  /** Soonest to expire first. */
+  available: z.array(reward),
+});
+export type Rewards = z.infer<typeof rewards>;
+
+export const rewardEndpoints = {
+  'GET /api/rewards': {
+    summary: 'Your stamps and unspent rewards',
+    access: 'account',
+    response: rewards,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import type { EndpointTable } from './endpoint';
+import { topic } from './fields';
+
+const site = z.object({
+  name: z.string(),
+  contact: z.string(),
+  privacyNotice: z.string(),
+  takesCards: z.boolean(),
+  takesPayPal: z.boolean(),
+  minimumChargeCents: z.int(),
+  /** Words that the card gateway requires beside the card form. */
+  cardNotice: z.string().nullable(),
+  /** Empty on a real site. */
+  testCards: z.array(z.object({ number: z.string(), behaviour: z.string() })),
+  webPushKey: z.string().nullable(),
+  topic,
+});
+export type Site = z.infer<typeof site>;
+
+const MAX_TOPICS = 40;
+
+export const siteEndpoints = {
+  'GET /api/health': {
+    summary: 'Whether the server is answering',
+    access: 'anyone',
+    response: z.object({ status: z.literal('ok') }),
+  },
+  'GET /api/site': {
+    summary: 'The site and how it takes payment',
+    access: 'anyone',
+    response: site,
+  },
+  'GET /api/live': {
+    summary:
+      'Server-sent events for comma-separated topics: `ready` once listening, `changed` with the topic to look at again, and `heartbeat` every 15 s',
+    access: 'anyone',
+    query: z.object({
+      topics: z
+        .string()
+        .transform((list) => list.split(','))
+        .pipe(z.array(z.string().max(120)).max(MAX_TOPICS)),
+    }),
+    response: { contentType: 'text/event-stream' },
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,118 @@
+import { z } from 'zod';
+import type { EndpointTable } from './endpoint';
+import { cents, id, idempotencyKey, moment, pageQuery } from './fields';
+import { cardInput, confirmation, paymentChoice } from './payments';
+
+const savedCard = z.object({
+  id: z.string(),
+  brand: z.string(),
+  last4: z.string(),
+  /** "01/29" */
+  expiry: z.string(),
+});
+export type SavedCard = z.infer<typeof savedCard>;
+
+const wallet = z.object({
+  balanceCents: z.int(),
+  balanceCapCents: z.int(),
+  topUpAmountsCents: z.array(z.int()),
+  cards: z.array(savedCard),
+  autoTopUp: z.object({
+    enabled: z.boolean(),
+    thresholdCents: z.int(),
+    amountCents: z.int().nullable(),
+    cardId: z.string().nullable(),
+    consentedAt: moment.nullable(),
+  }),
+  /** How the last paid order was paid, for checkout to preselect. */
+  lastUsed: z.object({
+    credit: z.boolean(),
+    method: z.enum(['card', 'paypal']).nullable(),
+    cardId: z.string().nullable(),
+  }),
+});
+export type Wallet = z.infer<typeof wallet>;
+
+export const ledgerEntry = z.object({
+  id: z.string(),
+  deltaCents: z.int(),
+  balanceAfterCents: z.int(),
+  reason: z.enum(['topup', 'auto_topup', 'order', 'refund', 'payout']),
+  /** The order, or the top-up, that it belongs to. */
+  refId: z.string(),
+  orderNumber: z.string().nullable(),
+  createdAt: moment,
+});
+export type LedgerEntry = z.infer<typeof ledgerEntry>;
+
+const topUp = z.object({
+  id: z.string(),
+  amountCents: z.int(),
+  status: z.enum(['pending', 'succeeded', 'failed']),
+  approvalUrl: z.string().nullable(),
+  balanceCents: z.int(),
+});
+export type TopUp = z.infer<typeof topUp>;
+
+const topUpRequest = z.object({ idempotencyKey, amountCents: cents, payment: paymentChoice });
+export type TopUpRequest = z.output<typeof topUpRequest>;
+
+export const walletEndpoints = {
+  'GET /api/wallet': {
+    summary: 'Your balance, cards and auto top-up',
+    access: 'account',
+    response: wallet,
+  },
+  'GET /api/wallet/ledger': {
+    summary: 'Every change to your balance, newest first, 30 at a time',
+    access: 'account',
+    query: pageQuery,
+    response: z.object({ entries: z.array(ledgerEntry), next: z.string().nullable() }),
+  },
+  'POST /api/wallet/cards': {
+    summary: 'Save a card at the gateway',
+    access: 'account',
+    body: z.object({ card: cardInput }),
+    response: wallet,
+  },
+  'DELETE /api/wallet/cards/:cardId': {
+    summary: 'Remove a card. An auto top-up that uses it switches off',
+    access: 'account',
+    response: wallet,
+  },
+  'PUT /api/wallet/auto-top-up': {
+    summary: 'Switch auto top-up off, or on with recorded consent',
+    access: 'account',
+    body: z.discriminatedUnion('enabled', [
+      z.object({ enabled: z.literal(false) }),
+      z.object({
+        enabled: z.literal(true),
+        amountCents: cents,
+        cardId: id,
+        consent: z.literal(true),
+      }),
+    ]),
+    response: wallet,
+  },
+} as const satisfies EndpointTable;
+
+export const topUpEndpoints = {
+  'POST /api/wallet/top-ups': {
+    summary: 'Add credit. Safe to repeat with the same key',
+    access: 'account',
+    body: topUpRequest,
+    response: topUp,
+  },
+  'POST /api/wallet/top-ups/recover': {
+    summary: 'Find the top-up that a key made, after a lost reply. `not_found` is not final',
+    access: 'account',
+    body: z.object({ idempotencyKey }),
+    response: topUp,
+  },
+  'POST /api/wallet/top-ups/:topUpId/confirm': {
+    summary: 'Ask the gateway about a pending top-up now, and capture it if PayPal has approval',
+    access: 'account',
+    body: confirmation,
+    response: topUp,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,74 @@
+/** The names that Australian food labels must use. */
+export const ALLERGENS = [
+  'wheat',
+  'barley',
+  'oats',
+  'rye',
+  'milk',
+  'egg',
+  'soy',
+  'sesame',
+  'peanut',
+  'lupin',
+  'fish',
+  'crustacean',
+  'mollusc',
+  'sulphites',
+  'almond',
+  'Brazil nut',
+  'cashew',
+  'hazelnut',
+  'macadamia',
+  'pecan',
+  'pine nut',
+  'pistachio',
+  'walnut',
+] as const;
+
+export type Allergen = (typeof ALLERGENS)[number];
+
+/** `null` is undeclared, which never means safe. */
+export type Declaration = { contains: Allergen[]; mayContain: Allergen[] } | null;
+
+export interface AllergenWarning {
+  contains: Allergen[];
+  mayContain: Allergen[];
+  undeclared: boolean;
+}
+
+const GLUTEN_CEREALS: readonly Allergen[] = ['wheat', 'barley', 'oats', 'rye'];
+
+export function allergenLabel(allergen: Allergen): string {
+  return GLUTEN_CEREALS.includes(allergen) ? `${allergen} (gluten)` : allergen;
+}
+
+/** Options only add. One undeclared part makes the whole undeclared, and hides nothing known. */
+export function combineDeclarations(parts: readonly Declaration[]): AllergenWarning {
+  const contains = ALLERGENS.filter((name) => parts.some((part) => part?.contains.includes(name)));
+  const mayContain = ALLERGENS.filter(
+    (name) => !contains.includes(name) && parts.some((part) => part?.mayContain.includes(name)),
+  );
+  return { contains, mayContain, undeclared: parts.includes(null) };
+}
+
+/** The part of a warning that concerns one person, or `null` when no part does. */
+export function warningFor(
+  avoided: readonly Allergen[],
+  warning: AllergenWarning,
+): AllergenWarning | null {
+  if (avoided.length === 0) return null;
+  const contains = warning.contains.filter((name) => avoided.includes(name));
+  const mayContain = warning.mayContain.filter((name) => avoided.includes(name));
+  const concerns = warning.undeclared || contains.length > 0 || mayContain.length > 0;
+  return concerns ? { contains, mayContain, undeclared: warning.undeclared } : null;
+}
+
+/** One sentence for each fact, most serious first. Empty when nothing is listed. */
+export function describeWarning({ contains, mayContain, undeclared }: AllergenWarning): string[] {
+  const list = (names: Allergen[]): string => names.map(allergenLabel).join(', ');
+  return [
+    ...(contains.length > 0 ? [`Contains ${list(contains)}.`] : []),
+    ...(mayContain.length > 0 ? [`May contain ${list(mayContain)}.`] : []),
+    ...(undeclared ? ['Allergens not declared: ask the cafe.'] : []),
+  ];
+}

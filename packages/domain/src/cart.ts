@@ -1,0 +1,120 @@
+import { type Allergen, type AllergenWarning, combineDeclarations } from './allergens';
+import { describePeriod, includesMinute } from './hours';
+import type { MenuEntry, MenuIndex, Option, OptionGroup } from './menu';
+import { sum } from './money';
+
+export const MAX_QUANTITY = 20;
+export const MAX_NOTE_LENGTH = 140;
+export const MAX_LINES = 50;
+
+/** What the customer chose. It holds no price, so it cannot go stale. */
+export interface CartLine {
+  itemId: string;
+  optionIds: string[];
+  quantity: number;
+  note: string;
+  allergyAlert: Allergen[];
+}
+
+export const LINE_PROBLEM_CODES = [
+  'item_unavailable',
+  'item_sold_out',
+  'item_not_served',
+  'option_unavailable',
+  'option_sold_out',
+  'option_count',
+  'quantity_out_of_range',
+  'note_too_long',
+] as const;
+
+export interface LineProblem {
+  code: (typeof LINE_PROBLEM_CODES)[number];
+  message: string;
+  groupId?: string;
+}
+
+export interface ResolvedLine<Line extends CartLine = CartLine> {
+  line: Line;
+  entry: MenuEntry;
+  options: Option[];
+  unitPriceCents: number;
+  totalCents: number;
+}
+
+/** Joins a line to the menu and prices it. `null` when the item has left the menu. */
+export function resolveLine<Line extends CartLine>(
+  menu: MenuIndex,
+  line: Line,
+): ResolvedLine<Line> | null {
+  const entry = menu.get(line.itemId);
+  if (!entry) return null;
+  const options = entry.groups.flatMap((group) => chosenIn(group, line));
+  const deltas = sum(options.map((option) => option.priceDeltaCents));
+  const unitPriceCents = Math.max(0, entry.item.priceCents + deltas);
+  return { line, entry, options, unitPriceCents, totalCents: unitPriceCents * line.quantity };
+}
+
+export function lineAllergens({ entry, options }: ResolvedLine): AllergenWarning {
+  return combineDeclarations([entry.item.allergens, ...options.map((option) => option.allergens)]);
+}
+
+/** Everything that stops a line being ordered. Serving hours count once the pickup is known. */
+export function checkLine(
+  menu: MenuIndex,
+  line: CartLine,
+  pickupMinuteOfDay: number | null,
+): LineProblem[] {
+  const resolved = resolveLine(menu, line);
+  if (!resolved) return [{ code: 'item_unavailable', message: 'This is no longer on the menu.' }];
+  const { item, groups, servingHours } = resolved.entry;
+  const problems: LineProblem[] = [];
+  if (item.soldOut) problems.push({ code: 'item_sold_out', message: `${item.name} is sold out.` });
+  if (
+    servingHours &&
+    pickupMinuteOfDay !== null &&
+    !includesMinute(servingHours, pickupMinuteOfDay)
+  ) {
+    const message = `${item.name} is served ${describePeriod(servingHours)}.`;
+    problems.push({ code: 'item_not_served', message });
+  }
+  // A repeated id, or one from another item, resolves to fewer options than were sent.
+  if (resolved.options.length !== line.optionIds.length) {
+    const message = `A choice for ${item.name} is no longer offered.`;
+    problems.push({ code: 'option_unavailable', message });
+  }
+  problems.push(...groups.flatMap((group) => checkGroup(group, line)));
+  if (!Number.isInteger(line.quantity) || line.quantity < 1 || line.quantity > MAX_QUANTITY) {
+    const message = `Choose a quantity from 1 to ${MAX_QUANTITY}.`;
+    problems.push({ code: 'quantity_out_of_range', message });
+  }
+  if (line.note.length > MAX_NOTE_LENGTH) {
+    const message = `Keep the note to ${MAX_NOTE_LENGTH} characters.`;
+    problems.push({ code: 'note_too_long', message });
+  }
+  return problems;
+}
+
+/** "Choose 1", "Choose up to 2" or "Choose 1 to 3". */
+export function describeChoice({ minSelect, maxSelect }: OptionGroup): string {
+  if (minSelect === maxSelect) return `Choose ${minSelect}`;
+  return minSelect === 0 ? `Choose up to ${maxSelect}` : `Choose ${minSelect} to ${maxSelect}`;
+}
+
+function checkGroup(group: OptionGroup, line: CartLine): LineProblem[] {
+  const chosen = chosenIn(group, line);
+  if (chosen.length < group.minSelect || chosen.length > group.maxSelect) {
+    const message = `${describeChoice(group)} for ${group.name}.`;
+    return [{ code: 'option_count', message, groupId: group.id }];
+  }
+  return chosen
+    .filter((option) => option.soldOut)
+    .map(({ name }) => ({
+      code: 'option_sold_out',
+      message: `${name} is sold out.`,
+      groupId: group.id,
+    }));
+}
+
+function chosenIn(group: OptionGroup, line: CartLine): Option[] {
+  return group.options.filter((option) => line.optionIds.includes(option.id));
+}

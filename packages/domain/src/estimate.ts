@@ -1,0 +1,21 @@
+import { HOUR, MINUTE } from './duration';
+
+/** A received order for later counts as work only this close to its pickup. */
+export const LATER_ORDER_HORIZON = 30 * MINUTE;
+
+/** This long after its pickup time an order stops counting, and a ready one is a no-show. */
+export const ABANDONED_AFTER = 2 * HOUR;
+
+/** The customer is asked again when the wait is longer than they were shown by more than this. */
+export const ESTIMATE_TOLERANCE_MINUTES = 5;
+
+export interface Workload {
+  prepMinutesBase: number;
+  minutesPerOrder: number;
+  liveOrders: number;
+  delayMinutes: number;
+}
+
+export function estimateMinutes(load: Workload): number {
+  return load.prepMinutesBase + load.minutesPerOrder * load.liveOrders + load.delayMinutes;
+}

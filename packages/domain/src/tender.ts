@@ -1,0 +1,35 @@
+export const AUTO_TOP_UP_THRESHOLD_CENTS = 500;
+
+export interface Tender {
+  creditCents: number;
+  restCents: number;
+}
+
+/** Spends as much credit as it can without leaving a rest that is too small for the gateway. */
+export function splitTender(
+  totalCents: number,
+  balanceCents: number,
+  minimumChargeCents: number,
+): Tender {
+  if (balanceCents >= totalCents) return { creditCents: totalCents, restCents: 0 };
+  const creditCents = Math.max(0, Math.min(balanceCents, totalCents - minimumChargeCents));
+  return { creditCents, restCents: totalCents - creditCents };
+}
+
+export interface Refundable {
+  amountCents: number;
+  refundedCents: number;
+}
+
+/** Takes `cents` from each payment in turn, never more than is left on it. */
+export function spreadRefund<Payment extends Refundable>(
+  payments: readonly Payment[],
+  cents: number,
+): { payment: Payment; cents: number }[] {
+  let owed = cents;
+  return payments.flatMap((payment) => {
+    const share = Math.min(owed, payment.amountCents - payment.refundedCents);
+    owed -= share;
+    return share > 0 ? [{ payment, cents: share }] : [];
+  });
+}
