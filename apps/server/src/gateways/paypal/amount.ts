@@ -1,0 +1,14 @@
+import { toDecimal } from '@cafe/domain/money';
+import { z } from 'zod';
+
+export const amount = z.object({ currency_code: z.string(), value: z.string() });
+export type Amount = z.infer<typeof amount>;
+
+export function toAmount(cents: number): Amount {
+  return { currency_code: 'AUD', value: toDecimal(cents) };
+}
+
+export function isAmountOf(cents: number, actual: Amount | undefined): boolean {
+  const expected = toAmount(cents);
+  return actual?.currency_code === expected.currency_code && actual.value === expected.value;
+}

@@ -1,0 +1,86 @@
+import type { ChargeOutcome, ChargeRef, PrepareRequest } from '../payment/gateway';
+import { toAmount } from './amount';
+import { AUTHENTICATION_REQUIRED, outcomeOfOrder, outcomeOfRefusal } from './charge-outcome';
+import type { CallPayPal, PayPalClient } from './client';
+import { type Order, orderReply } from './order-reply';
+
+/** Moves no money. Null when PayPal refused or did not answer. */
+export async function createOrder(
+  client: PayPalClient,
+  { paymentId, amountCents, siteName }: PrepareRequest,
+  paymentSource?: object,
+): Promise<Order | null> {
+  const reply = await client.begin()({
+    method: 'POST',
+    path: '/v2/checkout/orders',
+    requestId: `create-${paymentId}`,
+    body: {
+      intent: 'CAPTURE',
+      purchase_units: [
+        {
+          custom_id: paymentId,
+          // PayPal takes each invoice id once, which still guards us after a request id lapses.
+          invoice_id: paymentId,
+          description: displayName(siteName),
+          amount: toAmount(amountCents),
+        },
+      ],
+      payment_source: paymentSource,
+    },
+    reply: orderReply,
+  });
+  return reply.kind === 'answered' ? reply.body : null;
+}
+
+export async function captureOrder(
+  client: PayPalClient,
+  charge: ChargeRef,
+  paymentSource?: { card: object },
+): Promise<ChargeOutcome> {
+  const call = client.begin();
+  const reply = await call({
+    method: 'POST',
+    path: `${orderPath(charge)}/capture`,
+    requestId: `capture-${charge.paymentId}`,
+    body: { payment_source: paymentSource },
+    reply: orderReply,
+  });
+  if (reply.kind === 'answered') return outcomeOfOrder(reply.body, charge, client.log);
+  if (reply.kind === 'unanswered' || reply.status === 404) return { kind: 'unknown' };
+
+  switch (reply.issue) {
+    case 'ORDER_NOT_APPROVED':
+      return { kind: 'not_charged' };
+    case 'ORDER_ALREADY_CAPTURED':
+      return lookUpOrder(client, charge, call);
+    case 'ORDER_COMPLETION_IN_PROGRESS':
+      return { kind: 'unknown' };
+    case 'DUPLICATE_INVOICE_ID':
+      client.log.error(charge, 'Another PayPal order may have taken this payment');
+      return { kind: 'unknown' };
+    case 'PAYER_ACTION_REQUIRED':
+      return paymentSource ? AUTHENTICATION_REQUIRED : outcomeOfRefusal(reply);
+    default:
+      return outcomeOfRefusal(reply);
+  }
+}
+
+/** PayPal forgets old orders, so "not found" does not show that no money moved. */
+export async function lookUpOrder(
+  client: PayPalClient,
+  charge: ChargeRef,
+  call: CallPayPal = client.begin(),
+): Promise<ChargeOutcome> {
+  const reply = await call({ method: 'GET', path: orderPath(charge), reply: orderReply });
+  if (reply.kind !== 'answered') return { kind: 'unknown' };
+  return outcomeOfOrder(reply.body, charge, client.log);
+}
+
+/** PayPal takes one line of up to 127 characters. */
+export function displayName(siteName: string): string {
+  return [...siteName.replace(/\s+/g, ' ')].slice(0, 127).join('');
+}
+
+function orderPath({ ref }: ChargeRef): string {
+  return `/v2/checkout/orders/${encodeURIComponent(ref)}`;
+}
