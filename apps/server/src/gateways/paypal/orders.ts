@@ -58,11 +58,13 @@ export async function captureOrder(
     case 'DUPLICATE_INVOICE_ID':
       client.log.error(charge, 'Another PayPal order may have taken this payment');
       return { kind: 'unknown' };
-    case 'PAYER_ACTION_REQUIRED':
-      return paymentSource ? AUTHENTICATION_REQUIRED : outcomeOfRefusal(reply);
-    default:
-      return outcomeOfRefusal(reply);
   }
+
+  // A refusal speaks only of this request, so make sure that an earlier one took nothing.
+  const outcome = await lookUpOrder(client, charge, call);
+  if (outcome.kind !== 'not_charged' && outcome.kind !== 'approved') return outcome;
+  const challenged = paymentSource && reply.issue === 'PAYER_ACTION_REQUIRED';
+  return challenged ? AUTHENTICATION_REQUIRED : outcomeOfRefusal(reply);
 }
 
 /** PayPal forgets old orders, so "not found" does not show that no money moved. */

@@ -66,3 +66,13 @@ it("runs inside the site's own server, with links that the payer's device can re
   expect(await gateway.charge(charge)).toEqual({ kind: 'unknown' });
   expect(await gateway.lookUp(charge)).toMatchObject({ kind: 'succeeded' });
 });
+
+it('gives up on a request in process when its time runs out', async () => {
+  const standIn = createPayPalStandIn({ books: createMemoryBooks(), clock: systemClock });
+  const send = inProcessFetch(Fastify().register(standIn.plugin));
+  standIn.faults.add('lookUp', 'hang');
+  const signal = AbortSignal.timeout(10);
+  await expect(send('http://127.0.0.1/v2/checkout/orders/A', { signal })).rejects.toThrow(
+    /timeout/,
+  );
+});

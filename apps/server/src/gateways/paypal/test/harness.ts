@@ -1,3 +1,4 @@
+import { readCard } from '@cafe/domain/card';
 import Fastify from 'fastify';
 import { pino } from 'pino';
 import { onTestFinished } from 'vitest';
@@ -75,4 +76,10 @@ export async function prepared(
     charge: { paymentId, amountCents, ref: result.ref },
     approvalUrl: result.approvalUrl ?? '',
   };
+}
+
+export function card(number = '4242424242424242', securityCode = '737', expiry = '01/30') {
+  const result = readCard({ number, expiry, securityCode }, null);
+  if ('problems' in result) throw new Error(JSON.stringify(result.problems));
+  return result.card;
 }
