@@ -73,7 +73,8 @@ async function readReply(response: Response): Promise<unknown> {
   const reply = (await response.json()) as { error?: Refusal };
   if (response.ok) return reply;
   const { error } = reply;
-  if (error?.code && error.code !== 'internal_error') throw new Refused(error.code, error);
+  // A 5xx may follow a charge, and a proxy's own can look just like one of our refusals.
+  if (error?.code && response.status < 500) throw new Refused(error.code, error);
   throw new Error(`HTTP ${response.status}`);
 }
 
