@@ -25,7 +25,7 @@ export const email = z
   .string()
   .trim()
   .toLowerCase()
-  .max(254)
+  .max(254, 'Use at most 254 characters.')
   .pipe(z.email('Enter a valid email address.'));
 
 /** Read as Australian unless it has a country code, and stored as E.164. */
