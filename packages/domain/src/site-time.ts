@@ -34,10 +34,11 @@ export function instantAt(zone: string, isoDate: string, minutes: number): Date 
   const milliseconds = remembered(instants, `${zone} ${isoDate} ${minutes}`, () => {
     const days = Math.floor(minutes / MINUTES_A_DAY);
     const minuteOfDay = minutes - days * MINUTES_A_DAY;
-    return DateTime.fromISO(isoDate, { zone })
-      .plus({ days })
-      .set({ hour: Math.floor(minuteOfDay / 60), minute: minuteOfDay % 60 })
-      .toMillis();
+    const time = { hour: Math.floor(minuteOfDay / 60), minute: minuteOfDay % 60 };
+    const local = DateTime.fromISO(isoDate, { zone }).plus({ days }).set(time);
+    // Luxon reads a 2:30 that daylight saving skips as 3:30, but the clock passes it at 3:00.
+    const skipped = local.hour !== time.hour || local.minute !== time.minute;
+    return (skipped ? local.startOf('hour') : local).toMillis();
   });
   return new Date(milliseconds);
 }
