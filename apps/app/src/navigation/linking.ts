@@ -1,0 +1,27 @@
+import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import { linkPrefixes } from '../platform/lifecycle';
+import { ROUTES, type ScreenName, TAB_HOMES, TAB_NAMES, type TabName, tabRoute } from './routes';
+import { SCREENS } from './screens';
+
+/** The screens inside a tab, or with no tab those that cover the tabs. */
+export function screensIn(tab?: TabName): ScreenName[] {
+  return (Object.keys(ROUTES) as ScreenName[]).filter(
+    (name) => name in SCREENS && ROUTES[name].tab === tab,
+  );
+}
+
+function pathsIn(tab?: TabName): Record<string, string> {
+  return Object.fromEntries(screensIn(tab).map((name) => [name, ROUTES[name].path]));
+}
+
+export function createLinking(): LinkingOptions<ParamListBase> {
+  const tabs = TAB_NAMES.map((tab) => [
+    tabRoute(tab),
+    { initialRouteName: TAB_HOMES[tab], screens: pathsIn(tab) },
+  ]);
+  const screens: Record<string, string | object> = {
+    ...pathsIn(),
+    Tabs: { screens: Object.fromEntries(tabs) },
+  };
+  return { prefixes: linkPrefixes(), config: { screens } };
+}

@@ -1,0 +1,4 @@
+import type { ComponentType } from 'react';
+
+/** Components that draw nothing and run for as long as the app does, whichever screen is open. */
+export const WATCHERS: Record<string, () => Promise<ComponentType>> = {};

@@ -1,0 +1,16 @@
+import type { TextStyle } from 'react-native';
+import type { Weight } from './fonts';
+
+const PIXELS_A_REM = 16;
+
+/** The page declares and preloads the font itself. */
+export async function loadFonts(): Promise<void> {}
+
+export function typeface(weight: Weight): TextStyle {
+  return { fontFamily: 'Figtree, system-ui, sans-serif', fontWeight: weight };
+}
+
+/** In rem, so that text follows the size chosen in the browser's settings. */
+export function textSize(size: number, lineHeight: number): object {
+  return { fontSize: `${size / PIXELS_A_REM}rem`, lineHeight: `${lineHeight / PIXELS_A_REM}rem` };
+}

@@ -1,0 +1,5 @@
+import { nanoid } from 'nanoid';
+
+export function randomId(): string {
+  return nanoid();
+}

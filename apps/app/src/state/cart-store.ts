@@ -1,0 +1,75 @@
+import { type CartLine, MAX_LINES, MAX_QUANTITY } from '@cafe/domain/cart';
+import type { Moment } from '@cafe/domain/moment';
+import { randomId } from '../platform/random-id';
+import { createDeviceStore } from './device-store';
+
+export type PickupChoice = { mode: 'asap' } | { mode: 'scheduled'; at: Moment };
+
+/** The name lets a line be shown after its item has left the menu. */
+export type NamedLine = CartLine & { name: string };
+export type StoredLine = NamedLine & { id: string };
+
+interface CartState {
+  /** Outlasts an order, so that it is also the last cafe used. */
+  cafeId: string | null;
+  pickup: PickupChoice;
+  lines: StoredLine[];
+}
+
+export const ASAP: PickupChoice = { mode: 'asap' };
+
+/** Choices, never prices. `useCart` joins them to the menu. */
+export const useCartStore = createDeviceStore<CartState>('person', 'cart', {
+  cafeId: null,
+  pickup: ASAP,
+  lines: [],
+});
+
+/** A cart holds one cafe's items, so another cafe empties it. Ask first. */
+export function choosePickup(cafeId: string, pickup: PickupChoice): void {
+  useCartStore.setState((cart) => ({
+    cafeId,
+    pickup,
+    lines: cart.cafeId === cafeId ? cart.lines : [],
+  }));
+}
+
+/** Adds to a line with the same choices where there is one. Returns false if the cart is full. */
+export function addLine(added: NamedLine): boolean {
+  const { lines } = useCartStore.getState();
+  const twin = lines.find(
+    (line) =>
+      choicesOf(line) === choicesOf(added) && line.quantity + added.quantity <= MAX_QUANTITY,
+  );
+  if (twin) updateLine(twin.id, { quantity: twin.quantity + added.quantity });
+  else if (lines.length >= MAX_LINES) return false;
+  else useCartStore.setState({ lines: [...lines, { ...added, id: randomId() }] });
+  return true;
+}
+
+export function updateLine(id: string, change: Partial<CartLine>): void {
+  useCartStore.setState(({ lines }) => ({
+    lines: lines.map((line) => (line.id === id ? { ...line, ...change } : line)),
+  }));
+}
+
+export function removeLine(id: string): void {
+  useCartStore.setState(({ lines }) => ({ lines: lines.filter((line) => line.id !== id) }));
+}
+
+/** For a reorder. Ask first if the cart has lines. */
+export function replaceCart(cafeId: string, lines: readonly NamedLine[]): void {
+  useCartStore.setState({
+    cafeId,
+    pickup: ASAP,
+    lines: lines.map((line) => ({ ...line, id: randomId() })),
+  });
+}
+
+export function emptyCart(): void {
+  useCartStore.setState({ pickup: ASAP, lines: [] });
+}
+
+function choicesOf({ itemId, optionIds, note, allergyAlert }: CartLine): string {
+  return JSON.stringify([itemId, [...optionIds].sort(), note, [...allergyAlert].sort()]);
+}

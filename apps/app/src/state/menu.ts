@@ -1,0 +1,36 @@
+import type { CafeMenu } from '@cafe/contract/menu';
+import { indexMenu, type MenuIndex } from '@cafe/domain/menu';
+import { skipToken, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { api } from './api';
+import { useLive } from './live';
+import { queryClient } from './query-cache';
+
+export interface IndexedMenu extends CafeMenu {
+  index: MenuIndex;
+}
+
+export function useMenu(cafeId: string | null): UseQueryResult<IndexedMenu> {
+  const query = useQuery({
+    queryKey: ['menu', cafeId],
+    queryFn: cafeId === null ? skipToken : () => getMenu(cafeId),
+    select: withIndex,
+  });
+  useLive(query.data?.topic, () => queryClient.invalidateQueries({ queryKey: ['menu', cafeId] }));
+  return query;
+}
+
+/** Asks the server now, as a reorder or a refused checkout must. Every `useMenu` sees the answer. */
+export async function fetchMenu(cafeId: string): Promise<IndexedMenu> {
+  const queryFn = (): Promise<CafeMenu> => getMenu(cafeId);
+  return withIndex(
+    await queryClient.fetchQuery({ queryKey: ['menu', cafeId], queryFn, staleTime: 0 }),
+  );
+}
+
+function getMenu(cafeId: string): Promise<CafeMenu> {
+  return api('GET /api/cafes/:cafeId/menu', { params: { cafeId } });
+}
+
+function withIndex(menu: CafeMenu): IndexedMenu {
+  return { ...menu, index: indexMenu(menu) };
+}

@@ -1,0 +1,26 @@
+import type { Cafe } from '@cafe/contract/cafes';
+import { describeMoment, type Moment } from '@cafe/domain/moment';
+import type { PickupChoice } from './cart-store';
+
+export interface PickupView {
+  /** "ASAP, about 12 min" or "Thu 7 Jan, 7:30 am" */
+  label: string;
+  /** Why the cafe cannot offer it now. `null` when it can. */
+  problem: string | null;
+  /** For serving hours. `null` when there is no time to go by. */
+  minuteOfDay: number | null;
+}
+
+/** Sets a choice against what the cafe offers now. */
+export function viewPickup(choice: PickupChoice, cafe: Cafe, now: Moment): PickupView {
+  if (choice.mode === 'scheduled') {
+    const offered = cafe.slots.some((slot) => slot.at === choice.at.at);
+    const label = describeMoment(choice.at, now);
+    const problem = offered ? null : `${label} is no longer available.`;
+    return { label, problem, minuteOfDay: choice.at.minuteOfDay };
+  }
+  const { asap } = cafe;
+  if (!asap.available) return { label: 'No pickup time', problem: asap.message, minuteOfDay: null };
+  const label = `ASAP, about ${asap.minutes} min`;
+  return { label, problem: null, minuteOfDay: asap.readyAt.minuteOfDay };
+}

@@ -1,0 +1,34 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { Component, type ReactNode } from 'react';
+import { restartApp } from '../platform/lifecycle';
+import { Button } from './button';
+import { EmptyState } from './states';
+
+interface CrashBoundaryProps {
+  /** For children that draw nothing themselves. */
+  silent?: boolean;
+  children: ReactNode;
+}
+
+/** Stands in for a screen that threw, or whose code could not be fetched. */
+export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: boolean }> {
+  override state = { crashed: false };
+
+  static getDerivedStateFromError(): { crashed: boolean } {
+    return { crashed: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.crashed) return this.props.children;
+    if (this.props.silent) return null;
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        title="This screen did not open"
+        message="Your cart and orders are safe. Check your connection, then try again."
+      >
+        <Button label="Try again" onPress={restartApp} />
+      </EmptyState>
+    );
+  }
+}

@@ -1,0 +1,73 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Row, Stack } from './layout';
+import { Heading, Ink } from './text';
+import { makeStyles, useBreakpoint } from './theme';
+import { SPACE } from './tokens';
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Buttons that stay in view while the body scrolls. */
+  footer?: ReactNode;
+}
+
+/** Open while it is rendered: a sheet on a phone, and a centred box on anything wider. */
+export function Dialog({ title, onClose, children, footer }: DialogProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useBreakpoint() === 'phone';
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }, !sheet && styles.centred]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, sheet ? { paddingBottom: insets.bottom } : styles.box]}
+        >
+          <Ink value="text">
+            <Row spread style={styles.header}>
+              <Heading>{title}</Heading>
+              <IconButton label="Close" icon={X} onPress={onClose} />
+            </Row>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+            {footer && (
+              <Stack gap="sm" style={styles.body}>
+                {footer}
+              </Stack>
+            )}
+          </Ink>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centred: { justifyContent: 'center', alignItems: 'center' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: SPACE.xl,
+    borderTopRightRadius: SPACE.xl,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.page,
+  },
+  box: { width: 520, marginBottom: SPACE.xl, padding: SPACE.sm, borderRadius: SPACE.xl },
+  header: { paddingTop: SPACE.md, paddingLeft: SPACE.lg, paddingRight: SPACE.sm },
+  body: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.xs },
+}));

@@ -1,0 +1,98 @@
+import { Refused } from '@cafe/contract/refusals';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { Button } from './button';
+import { Icon } from './icon';
+import { Stack } from './layout';
+import { Notice } from './notice';
+import { Heading, Text } from './text';
+import { makeStyles, useColors } from './theme';
+import { RADIUS, SPACE } from './tokens';
+
+export function Loading({ label = 'Loading' }: { label?: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator aria-label={label} size="large" color={useColors().primary} />
+    </View>
+  );
+}
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  /** The buttons that lead on from here. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.state}>
+      <View style={styles.disc}>
+        <Icon icon={icon} color="primary" size={32} />
+      </View>
+      <Stack gap="xs" style={styles.column}>
+        <Heading centred>{title}</Heading>
+        <Text color="muted" centred>
+          {message}
+        </Text>
+      </Stack>
+      {children && (
+        <Stack gap="sm" style={styles.column}>
+          {children}
+        </Stack>
+      )}
+    </View>
+  );
+}
+
+/** A refusal's own words, or else that the server could not be reached. */
+export function describeError(error: unknown): string {
+  if (error instanceof Refused) return error.message;
+  return 'We cannot reach the cafes. Check your connection, then try again.';
+}
+
+interface QueryStateProps<Data> {
+  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's data, even when stale. Without any, it shows loading, offline or the refusal. */
+export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  if (!query.error) return <Loading />;
+  const refused = query.error instanceof Refused;
+  return (
+    <EmptyState
+      icon={refused ? CircleAlert : WifiOff}
+      title={refused ? 'That did not load' : 'No connection'}
+      message={describeError(query.error)}
+    >
+      <Button label="Try again" variant="secondary" onPress={() => query.refetch()} />
+    </EmptyState>
+  );
+}
+
+/** `message` says what being offline means on this screen. */
+export function OfflineNotice({ message }: { message: string }): ReactElement {
+  return (
+    <Notice tone="warning" icon={WifiOff} title="You are offline" message={message} announced />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.lg,
+    paddingVertical: SPACE.xxl,
+  },
+  disc: { padding: SPACE.lg + 4, borderRadius: RADIUS.round, backgroundColor: colors.primaryTint },
+  column: { width: '100%', maxWidth: 360 },
+}));

@@ -1,0 +1,61 @@
+import { createContext, type ReactElement, type Ref, use } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { textSize, typeface } from '../platform/fonts';
+import { useColors } from './theme';
+import type { ColorName } from './tokens';
+
+const variants = StyleSheet.create({
+  display: { ...typeface(800), ...textSize(80, 88) },
+  title: { ...typeface(800), ...textSize(28, 34), letterSpacing: -0.4 },
+  heading: { ...typeface(700), ...textSize(19, 25) },
+  button: { ...typeface(700), ...textSize(17, 22) },
+  strong: { ...typeface(700), ...textSize(16, 22) },
+  body: { ...typeface(400), ...textSize(16, 22) },
+  label: { ...typeface(600), ...textSize(15, 20) },
+  smallStrong: { ...typeface(700), ...textSize(14, 19) },
+  small: { ...typeface(400), ...textSize(14, 19) },
+  caption: { ...typeface(700), ...textSize(13, 17) },
+});
+
+const styles = StyleSheet.create({
+  base: { flexShrink: 1 },
+  figures: { fontVariant: ['tabular-nums'] },
+  centred: { textAlign: 'center' },
+});
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof variants;
+  color?: ColorName;
+  /** Makes it a heading of this level for screen readers. */
+  level?: 1 | 2 | 3;
+  centred?: boolean;
+  /** Digits of one width, for prices and counts that line up or change. */
+  figures?: boolean;
+  ref?: Ref<NativeText>;
+}
+
+/** The colour that text and icons take when they name none. Tinted and filled surfaces set it. */
+export const Ink = createContext<ColorName>('text');
+
+export function Text(props: TextProps): ReactElement {
+  const { variant = 'body', color, level, centred, figures, style, ...rest } = props;
+  const colors = useColors();
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...rest}
+      style={[
+        styles.base,
+        variants[variant],
+        { color: colors[color ?? use(Ink)] },
+        centred && styles.centred,
+        figures && styles.figures,
+        style,
+      ]}
+    />
+  );
+}
+
+export function Heading(props: TextProps): ReactElement {
+  return <Text variant="heading" level={2} {...props} />;
+}

@@ -1,0 +1,80 @@
+import { SECOND } from '@cafe/domain/duration';
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { announce } from '../platform/accessibility';
+import { TextButton } from './button';
+import { Row } from './layout';
+import type { Action } from './notice';
+import { Text } from './text';
+import { makeStyles, useBreakpoint } from './theme';
+import { RADIUS, SPACE, TARGET } from './tokens';
+
+/** Clears a phone's tab bar and the main button above it. */
+const ABOVE_BARS = 144;
+
+const useToast = create<{ message: string; action?: Action } | null>(() => null);
+
+/** Shows and reads out a passing message, in place of any earlier one. */
+export function showToast(message: string, action?: Action): void {
+  useToast.setState({ message, action }, true);
+  announce(message);
+}
+
+function hideToast(): void {
+  useToast.setState(null, true);
+}
+
+export function ToastHost(): ReactElement | null {
+  const styles = useStyles();
+  const toast = useToast();
+  const insets = useSafeAreaInsets();
+  const computer = useBreakpoint() === 'computer';
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(hideToast, (toast.action ? 10 : 5) * SECOND);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, action } = toast;
+  return (
+    <View style={[styles.place, { bottom: insets.bottom + (computer ? SPACE.xl : ABOVE_BARS) }]}>
+      <Row spread style={styles.toast}>
+        <Text color="page" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <TextButton
+            label={action.label}
+            color="page"
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  place: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: 400,
+    minHeight: TARGET.button,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.text,
+  },
+  message: { paddingVertical: SPACE.md },
+}));
