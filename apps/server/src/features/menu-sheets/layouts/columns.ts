@@ -1,0 +1,127 @@
+import { wordKey } from '../cells/words';
+import { unreadable } from '../files/file-limits';
+
+/** Each field's heading in our export, then the other headings that mean it, best first. */
+export const HEADINGS = {
+  rowType: ['Row type'],
+  category: ['Category', 'Reporting category', 'Category name', 'Section', 'Menu section'],
+  name: ['Name', 'Item name', 'Product name', 'Menu item', 'Item', 'Product', 'Dish', 'Title'],
+  price: ['Price', 'Default price', 'Selling price', 'Sell price', 'Unit price', 'Item price'],
+  description: ['Description', 'Item description', 'Details'],
+  optionGroups: ['Option groups'],
+  minSelect: ['Choose at least'],
+  maxSelect: ['Choose at most'],
+  preselected: ['Preselected'],
+  soldOut: ['Sold out'],
+  contains: ['Contains', 'Allergens', 'Allergen', 'Contains allergens'],
+  mayContain: ['May contain'],
+  dietaryTags: ['Dietary tags', 'Dietary'],
+  kilojoules: ['Kilojoules', 'kJ', 'Energy (kJ)', 'Kilojoules (kJ)'],
+  healthRating: ['Healthy Options colour', 'Healthy Options WA colour', 'Healthy Options'],
+  gstFree: ['GST-free'],
+  rewardEligible: ['Reward eligible'],
+  servingHours: ['Category serving hours', 'Serving hours'],
+  size: ['Size'],
+  variation: ['Variation name', 'Variation', 'Variant'],
+
+  // Square
+  token: ['Token'],
+  categories: ['Categories'],
+  archived: ['Archived'],
+  sellable: ['Sellable'],
+  preselectFirst: ['Preselect first variation'],
+
+  // Loyverse
+  handle: ['Handle'],
+  soldByWeight: ['Sold by weight'],
+  includedItem: ['SKU of included item'],
+} as const;
+
+export type Field = keyof typeof HEADINGS;
+
+interface Store {
+  price: number;
+  available: number | undefined;
+}
+
+/** Where things are, by column index. */
+export interface Columns {
+  /** A till's export is Square's or Loyverse's. */
+  source: 'own' | 'till' | 'typed';
+  headings: string[];
+  fields: Partial<Record<Field, number>>;
+  stores: Store[];
+  modifiers: { name: string; index: number }[];
+  optionNames: number[];
+  optionValues: number[];
+  /** Headings in a typed sheet, such as "Large price", that a manager may expect us to read. */
+  otherPrices: string[];
+}
+
+const PRICE_UNIT = /(?<=price)(?:aud|a|each|inc(?:l|luding)?gst)+$/;
+const STORE_PRICE = /^price\s+(\S.*)$/i;
+const MODIFIER = /^modifier(?: set)? ?[-–] ?"?(.+?)"?$/i;
+const LONGEST_HEADING = 200;
+
+/** `undefined` when these cells are not a menu's headings. */
+export function findColumns(cells: readonly string[]): Columns | undefined {
+  const headings = cells.map((cell) => cell.trim().slice(0, LONGEST_HEADING));
+  const keys = headings.map((heading) => wordKey(heading).replace(PRICE_UNIT, ''));
+  const where = (pattern: RegExp): number[] =>
+    keys.flatMap((key, index) => (pattern.test(key) ? [index] : []));
+
+  const fields = findFields(keys);
+  const source = sourceOf(fields);
+  const stores = source === 'till' ? findStores(headings, keys) : [];
+  if (fields.name === undefined || (fields.price === undefined && stores.length === 0)) {
+    return undefined;
+  }
+  for (const index of Object.values(fields)) {
+    if (keys.lastIndexOf(keys[index] ?? '') !== index) {
+      throw unreadable(`Two columns are headed "${headings[index]}". Remove or rename one.`);
+    }
+  }
+  return {
+    source,
+    headings,
+    fields,
+    stores,
+    modifiers: headings.flatMap((heading, index) => {
+      const name = MODIFIER.exec(heading)?.[1];
+      return name === undefined ? [] : [{ name, index }];
+    }),
+    optionNames: where(/^option(name\d|\dname)$/),
+    optionValues: where(/^option(value\d|\dvalue)$/),
+    otherPrices: headings.filter(
+      (heading, index) => source === 'typed' && index !== fields.price && /price/i.test(heading),
+    ),
+  };
+}
+
+function findFields(keys: readonly string[]): Columns['fields'] {
+  return Object.fromEntries(
+    Object.entries(HEADINGS).flatMap(([field, names]) =>
+      names
+        .map((name) => keys.indexOf(wordKey(name)))
+        .filter((index) => index >= 0)
+        .slice(0, 1)
+        .map((index) => [field, index]),
+    ),
+  );
+}
+
+function sourceOf({ rowType, token, handle }: Columns['fields']): Columns['source'] {
+  if (rowType !== undefined) return 'own';
+  return (token ?? handle) === undefined ? 'typed' : 'till';
+}
+
+/** Loyverse has "Price [Shop]" and "Available for sale [Shop]"; Square, "Price Shop" and "Enabled Shop". */
+function findStores(headings: readonly string[], keys: readonly string[]): Store[] {
+  return headings.flatMap((heading, price) => {
+    const store = STORE_PRICE.exec(heading)?.[1];
+    if (store === undefined) return [];
+    const switches = [`availableforsale${wordKey(store)}`, `enabled${wordKey(store)}`];
+    const available = keys.findIndex((key) => switches.includes(key));
+    return [{ price, available: available < 0 ? undefined : available }];
+  });
+}

@@ -1,0 +1,61 @@
+import type { Category } from '@cafe/domain/menu';
+import { DEFAULT_CATEGORY, nameKey, type RatedItem } from '../sheet';
+import { mergeDeclaration, mergeLabels, saidOr } from './changes';
+import type { Match } from './match-items';
+
+const NEW_ITEM = {
+  description: '',
+  imageUrl: null,
+  soldOut: false,
+  gstFree: false,
+  rewardEligible: false,
+  allergens: null,
+  dietaryTags: [],
+  kilojoules: null,
+  healthRating: null,
+} satisfies Partial<RatedItem>;
+
+/** The item as the sheet describes it, and as it was wherever the sheet does not say. */
+export function mergeItem(
+  { said, current }: Match,
+  ids: Pick<RatedItem, 'id' | 'categoryId' | 'optionGroupIds'>,
+): RatedItem {
+  const before = current ?? NEW_ITEM;
+  return {
+    ...before,
+    ...ids,
+    name: said.name,
+    priceCents: said.priceCents,
+    description: said.description ?? before.description,
+    soldOut: said.soldOut ?? before.soldOut,
+    gstFree: said.gstFree ?? before.gstFree,
+    rewardEligible: said.rewardEligible ?? before.rewardEligible,
+    allergens: mergeDeclaration(said.allergens, before.allergens),
+    dietaryTags: mergeLabels(said.dietaryTags, before.dietaryTags),
+    kilojoules: saidOr(said.kilojoules, before.kilojoules),
+    healthRating: saidOr(said.healthRating, before.healthRating),
+  };
+}
+
+/** The cafe's categories by id, which grow and take on serving hours as items are placed in them. */
+export function categoryPlacer(
+  current: readonly Category[],
+  newId: () => string,
+): { categories: Map<string, Category>; place: (match: Match) => string } {
+  const categories = new Map(current.map((category) => [category.id, category]));
+  const idsByName = new Map(current.toReversed().map(({ id, name }) => [nameKey(name), id]));
+
+  function place({ said, current: item }: Match): string {
+    const own = item && categories.get(item.categoryId);
+    const name = said.category ?? own?.name ?? DEFAULT_CATEGORY;
+    const key = nameKey(name);
+    const id = own && nameKey(own.name) === key ? own.id : (idsByName.get(key) ?? newId());
+    const category = categories.get(id) ?? { id, name, servingHours: null };
+    const servingHours = saidOr(said.servingHours, category.servingHours);
+    categories.set(id, { ...category, servingHours });
+    if (!idsByName.has(key)) idsByName.set(key, id);
+    return id;
+  }
+
+  return { categories, place };
+}
