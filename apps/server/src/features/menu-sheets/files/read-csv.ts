@@ -33,7 +33,8 @@ function decode(bytes: Uint8Array): string {
   if (encoding === null) {
     throw unreadable('This is not a CSV or .xlsx file. In Excel, use Save As and choose either.');
   }
-  return iconv.decode(Buffer.from(bytes), encoding);
+  // "UTF-8-SIG" is chardet's name for UTF-8 with a byte-order mark, which iconv drops by itself.
+  return iconv.decode(Buffer.from(bytes), encoding.replace(/-sig$/i, ''));
 }
 
 function showsHeadings(text: string, delimiter: string): boolean {

@@ -58,7 +58,7 @@ export interface Columns {
   otherPrices: string[];
 }
 
-const PRICE_UNIT = /(?<=price)(?:aud|a|each|inc(?:l|luding)?gst)+$/;
+const PRICE_UNIT = /(?<=price)(?:aud|each|inc(?:l|luding)?gst)+$/;
 const STORE_PRICE = /^price\s+(\S.*)$/i;
 const MODIFIER = /^modifier(?: set)? ?[-–] ?"?(.+?)"?$/i;
 const LONGEST_HEADING = 200;
@@ -66,7 +66,9 @@ const LONGEST_HEADING = 200;
 /** `undefined` when these cells are not a menu's headings. */
 export function findColumns(cells: readonly string[]): Columns | undefined {
   const headings = cells.map((cell) => cell.trim().slice(0, LONGEST_HEADING));
-  const keys = headings.map((heading) => wordKey(heading).replace(PRICE_UNIT, ''));
+  const keys = headings.map((heading) =>
+    wordKey(heading.replace(/au?\$/i, '')).replace(PRICE_UNIT, ''),
+  );
   const where = (pattern: RegExp): number[] =>
     keys.flatMap((key, index) => (pattern.test(key) ? [index] : []));
 

@@ -24,7 +24,7 @@ export function readItemDetails(row: Row): ItemDetails {
     kilojoules: readField(row, 'kilojoules', parseKilojoules, null),
     healthRating: readField(row, 'healthRating', parseHealthRating, null),
     gstFree: readField(row, 'gstFree', parseYesNo, false),
-    rewardEligible: readField(row, 'rewardEligible', parseYesNo, false),
+    rewardEligible: readField(row, 'rewardEligible', parseYesNo),
     soldOut: readField(row, 'soldOut', parseYesNo, false),
     servingHours: readField(row, 'servingHours', parseServingHours),
   };

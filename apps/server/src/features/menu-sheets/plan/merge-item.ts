@@ -8,7 +8,7 @@ const NEW_ITEM = {
   imageUrl: null,
   soldOut: false,
   gstFree: false,
-  rewardEligible: false,
+  rewardEligible: true,
   allergens: null,
   dietaryTags: [],
   kilojoules: null,
