@@ -107,6 +107,7 @@ test('no cell can become a formula', async () => {
 test.each([
   ['Oat,0.80', 'Oat,80c', 'not an amount'],
   ['Option,,Oat', 'Option,,Dairy', 'already has that option'],
+  ['Option,,Oat', ',,Oat', 'must be Item, Group or Option'],
   ['Group,,Milk,,,Milk', 'Group,,Milk,,,Milks', 'no Group row'],
   [',1,1,\r\nOption,,Dairy', ',3,3,\r\nOption,,Dairy', 'fewer options'],
   [',1,1,\r\nOption,,Dairy', ',1,0,\r\nOption,,Dairy', 'must be 1 or more'],

@@ -79,7 +79,7 @@ describe('Loyverse', () => {
     const sheet = await read(
       'Handle,Name,Category,Sold by weight,Option 1 name,Option 1 value,Option 2 name,Option 2 value,Cost,SKU of included item,Available for sale [Kiosk],Price [Kiosk],"Modifier - ""Syrup"""',
       'tea,Tea,Drinks,N,Size,Small,Style,Hot,1.00,,Y,4.00,N',
-      'tea,,,,,Large,,Iced,1.00,,Y,5.50,',
+      'TEA,,,,,Large,,Iced,1.00,,Y,5.50,',
       'combo,Combo,Food,N,,,,,3.00,101,Y,12.00,N',
       ',,,,,,,,,102,,,',
       'salad,Salad,Food,Y,,,,,3.00,,Y,30.00,N',

@@ -134,6 +134,13 @@ test('a Size column makes one item with a choice', async () => {
   ]);
 });
 
+test('a sold-out size does not sell out its item', async () => {
+  const { items } = await read('Name,Size,Price,Sold out', 'Tea,Small,4,yes', 'Tea,Large,5,no');
+  expect(items).toMatchObject([
+    { soldOut: undefined, optionGroups: [{ options: [{ soldOut: true }, { soldOut: false }] }] },
+  ]);
+});
+
 test('an allergen given for one variation only is never dropped', async () => {
   const { items, problems } = await read(
     'Name,Variation,Price,Allergens',

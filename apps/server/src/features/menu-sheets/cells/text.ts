@@ -4,6 +4,8 @@ import { BadRow } from './bad-row';
 
 const UNREADABLE = /[^\P{Cc}\t\n\r]|[\p{Surrogate}\uFFFD]/u;
 const HTML_TAG = /<\/?(?:p|br|div|span|b|i|u|em|strong|ul|ol|li|a|h\d)[\s/>]/i;
+/** Ample for a description's words. Unclosed tags take quadratic time to parse. */
+const LONGEST_HTML = 8000;
 const FORMULA = /^'*\s*[=+\-@＝＋－＠]/;
 
 const htmlToText = compile({
@@ -37,7 +39,7 @@ export function parseDescription(text: string, heading: string): string {
 
 /** Tills keep descriptions either as HTML or as plain text, and allow longer ones than we do. */
 export function fitTillDescription(cell: string): { text: string; shortened: boolean } {
-  const text = HTML_TAG.test(cell) ? htmlToText(cell).trim() : cell;
+  const text = HTML_TAG.test(cell) ? htmlToText(cell.slice(0, LONGEST_HTML)).trim() : cell;
   if (text.length <= MAX_DESCRIPTION_LENGTH) return { text, shortened: false };
   const wholeWords = text.slice(0, MAX_DESCRIPTION_LENGTH).replace(/\s+\S*$|.$/u, '');
   return { text: `${wholeWords}…`, shortened: true };

@@ -96,6 +96,12 @@ describe('a whole file is refused', () => {
     );
   });
 
+  test('past 500 columns', async () => {
+    await expect(read(`Name,Price${','.repeat(499)}`)).rejects.toMatchObject(
+      refusal('too_large', '500 columns'),
+    );
+  });
+
   test('when it unpacks past 30 MB', async () => {
     const bytes = zipSync({ 'sheet.xml': new Uint8Array(MAX_UNPACKED_BYTES + 1) }, { level: 1 });
     await expect(readMenuSheet(bytes)).rejects.toMatchObject(refusal('too_large', '30 MB'));

@@ -3,9 +3,11 @@ import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import {
   HEADING_SEARCH_ROWS,
+  LAST_COLUMN,
   LAST_ROW,
   MAX_ROWS,
   MAX_SHEET_BYTES,
+  tooLarge,
   tooManyRows,
   unreadable,
 } from './file-limits';
@@ -73,6 +75,7 @@ function parseLines(text: string, options: Options): Line[] {
     skip_empty_lines: true,
     trim: true,
     on_record: (cells: string[], { records, empty_lines }) => {
+      if (cells.length > LAST_COLUMN) throw tooLarge(`The file has over ${LAST_COLUMN} columns.`);
       if (cells.some(isFilled)) lines.push({ row: records + empty_lines, cells });
       if (lines.length > MAX_ROWS + HEADING_SEARCH_ROWS || records > LAST_ROW) throw tooManyRows();
       return null;

@@ -22,8 +22,6 @@ type Groups = ReadonlyMap<string, SheetGroup | undefined>;
 
 /** Group and Option rows describe each shared group once, and Item rows name them by label. */
 export function readOwnExport(rows: readonly Row[], problems: SheetProblem[]): SheetItem[] {
-  const isGroupPart = (row: Row): boolean =>
-    hasType(row, ROW_TYPES.group) || hasType(row, ROW_TYPES.option);
   const labelled = groupBy(rows.filter(isGroupPart), (row) =>
     nameKey(unescapeFormula(peek(row, 'optionGroups'))),
   );
@@ -35,15 +33,22 @@ export function readOwnExport(rows: readonly Row[], problems: SheetProblem[]): S
     .flatMap((row) => attempt(row, problems, () => readItem(row, groups)) ?? []);
 }
 
+/** A row with a missing or mistyped type is taken for an item only if it has a category. */
+function isGroupPart(row: Row): boolean {
+  if (hasType(row, ROW_TYPES.group) || hasType(row, ROW_TYPES.option)) return true;
+  return !hasType(row, ROW_TYPES.item) && peek(row, 'category') === '';
+}
+
+function checkType(row: Row, type: string): void {
+  if (!hasType(row, type)) throw new BadRow('"Row type" must be Item, Group or Option.');
+}
+
 function hasType(row: Row, type: string): boolean {
   return wordKey(peek(row, 'rowType')) === wordKey(type);
 }
 
 function readItem(row: Row, groups: Groups): SheetItem {
-  const type = textOf(row, 'rowType');
-  if (type !== '' && !hasType(row, ROW_TYPES.item)) {
-    throw new BadRow(`"Row type" is ${quote(type)}. Enter Item, Group or Option.`);
-  }
+  if (textOf(row, 'rowType') !== '') checkType(row, ROW_TYPES.item);
   const labels = textOf(row, 'optionGroups')
     .split(LABEL_SEPARATOR)
     .filter((label) => label.trim() !== '');
@@ -77,10 +82,11 @@ function readGroup(rows: readonly Row[], problems: SheetProblem[]): SheetGroup |
   const options = new Map<string, SheetOption>();
   for (const row of rows.filter((other) => other !== head)) {
     attempt(row, problems, () => {
-      if (!head) throw new BadRow('no Group row has the same label under "Option groups".');
-      if (hasType(row, ROW_TYPES.group)) {
+      if (head && hasType(row, ROW_TYPES.group)) {
         throw new BadRow(`row ${head.row} has the same label under "Option groups".`);
       }
+      checkType(row, ROW_TYPES.option);
+      if (!head) throw new BadRow('no Group row has the same label under "Option groups".');
       const option = readOption(row);
       if (options.has(nameKey(option.name))) throw new BadRow('its group already has that option.');
       options.set(nameKey(option.name), option);

@@ -17,6 +17,7 @@ interface Variation {
   row: Row;
   name: string;
   priceCents: number;
+  soldOut: boolean | undefined;
 }
 
 /** A typed sheet or a till's export: a row for each thing that has a price. */
@@ -32,8 +33,9 @@ function itemOf(row: Row): string | Row {
   const { fields, optionValues } = row.columns;
   const hasVariations = (fields.variation ?? fields.size ?? optionValues[0]) !== undefined;
   if (!hasVariations) return row;
-  const category = peek(row, 'category') || peek(row, 'categories');
-  return peek(row, 'handle') || (peek(row, 'name') ? itemKey(peek(row, 'name'), category) : row);
+  const [handle, name] = [peek(row, 'handle'), peek(row, 'name')];
+  if (handle) return nameKey(handle);
+  return name ? itemKey(name, peek(row, 'category') || peek(row, 'categories')) : row;
 }
 
 function readItem(rows: ItemRows, problems: SheetProblem[]): SheetItem | undefined {
@@ -60,7 +62,12 @@ function readVariations(rows: ItemRows, problems: SheetProblem[]): Variation[] {
     attempt(row, problems, () => {
       if (TOTALS.includes(wordKey(textOf(row, 'name')))) throw new BadRow('it is a total.');
       checkOnSale(row);
-      const variation = { row, name: variationName(row), priceCents: readShopPrice(row) };
+      const variation = {
+        row,
+        name: variationName(row),
+        priceCents: readShopPrice(row),
+        soldOut: readField(row, 'soldOut', parseYesNo),
+      };
       const earlier = variations.get(nameKey(variation.name));
       if (earlier) throw new BadRow(`it repeats row ${earlier.row.row}.`);
       if (variations.size === MAX_OPTIONS_PER_GROUP) {
@@ -88,8 +95,16 @@ function describeItem(
   checkSameLabels(details, variations);
   const priceCents = Math.min(...variations.map((variation) => variation.priceCents));
   const varies = new Set(rows.map((row) => nameKey(variationLabel(row)))).size > 1;
-  const optionGroups = varies ? [chooseOne(first, variations, priceCents)] : [];
-  if (first.columns.source !== 'till') return { ...details, priceCents, optionGroups };
+  // With variations, it is the options that sell out.
+  const item = varies
+    ? {
+        ...details,
+        priceCents,
+        optionGroups: [chooseOne(first, variations, priceCents)],
+        soldOut: undefined,
+      }
+    : { ...details, priceCents, optionGroups: [] };
+  if (first.columns.source !== 'till') return item;
 
   const { description, notes } = readTillExtras(first);
   const note = (row: Row, words: string): void => {
@@ -99,7 +114,7 @@ function describeItem(
   for (const { row, name } of variations.filter((variation) => variation.priceCents === 0)) {
     note(row, `costs $0.00${varies ? ` as ${quote(name)}` : ''}. Check that it should be free.`);
   }
-  return { ...details, description, priceCents, optionGroups };
+  return { ...item, description };
 }
 
 function variationLabel(row: Row): string {
@@ -131,6 +146,7 @@ function chooseOne(first: Row, variations: readonly Variation[], baseCents: numb
       name: variation.name,
       priceDeltaCents: variation.priceCents - baseCents,
       preselected: preselectFirst && variation.row === first,
+      soldOut: variation.soldOut,
     })),
   };
 }
