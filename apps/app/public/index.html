@@ -4,23 +4,52 @@
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content">
     <meta name="color-scheme" content="light dark">
+    <meta name="description" content="Order ahead from the hospital's cafes, and skip the queue.">
+    <meta name="theme-color" content="#faf7f2" media="(prefers-color-scheme: light)">
+    <meta name="theme-color" content="#121614" media="(prefers-color-scheme: dark)">
     <title>Hospital Cafes</title>
+    <link rel="manifest" href="/manifest.webmanifest">
+    <link rel="icon" href="/icon.svg">
+    <link rel="apple-touch-icon" href="/icon-192.png">
     <link rel="preload" href="/fonts/figtree.woff2" as="font" type="font/woff2" crossorigin>
     <style>
       @font-face { font-family: Figtree; font-weight: 300 900; font-display: swap; src: url("/fonts/figtree.woff2") format("woff2"); }
-      :root { --page: #faf7f2; --text: #1e2622; }
-      @media (prefers-color-scheme: dark) { :root { --page: #121614; --text: #f1eee7; } }
+      :root { --page: #faf7f2; --text: #1e2622; --muted: #57625c; --primary: #14573f; --tint: #ece7dd; }
+      @media (prefers-color-scheme: dark) { :root { --page: #121614; --text: #f1eee7; --muted: #aab4ae; --primary: #86d3ac; --tint: #2b332f; } }
       html, body, #root { height: 100%; margin: 0; }
       body { overflow: hidden; background: var(--page); }
       #root { display: flex; }
       :focus-visible:not(input, textarea) { outline: 2px solid var(--text); outline-offset: 2px; box-shadow: 0 0 0 2px var(--page); }
       [tabindex="-1"]:focus-visible:not(input, textarea) { outline: none; box-shadow: none; }
       #announcements { position: absolute; top: 0; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }
+
+      /* The Welcome screen's layout, painted before the code arrives. */
+      #splash { position: fixed; inset: 0; display: flex; padding: 16px; background: var(--page); color: var(--text); font: 1rem / 1.375rem Figtree, system-ui, sans-serif; text-align: center; }
+      #splash > div { display: grid; grid-template: 1fr 54px 54px / 1fr 1fr; gap: 12px; width: 100%; max-width: 400px; height: 100%; max-height: 812px; margin: auto; }
+      #splash > div > div { border-radius: 14px; background: var(--tint); }
+      #splash > div > :nth-child(-n + 2) { grid-column: span 2; }
+      #splash section { display: grid; gap: 12px; place-content: center; justify-items: center; }
+      #splash img { margin-bottom: 12px; border-radius: 36px; }
+      #splash p { margin: 0; }
+      .brand { color: var(--primary); font-size: 1.1875rem; font-weight: 700; line-height: 1.5625rem; }
+      .headline { font-size: 1.75rem; font-weight: 800; line-height: 2.125rem; letter-spacing: -0.4px; }
+      .pitch { color: var(--muted); }
     </style>
   </head>
   <body>
-    <noscript>Turn on JavaScript to order from the cafes.</noscript>
     <div id="root"></div>
+    <div id="splash">
+      <div>
+        <section>
+          <img src="/icon.svg" alt="" width="144" height="144">
+          <p class="brand">Hospital Cafes</p>
+          <p class="headline">Order ahead, skip the queue</p>
+          <p class="pitch">Pay from wherever you are, and collect when it is ready. You do not need an account.</p>
+          <noscript>Turn on JavaScript to order.</noscript>
+        </section>
+        <div></div><div></div><div></div>
+      </div>
+    </div>
     <div id="announcements" aria-live="polite"></div>
   </body>
 </html>

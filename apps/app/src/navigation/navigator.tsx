@@ -7,8 +7,10 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactElement, Suspense, useState } from 'react';
+import { type ComponentType, type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
 import { hideSplash } from '../platform/lifecycle';
+import { watchReleases } from '../platform/releases';
 import { CrashBoundary } from '../ui/crash-boundary';
 import { Loading } from '../ui/states';
 import { useBreakpoint, useColors } from '../ui/theme';
@@ -28,14 +30,33 @@ const NO_PARAMS = {};
 
 type Loader = () => Promise<ComponentType<{ params: object }>>;
 
+/** Fetched in this order once the first screen shows, so that an order never waits for code. */
+const ORDERING_PATH: ScreenName[] = ['PickupTime', 'Menu', 'Item', 'Checkout', 'OrderStatus'];
+
+const preloads = new Map<ScreenName, () => Promise<unknown>>();
+const releases = watchReleases(() => currentRoute()?.reloadable === true);
+
+async function preloadOrderingPath(): Promise<void> {
+  for (const name of ORDERING_PATH) await preloads.get(name)?.();
+}
+
+/** Keeps the splash up until the first screen has its code. A failure shows on the screen itself. */
+async function finishOpening(): Promise<void> {
+  const first = navigationRef.getCurrentRoute()?.name as ScreenName;
+  await preloads
+    .get(first)?.()
+    .catch(() => undefined);
+  requestAnimationFrame(hideSplash);
+  if (Platform.OS === 'web') await preloadOrderingPath().catch(() => undefined);
+}
+
 function stackScreen(name: ScreenName): ReactElement {
-  const Content = lazyComponent(SCREENS[name] as Loader);
+  const { Component: Content, preload } = lazyComponent(SCREENS[name] as Loader, <Loading />);
+  preloads.set(name, preload);
   function Routed({ route }: { route: RouteProp<ParamListBase> }): ReactElement {
     return (
       <CrashBoundary>
-        <Suspense fallback={<Loading />}>
-          <Content params={route.params ?? NO_PARAMS} />
-        </Suspense>
+        <Content params={route.params ?? NO_PARAMS} />
       </CrashBoundary>
     );
   }
@@ -54,15 +75,19 @@ function tabScreen(tab: TabName): ReactElement {
 const tabScreens = TAB_NAMES.filter((tab) => screensIn(tab).length > 0).map(tabScreen);
 const coveringScreens = screensIn().map(stackScreen);
 const watchers = Object.entries(WATCHERS).map(([name, load]) => {
-  const Watcher = lazyComponent(load);
-  return <Watcher key={name} />;
+  const Watcher = lazyComponent(load).Component;
+  return (
+    <CrashBoundary key={name} silent>
+      <Watcher />
+    </CrashBoundary>
+  );
 });
 
 function TabNavigator(): ReactElement {
   const computer = useBreakpoint() === 'computer';
   return (
     <Tabs.Navigator
-      backBehavior="history"
+      backBehavior="fullHistory"
       screenOptions={NO_HEADER}
       tabBar={({ state }) => !computer && <BottomBar current={state.routes[state.index]?.name} />}
     >
@@ -85,18 +110,19 @@ export function Navigator(): ReactElement {
       documentTitle={{ formatter: (options) => `${options?.title ?? 'Order'} · Hospital Cafes` }}
       onReady={() => {
         setRoute(currentRoute());
-        hideSplash();
+        void finishOpening();
       }}
-      onStateChange={() => setRoute(currentRoute())}
+      onStateChange={() => {
+        setRoute(currentRoute());
+        releases.onScreenChange();
+      }}
     >
       {computer && route && !route.bare && <TopBar current={route.tab} />}
       <Stack.Navigator screenOptions={NO_HEADER}>
         {coveringScreens}
         <Stack.Screen name="Tabs" component={TabNavigator} />
       </Stack.Navigator>
-      <CrashBoundary silent>
-        <Suspense>{watchers}</Suspense>
-      </CrashBoundary>
+      {route && watchers}
     </NavigationContainer>
   );
 }

@@ -9,13 +9,15 @@ export interface Route {
   tab?: TabName;
   /** Hides a computer's top bar too. */
   bare?: true;
+  /** Holds nothing that a reload would lose, so the website may move to a new release here. */
+  reloadable?: true;
 }
 
 const TABLE = {
-  Welcome: { path: '', title: 'Welcome', bare: true },
-  PickupTime: { path: 'order', title: 'Pickup time', tab: 'Order' },
+  Welcome: { path: '', title: 'Welcome', bare: true, reloadable: true },
+  PickupTime: { path: 'order', title: 'Pickup time', tab: 'Order', reloadable: true },
   ChangeTime: { path: 'pickup-time', title: 'Change pickup time' },
-  Menu: { path: 'cafes/:cafeId', title: 'Menu', tab: 'Order' },
+  Menu: { path: 'cafes/:cafeId', title: 'Menu', tab: 'Order', reloadable: true },
   Item: { path: 'cafes/:cafeId/items/:itemId', title: 'Item' },
   Allergens: { path: 'allergens', title: 'Allergens I avoid' },
 
@@ -41,6 +43,7 @@ const TABLE = {
 
 /** What a screen may be given after the `?`, beyond the parts of its path. */
 interface QueryParams {
+  ChangeTime: { cafe?: string };
   /** The cart line to edit. */
   Item: { line?: string };
   Staff: { cafe?: string };

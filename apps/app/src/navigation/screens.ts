@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { WelcomeScreen } from '../features/welcome/welcome-screen';
 import type { ScreenName, ScreenProps } from './routes';
 
 type Screens = { [Name in ScreenName]?: () => Promise<ComponentType<ScreenProps<Name>>> };
@@ -6,7 +7,12 @@ type Screens = { [Name in ScreenName]?: () => Promise<ComponentType<ScreenProps<
 /** The code behind each route. The website fetches each screen when it is first needed. */
 export const SCREENS: Screens = {
   // Browsing
-  Welcome: async () => (await import('../features/welcome/welcome-screen')).WelcomeScreen,
+  Welcome: async () => WelcomeScreen,
+  PickupTime: async () => (await import('../features/pickup/pickup-screen')).PickupTimeScreen,
+  ChangeTime: async () => (await import('../features/pickup/pickup-screen')).ChangeTimeScreen,
+  Menu: async () => (await import('./menu-route')).MenuRoute,
+  Item: async () => (await import('../features/menu/item-screen')).ItemScreen,
+  Allergens: async () => (await import('../features/menu/allergens-screen')).AllergensScreen,
   NotFound: async () => (await import('../features/welcome/not-found-screen')).NotFoundScreen,
 
   // Paying and tracking

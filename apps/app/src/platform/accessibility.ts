@@ -1,4 +1,7 @@
-import { AccessibilityInfo, type HostInstance, type Role } from 'react-native';
+import { AccessibilityInfo, type HostInstance, type Role, type ScrollView } from 'react-native';
+
+/** Clears the status bar, which a screen with a picture on top scrolls under. */
+const HEADROOM = 72;
 
 /** Has a screen reader say something without moving its focus. */
 export function announce(message: string): void {
@@ -7,6 +10,17 @@ export function announce(message: string): void {
 
 export function moveFocusTo(target: HostInstance | null): void {
   if (target) AccessibilityInfo.sendAccessibilityEvent(target, 'focus');
+}
+
+/** Scrolls a part of a form into view, and takes a screen reader there. */
+export function reveal(target: HostInstance | null | undefined, scroll: ScrollView | null): void {
+  const frame = scroll?.getNativeScrollRef();
+  if (!target || !frame) return;
+  target.measureLayout(frame, async (_x, y) => {
+    const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
+    scroll?.scrollTo({ y: Math.max(0, y - HEADROOM), animated });
+  });
+  moveFocusTo(target);
 }
 
 /** Props that tie a field to the hint or error shown beside it. */

@@ -29,6 +29,12 @@ export function moveFocusTo(target: HTMLElement | null): void {
   target.focus({ preventScroll: true });
 }
 
+export function reveal(target: HTMLElement | null | undefined): void {
+  const still = matchMedia('(prefers-reduced-motion: reduce)').matches;
+  moveFocusTo(target?.querySelector('[tabindex="0"]') ?? null);
+  target?.scrollIntoView({ block: 'center', behavior: still ? 'instant' : 'smooth' });
+}
+
 export function describedBy(id: string, _words: string, invalid: boolean): object {
   return { 'aria-describedby': id, 'aria-invalid': invalid };
 }

@@ -5,13 +5,16 @@ import { api } from './api';
 import { useLive } from './live';
 import { queryClient } from './query-cache';
 
+type Listing = Reply<'GET /api/cafes'>;
+
 const queryKey = ['cafes'];
+const queryFn = (): Promise<Listing> => api('GET /api/cafes');
 
 /** Waits and slots move with the clock, which sends no event, so this also polls. */
-export function useCafes(): UseQueryResult<Reply<'GET /api/cafes'>> {
+export function useCafes(): UseQueryResult<Listing> {
   const query = useQuery({
     queryKey,
-    queryFn: () => api('GET /api/cafes'),
+    queryFn,
     refetchInterval: 30 * SECOND,
   });
   useLive(query.data?.topic, refreshCafes);
@@ -20,4 +23,13 @@ export function useCafes(): UseQueryResult<Reply<'GET /api/cafes'>> {
 
 export function refreshCafes(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey });
+}
+
+export function prefetchCafes(): void {
+  void queryClient.prefetchQuery({ queryKey, queryFn });
+}
+
+export function cafeName(cafeId: string | null): string {
+  const cafes = queryClient.getQueryData<Listing>(queryKey)?.cafes;
+  return cafes?.find(({ id }) => id === cafeId)?.name ?? 'another cafe';
 }

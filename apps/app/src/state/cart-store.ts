@@ -25,6 +25,11 @@ export const useCartStore = createDeviceStore<CartState>('person', 'cart', {
   lines: [],
 });
 
+export function wouldClearCart(cafeId: string): boolean {
+  const cart = useCartStore.getState();
+  return cart.cafeId !== cafeId && cart.lines.length > 0;
+}
+
 /** A cart holds one cafe's items, so another cafe empties it. Ask first. */
 export function choosePickup(cafeId: string, pickup: PickupChoice): void {
   useCartStore.setState((cart) => ({

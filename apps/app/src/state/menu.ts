@@ -27,6 +27,10 @@ export async function fetchMenu(cafeId: string): Promise<IndexedMenu> {
   );
 }
 
+export function prefetchMenu(cafeId: string): void {
+  void queryClient.prefetchQuery({ queryKey: ['menu', cafeId], queryFn: () => getMenu(cafeId) });
+}
+
 function getMenu(cafeId: string): Promise<CafeMenu> {
   return api('GET /api/cafes/:cafeId/menu', { params: { cafeId } });
 }

@@ -11,12 +11,16 @@ export interface PickupView {
   minuteOfDay: number | null;
 }
 
+export function isOffered(choice: PickupChoice, cafe: Cafe): boolean {
+  if (choice.mode === 'asap') return cafe.asap.available;
+  return cafe.slots.some((slot) => slot.at === choice.at.at);
+}
+
 /** Sets a choice against what the cafe offers now. */
 export function viewPickup(choice: PickupChoice, cafe: Cafe, now: Moment): PickupView {
   if (choice.mode === 'scheduled') {
-    const offered = cafe.slots.some((slot) => slot.at === choice.at.at);
     const label = describeMoment(choice.at, now);
-    const problem = offered ? null : `${label} is no longer available.`;
+    const problem = isOffered(choice, cafe) ? null : `${label} is no longer available.`;
     return { label, problem, minuteOfDay: choice.at.minuteOfDay };
   }
   const { asap } = cafe;

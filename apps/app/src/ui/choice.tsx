@@ -15,6 +15,8 @@ interface ChoiceRowProps {
   kind: Kind;
   label: string;
   detail?: string;
+  /** Stands out under the label. */
+  warning?: string;
   /** A price or a badge at the far end. */
   trailing?: ReactNode;
   checked: boolean;
@@ -24,7 +26,7 @@ interface ChoiceRowProps {
 
 /** A radio, checkbox or switch whose whole row is the target. */
 export function ChoiceRow(props: ChoiceRowProps): ReactElement {
-  const { kind, label, detail, trailing, checked, ...rest } = props;
+  const { kind, label, detail, warning, trailing, checked, ...rest } = props;
   const styles = useStyles();
   const mark = <ChoiceMark kind={kind} checked={checked} />;
   return (
@@ -35,6 +37,11 @@ export function ChoiceRow(props: ChoiceRowProps): ReactElement {
         {detail ? (
           <Text variant="small" color="muted">
             {detail}
+          </Text>
+        ) : null}
+        {warning ? (
+          <Text variant="smallStrong" color="danger">
+            {warning}
           </Text>
         ) : null}
       </Stack>
@@ -66,12 +73,20 @@ interface ChoiceGroupProps extends ViewProps {
   kind: 'radio' | 'checkbox';
   /** A card of `ChoiceRow`s, a wrapping row of `Chip`s, or a bare stack. */
   layout?: 'rows' | 'chips' | 'stack';
+  invalid?: boolean;
 }
 
-export function ChoiceGroup({ label, kind, layout, ...rest }: ChoiceGroupProps): ReactElement {
-  const group: ViewProps = { role: kind === 'radio' ? 'radiogroup' : 'group', 'aria-label': label };
+export function ChoiceGroup(props: ChoiceGroupProps): ReactElement {
+  const { label, kind, layout, invalid, ...rest } = props;
+  const styles = useStyles();
+  const group: ViewProps = {
+    role: kind === 'radio' ? 'radiogroup' : 'group',
+    'aria-label': label,
+    ...(invalid && kind === 'radio' && { 'aria-invalid': true }),
+  };
   if (layout === 'chips') return <Row gap="sm" wrap {...group} {...rest} />;
-  return layout === 'stack' ? <Stack {...group} {...rest} /> : <RowsCard {...group} {...rest} />;
+  if (layout === 'stack') return <Stack {...group} {...rest} />;
+  return <RowsCard {...group} {...rest} style={[invalid && styles.invalid, rest.style]} />;
 }
 
 const useStyles = makeStyles((colors) => ({
@@ -83,6 +98,7 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: SPACE.sm,
     borderRadius: SPACE.xs,
   },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   mark: {
     width: 24,
     height: 24,

@@ -1,23 +1,50 @@
-import type { ReactElement } from 'react';
-import { go } from '../../navigation/go';
+import { useFocusEffect } from '@react-navigation/native';
+import { Image } from 'expo-image';
+import { type ReactElement, useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import { go, replace } from '../../navigation/go';
+import { APP_MARK } from '../../platform/app-mark';
+import { prefetchCafes } from '../../state/cafes';
+import { useUser } from '../../state/session';
 import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
-import { Screen } from '../../ui/screen';
+import { Row, Stack } from '../../ui/layout';
+import { Screen, ScreenTitle } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { SPACE } from '../../ui/tokens';
 
-export function WelcomeScreen(): ReactElement {
-  const footer = (
-    <>
-      <Button label="Continue as guest" onPress={() => go('PickupTime')} />
-      <Row gap="sm">
-        <Button label="Sign in" variant="secondary" grow onPress={() => go('SignIn')} />
-        <Button label="Register" variant="secondary" grow onPress={() => go('Register')} />
-      </Row>
-    </>
+/** `public/index.html` paints this layout before the code arrives. Change the two together. */
+export function WelcomeScreen(): ReactElement | null {
+  const signedIn = useUser() !== null;
+  useFocusEffect(
+    useCallback(() => (signedIn ? replace('PickupTime') : prefetchCafes()), [signedIn]),
   );
+
+  if (signedIn) return null;
   return (
-    <Screen title="Order ahead. Skip the queue." footer={footer}>
-      <Text color="muted">Order and pay from wherever you are, then collect when it is ready.</Text>
+    <Screen>
+      <Stack style={styles.page}>
+        <Stack align="center" style={styles.pitch}>
+          <Image source={APP_MARK} alt="" style={styles.mark} />
+          <Text variant="heading" color="primary">
+            Hospital Cafes
+          </Text>
+          <ScreenTitle centred>Order ahead, skip the queue</ScreenTitle>
+          <Text color="muted" centred>
+            Pay from wherever you are, and collect when it is ready. You do not need an account.
+          </Text>
+        </Stack>
+        <Button label="Continue as guest" onPress={() => go('PickupTime')} />
+        <Row>
+          <Button label="Sign in" variant="secondary" grow onPress={() => go('SignIn')} />
+          <Button label="Register" variant="secondary" grow onPress={() => go('Register')} />
+        </Row>
+      </Stack>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, width: '100%', maxWidth: 400, maxHeight: 812, margin: 'auto' },
+  pitch: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.xl },
+  mark: { width: 144, height: 144, borderRadius: 36, marginBottom: SPACE.md },
+});

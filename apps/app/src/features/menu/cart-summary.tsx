@@ -1,0 +1,119 @@
+import { formatMoney } from '@cafe/domain/money';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { go } from '../../navigation/go';
+import { announce } from '../../platform/accessibility';
+import { type Cart, type CartEntry, useCart } from '../../state/cart';
+import { removeLine } from '../../state/cart-store';
+import type { PickupView } from '../../state/pickup';
+import { Button, TextButton } from '../../ui/button';
+import { Card, Divided } from '../../ui/card';
+import { Row } from '../../ui/layout';
+import { LineRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { EmptyState } from '../../ui/states';
+import { Heading } from '../../ui/text';
+import { FieldError } from '../../ui/text-field';
+import { SPACE } from '../../ui/tokens';
+import { PickupLine } from './menu-header';
+
+export function CartBar(): ReactElement {
+  const cart = useCart();
+  const count = `${cart.itemCount} ${cart.itemCount === 1 ? 'item' : 'items'}`;
+  return (
+    <Button
+      label={`View cart · ${count}`}
+      trailing={totalOf(cart)}
+      onPress={() => go('Checkout')}
+    />
+  );
+}
+
+interface OrderPanelProps {
+  cafeId: string;
+  pickup: PickupView | undefined;
+}
+
+export function OrderPanel({ cafeId, pickup }: OrderPanelProps): ReactElement {
+  const cart = useCart();
+  const { cafe, entries } = cart;
+  return (
+    <Card role="region" aria-label="Your order" style={styles.panel}>
+      <Heading>Your order</Heading>
+      {entries.length > 0 && cafe && cafe.id !== cafeId ? (
+        <Notice message={`These items are from ${cafe.name}.`} />
+      ) : (
+        <PickupLine cafeId={cafeId} pickup={pickup} />
+      )}
+      {entries.length === 0 ? (
+        <EmptyState
+          icon={ShoppingBag}
+          title="Nothing here yet"
+          message="Choose something from the menu."
+        />
+      ) : (
+        <>
+          <ScrollView>
+            <Divided>
+              {entries.map((entry) => (
+                <PanelLine key={entry.line.id} cafeId={cafe?.id ?? cafeId} entry={entry} />
+              ))}
+            </Divided>
+          </ScrollView>
+          <Button label="Checkout" trailing={totalOf(cart)} onPress={() => go('Checkout')} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function PanelLine({ cafeId, entry }: { cafeId: string; entry: CartEntry }): ReactElement {
+  const { line, resolved, problems } = entry;
+  const name = resolved?.entry.item.name ?? line.name;
+  const remove = (): void => {
+    removeLine(line.id);
+    announce(`${name} removed`);
+  };
+  return (
+    <LineRow
+      quantity={line.quantity}
+      name={name}
+      options={resolved?.options.map((option) => option.name) ?? []}
+      note={line.note}
+      price={resolved ? formatMoney(resolved.totalCents) : undefined}
+    >
+      {problems.map(({ message }) => (
+        <FieldError key={message} message={message} />
+      ))}
+      <Row style={styles.actions}>
+        {resolved && (
+          <TextButton
+            label="Edit"
+            aria-label={`Edit ${name}`}
+            variant="smallStrong"
+            onPress={() => go('Item', { cafeId, itemId: line.itemId, line: line.id })}
+            style={styles.action}
+          />
+        )}
+        <TextButton
+          label="Remove"
+          aria-label={`Remove ${name}`}
+          variant="smallStrong"
+          color="muted"
+          onPress={remove}
+        />
+      </Row>
+    </LineRow>
+  );
+}
+
+function totalOf({ loaded, subtotalCents }: Cart): string | undefined {
+  return loaded ? formatMoney(subtotalCents) : undefined;
+}
+
+const styles = StyleSheet.create({
+  panel: { width: 340, gap: SPACE.xs, marginVertical: SPACE.xl, marginRight: SPACE.lg },
+  actions: { marginBottom: -SPACE.md },
+  action: { justifyContent: 'flex-start' },
+});

@@ -1,0 +1,28 @@
+import type { MenuEntry, OptionGroup } from '@cafe/domain/menu';
+import type { NamedLine } from '../../state/cart-store';
+
+/** One of the item, with only what the cafe preselects and still has. */
+export function freshLine({ item, groups }: MenuEntry): NamedLine {
+  const optionIds = groups
+    .flatMap(({ options }) => options)
+    .filter(({ preselected, soldOut }) => preselected && !soldOut)
+    .map(({ id }) => id);
+  return { itemId: item.id, name: item.name, optionIds, quantity: 1, note: '', allergyAlert: [] };
+}
+
+/** Leaves out choices that have left the menu, which would have no control to untick them. */
+export function stillOffered({ groups }: MenuEntry, optionIds: readonly string[]): string[] {
+  return optionIds.filter((id) => groups.some((group) => holds(group, id)));
+}
+
+/** A single choice replaces its group's last. Choosing again unticks, unless one is required. */
+export function toggleOption(group: OptionGroup, chosen: readonly string[], id: string): string[] {
+  const single = group.maxSelect === 1;
+  const others = chosen.filter((each) => (single ? !holds(group, each) : each !== id));
+  const unticks = chosen.includes(id) && !(single && group.minSelect > 0);
+  return unticks ? others : [...others, id];
+}
+
+function holds(group: OptionGroup, optionId: string): boolean {
+  return group.options.some(({ id }) => id === optionId);
+}

@@ -1,0 +1,78 @@
+import {
+  ALLERGENS,
+  type Allergen,
+  type AllergenWarning,
+  allergenLabel,
+  describeWarning,
+  warningFor,
+} from '@cafe/domain/allergens';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { type ReactElement, useState } from 'react';
+import { useAvoidedAllergens } from '../../state/preferences';
+import { Button } from '../../ui/button';
+import { RowsCard } from '../../ui/card';
+import { Dialog } from '../../ui/dialog';
+import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { TickChips } from './tick-chips';
+
+export function AllergenNotice({ warning }: { warning: AllergenWarning }): ReactElement | null {
+  const concern = warningFor(useAvoidedAllergens(), warning);
+  const [first, ...rest] = describeWarning(warning);
+  if (!first) return null;
+  const avoided = concern ? [...concern.contains, ...concern.mayContain] : [];
+  if (avoided.length === 0) {
+    return <Notice tone={concern ? 'danger' : 'warning'} title={first} message={rest.join(' ')} />;
+  }
+  const title = `You avoid ${avoided.map(allergenLabel).join(', ')}`;
+  return <Notice tone="danger" title={title} message={[first, ...rest].join(' ')} />;
+}
+
+interface AllergyAlertProps {
+  alert: Allergen[];
+  onChange: (alert: Allergen[]) => void;
+}
+
+export function AllergyAlert({ alert, onChange }: AllergyAlertProps): ReactElement {
+  const avoided = useAvoidedAllergens();
+  const [draft, setDraft] = useState<Allergen[] | null>(null);
+  const set = alert.length > 0;
+  const save = (ticked: Allergen[]): void => {
+    onChange(ticked);
+    setDraft(null);
+  };
+  return (
+    <>
+      <RowsCard>
+        <ListRow
+          icon={ShieldAlert}
+          title={
+            set ? `Allergy alert: ${alert.map(allergenLabel).join(', ')}` : 'Add an allergy alert'
+          }
+          detail={set ? 'The cafe sees this on your order' : 'Optional'}
+          onPress={() => setDraft(set ? alert : avoided)}
+        />
+      </RowsCard>
+      {draft && (
+        <Dialog
+          title="Allergy alert"
+          onClose={() => setDraft(null)}
+          footer={<Button label="Save alert" onPress={() => save(draft)} />}
+        >
+          <Text color="muted">
+            Staff see this before they start. They cannot promise that any item is free of an
+            allergen.
+          </Text>
+          <TickChips
+            label="Allergens"
+            all={ALLERGENS}
+            describe={allergenLabel}
+            ticked={draft}
+            onChange={setDraft}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

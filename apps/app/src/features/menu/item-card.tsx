@@ -1,0 +1,84 @@
+import { type Allergen, combineDeclarations, warningFor } from '@cafe/domain/allergens';
+import type { MenuItem } from '@cafe/domain/menu';
+import { formatMoney, sum } from '@cafe/domain/money';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { go } from '../../navigation/go';
+import { skipWhenOffscreen } from '../../platform/long-list';
+import { useCartStore } from '../../state/cart-store';
+import { AllergenNote } from '../../ui/allergens';
+import { Badge } from '../../ui/badge';
+import { Row, Stack } from '../../ui/layout';
+import { Tappable } from '../../ui/tappable';
+import { Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme';
+import { RADIUS, SPACE } from '../../ui/tokens';
+import { ItemPicture } from './item-picture';
+
+const PICTURE = 76;
+const PADDING = 10;
+
+interface ItemCardProps {
+  cafeId: string;
+  item: MenuItem;
+  avoided: readonly Allergen[];
+  served: boolean;
+  /** Two to a row. */
+  paired: boolean;
+}
+
+export const ItemCard = memo(function ItemCard(props: ItemCardProps): ReactElement {
+  const { cafeId, item, avoided, served, paired } = props;
+  const styles = useStyles();
+  const inCart = useCartStore(({ lines }) =>
+    sum(lines.map((line) => (line.itemId === item.id ? line.quantity : 0))),
+  );
+  const warning = warningFor(avoided, combineDeclarations([item.allergens]));
+  return (
+    <View style={[styles.cell, paired && styles.half]}>
+      <Tappable onPress={() => go('Item', { cafeId, itemId: item.id })} style={styles.card}>
+        <ItemPicture
+          url={item.imageUrl}
+          size="small"
+          style={[styles.picture, (item.soldOut || !served) && styles.faded]}
+        />
+        <Stack gap="none" grow>
+          <Text variant="strong">{item.name}</Text>
+          {item.description !== '' && (
+            <Text variant="small" color="muted" numberOfLines={2}>
+              {item.description}
+            </Text>
+          )}
+          <Row gap="sm" wrap style={styles.price}>
+            <Text variant="strong" figures>
+              {formatMoney(item.priceCents)}
+            </Text>
+            {item.soldOut && <Badge label="Sold out" />}
+            {!item.soldOut && !served && <Badge label="Not at this time" />}
+            {inCart > 0 && <Badge tone="primary" label={`${inCart} in cart`} />}
+          </Row>
+          {warning && <AllergenNote warning={warning} avoided={avoided} />}
+        </Stack>
+      </Tappable>
+    </View>
+  );
+});
+
+const useStyles = makeStyles((colors) => ({
+  cell: { width: '100%', padding: SPACE.md / 2, ...skipWhenOffscreen(PICTURE + 2 * (PADDING + 1)) },
+  half: { width: '50%' },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: PADDING,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.card,
+  },
+  picture: { width: PICTURE, height: PICTURE, borderRadius: RADIUS.picture },
+  faded: { opacity: 0.45 },
+  price: { minHeight: 26, rowGap: 0 },
+}));

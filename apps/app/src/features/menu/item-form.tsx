@@ -1,0 +1,174 @@
+import {
+  checkLine,
+  lineAllergens,
+  MAX_NOTE_LENGTH,
+  MAX_QUANTITY,
+  resolveLine,
+} from '@cafe/domain/cart';
+import type { MenuEntry } from '@cafe/domain/menu';
+import { formatMoney } from '@cafe/domain/money';
+import { type ReactElement, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, type TextInput, View } from 'react-native';
+import { go } from '../../navigation/go';
+import { announce, reveal } from '../../platform/accessibility';
+import { type NamedLine, removeLine, type StoredLine } from '../../state/cart-store';
+import { Button, TextButton } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Stepper } from '../../ui/stepper';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { useBreakpoint } from '../../ui/theme';
+import { SPACE } from '../../ui/tokens';
+import { freshLine, stillOffered, toggleOption } from './choices';
+import { AllergenNotice, AllergyAlert } from './item-allergens';
+import { ItemFacts, ItemHero } from './item-intro';
+import { OptionChoices } from './option-group';
+import { saveLine } from './save-line';
+import { useCafeVisit } from './use-cafe-visit';
+
+interface ItemFormProps {
+  cafeId: string;
+  entry: MenuEntry;
+  editing: StoredLine | undefined;
+  onDone: () => void;
+}
+
+export function ItemForm({ cafeId, entry, editing, onDone }: ItemFormProps): ReactElement {
+  const { item, groups } = entry;
+  const computer = useBreakpoint() === 'computer';
+  const { pickup } = useCafeVisit(cafeId);
+  const [draft, setDraft] = useState<NamedLine>(() => editing ?? freshLine(entry));
+  const [tried, setTried] = useState(false);
+  const saving = useRef(false);
+  const scroll = useRef<ScrollView>(null);
+  const note = useRef<TextInput>(null);
+  const groupViews = useRef(new Map<string, View | null>());
+
+  const menu = new Map([[item.id, entry]]);
+  const line = {
+    ...draft,
+    note: draft.note.trim(),
+    optionIds: stillOffered(entry, draft.optionIds),
+  };
+  const resolved = resolveLine(menu, line);
+  const problems = checkLine(menu, line, pickup?.minuteOfDay ?? null);
+  const messageFor = (code: string): string | undefined =>
+    problems.find((problem) => problem.code === code)?.message;
+  const notServed = messageFor('item_not_served');
+  const change = (part: Partial<NamedLine>): void => setDraft((before) => ({ ...before, ...part }));
+
+  const submit = async (): Promise<void> => {
+    const [problem] = problems;
+    if (problem) {
+      setTried(true);
+      if (problem.code === 'note_too_long') note.current?.focus();
+      else if (problem.groupId) reveal(groupViews.current.get(problem.groupId), scroll.current);
+      else scroll.current?.scrollTo({ y: 0, animated: false });
+      return announce(problem.message);
+    }
+    // A double tap must not add the line twice.
+    if (saving.current) return;
+    saving.current = true;
+    saving.current = await saveLine(cafeId, line, editing?.id);
+    if (saving.current) onDone();
+  };
+
+  const hero = <ItemHero item={item} onBack={onDone} />;
+  const actions = (
+    <Row wrap style={computer && styles.half}>
+      <Stepper
+        label="quantity"
+        value={draft.quantity}
+        min={1}
+        max={MAX_QUANTITY}
+        onChange={(quantity) => change({ quantity })}
+      />
+      <Button
+        label={editing ? 'Update cart' : 'Add to cart'}
+        trailing={formatMoney(resolved?.totalCents ?? 0)}
+        disabled={item.soldOut}
+        onPress={submit}
+        style={styles.add}
+      />
+    </Row>
+  );
+  return (
+    <Screen
+      hero={!computer && hero}
+      width={computer ? 'page' : 'column'}
+      footer={actions}
+      scrollRef={scroll}
+    >
+      <View style={computer ? styles.columns : styles.stack}>
+        <View style={[styles.stack, computer && styles.column]}>
+          {computer && hero}
+          <ItemFacts item={item} />
+          {item.soldOut && <Notice title="Sold out" message="Please choose something else." />}
+          {notServed && (
+            <Notice
+              tone={tried ? 'danger' : 'warning'}
+              title="Not served at your pickup time"
+              message={notServed}
+              action={{ label: 'Change', onPress: () => go('ChangeTime', { cafe: cafeId }) }}
+            />
+          )}
+        </View>
+        <View style={[styles.stack, computer && styles.column]}>
+          {groups.map((group) => (
+            <OptionChoices
+              key={group.id}
+              ref={(view) => void groupViews.current.set(group.id, view)}
+              group={group}
+              chosen={line.optionIds}
+              error={
+                tried || editing
+                  ? problems.find(({ groupId }) => groupId === group.id)?.message
+                  : undefined
+              }
+              onToggle={(id) => change({ optionIds: toggleOption(group, line.optionIds, id) })}
+            />
+          ))}
+          {resolved && <AllergenNotice warning={lineAllergens(resolved)} />}
+          <TextField
+            ref={note}
+            label="Note for the cafe"
+            value={draft.note}
+            onChangeText={(typed) => change({ note: typed })}
+            error={messageFor('note_too_long')}
+            multiline
+            trailing={
+              <Text variant="small" color="muted" figures>
+                {line.note.length}/{MAX_NOTE_LENGTH}
+              </Text>
+            }
+          />
+          <AllergyAlert
+            alert={draft.allergyAlert}
+            onChange={(allergyAlert) => change({ allergyAlert })}
+          />
+          {editing && (
+            <TextButton
+              label="Remove from cart"
+              color="danger"
+              onPress={() => {
+                removeLine(editing.id);
+                announce(`${item.name} removed`);
+                onDone();
+              }}
+            />
+          )}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.lg },
+  columns: { flexDirection: 'row', gap: SPACE.xxl, paddingTop: SPACE.sm },
+  column: { flex: 1 },
+  half: { marginLeft: '50%', paddingLeft: SPACE.lg },
+  add: { flexGrow: 1 },
+});

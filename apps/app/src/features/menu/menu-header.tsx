@@ -1,0 +1,117 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Search from 'lucide-react-native/icons/search';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { go } from '../../navigation/go';
+import type { PickupView } from '../../state/pickup';
+import { IconButton, TextButton } from '../../ui/button';
+import { Row, Stack } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { ScreenTitle } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { useBreakpoint } from '../../ui/theme';
+import { SPACE } from '../../ui/tokens';
+import type { CafeVisit } from './use-cafe-visit';
+
+interface MenuHeaderProps {
+  cafeId: string;
+  visit: CafeVisit;
+  search: string;
+  onSearch: (search: string) => void;
+  onFilter: () => void;
+}
+
+export function MenuHeader({
+  cafeId,
+  visit,
+  search,
+  onSearch,
+  onFilter,
+}: MenuHeaderProps): ReactElement {
+  const computer = useBreakpoint() === 'computer';
+  const [opened, setOpened] = useState(false);
+  const { cafe, pickup } = visit;
+  const searching = opened || search !== '';
+  const close = (): void => {
+    setOpened(false);
+    onSearch('');
+  };
+  const field = (
+    <TextField
+      label="Search the menu"
+      labelInside
+      icon={Search}
+      value={search}
+      onChangeText={onSearch}
+      autoFocus={opened}
+      autoCorrect={false}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      trailing={
+        searching && (
+          <IconButton label="Clear search" icon={X} onPress={close} style={styles.edge} />
+        )
+      }
+    />
+  );
+  return (
+    <Stack gap="none">
+      <Row gap={computer ? 'sm' : 'none'} style={computer && styles.roomy}>
+        <Stack gap="none" grow>
+          <ScreenTitle>{cafe?.name ?? 'Menu'}</ScreenTitle>
+          {computer && cafe && (
+            <Text variant="small" color="muted">
+              {cafe.locationHint} · {cafe.todayHours}
+            </Text>
+          )}
+        </Stack>
+        {computer && <View style={styles.search}>{field}</View>}
+        {!computer && !searching && (
+          <IconButton label="Search the menu" icon={Search} onPress={() => setOpened(true)} />
+        )}
+        <IconButton
+          label="Diet and allergens"
+          icon={SlidersHorizontal}
+          onPress={onFilter}
+          style={styles.edge}
+        />
+      </Row>
+      {!computer && <PickupLine cafeId={cafeId} pickup={pickup} />}
+      {!computer && searching && field}
+    </Stack>
+  );
+}
+
+interface PickupLineProps {
+  cafeId: string;
+  pickup: PickupView | undefined;
+}
+
+export function PickupLine({ cafeId, pickup }: PickupLineProps): ReactElement {
+  const change = (): void => go('ChangeTime', { cafe: cafeId });
+  if (pickup?.problem) {
+    return (
+      <View style={styles.roomy}>
+        <Notice
+          tone="warning"
+          icon={Clock}
+          title="Choose a pickup time"
+          message={pickup.problem}
+          onPress={change}
+        />
+      </View>
+    );
+  }
+  const label = `${pickup?.label ?? 'Pickup time'} · Change`;
+  return <TextButton icon={Clock} label={label} onPress={change} style={styles.line} />;
+}
+
+const styles = StyleSheet.create({
+  roomy: { paddingVertical: SPACE.sm },
+  search: { width: 240 },
+  edge: { marginRight: -SPACE.sm },
+  line: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,101 @@
+import { combineDeclarations, describeWarning, warningFor } from '@cafe/domain/allergens';
+import { describeChoice } from '@cafe/domain/cart';
+import type { Option, OptionGroup } from '@cafe/domain/menu';
+import { formatMoney } from '@cafe/domain/money';
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+import { useAvoidedAllergens } from '../../state/preferences';
+import { Badge } from '../../ui/badge';
+import { Chip } from '../../ui/chip';
+import { ChoiceGroup, ChoiceRow } from '../../ui/choice';
+import { Row } from '../../ui/layout';
+import { Heading } from '../../ui/text';
+import { FieldError } from '../../ui/text-field';
+import { makeStyles } from '../../ui/theme';
+import { SPACE } from '../../ui/tokens';
+
+const MOST_CHIPS = 3;
+const LONGEST_CHIP_NAME = 12;
+
+interface OptionGroupProps {
+  group: OptionGroup;
+  chosen: readonly string[];
+  error: string | undefined;
+  onToggle: (optionId: string) => void;
+  ref: Ref<View>;
+}
+
+export function OptionChoices({
+  group,
+  chosen,
+  error,
+  onToggle,
+  ref,
+}: OptionGroupProps): ReactElement {
+  const styles = useStyles();
+  const avoided = useAvoidedAllergens();
+  const { name, options, minSelect, maxSelect } = group;
+  const kind = maxSelect === 1 && (minSelect > 0 || options.length > 1) ? 'radio' : 'checkbox';
+  const full =
+    kind === 'checkbox' && options.filter(({ id }) => chosen.includes(id)).length >= maxSelect;
+  const warningOf = (option: Option): string | undefined => {
+    const warning = warningFor(avoided, combineDeclarations([option.allergens]));
+    return warning ? describeWarning(warning).join(' ') : undefined;
+  };
+  const fitsChip = (option: Option): boolean =>
+    option.name.length <= LONGEST_CHIP_NAME && !option.soldOut && !warningOf(option);
+  const chips = kind === 'radio' && options.length <= MOST_CHIPS && options.every(fitsChip);
+
+  return (
+    <View ref={ref} style={styles.group}>
+      <Row spread wrap gap="xs">
+        <Heading color={error ? 'danger' : 'text'}>{name}</Heading>
+        <Badge tone={error ? 'danger' : 'muted'} label={describeChoice(group)} />
+      </Row>
+      {error && <FieldError message={error} />}
+      <ChoiceGroup
+        label={name}
+        kind={kind}
+        layout={chips ? 'chips' : 'rows'}
+        invalid={error !== undefined}
+      >
+        {options.map((option) => {
+          const checked = chosen.includes(option.id);
+          const delta = describeDelta(option.priceDeltaCents);
+          const onPress = (): void => onToggle(option.id);
+          return chips ? (
+            <Chip
+              key={option.id}
+              role="radio"
+              label={delta ? `${option.name} ${delta}` : option.name}
+              selected={checked}
+              onPress={onPress}
+              style={error !== undefined && styles.invalidChip}
+            />
+          ) : (
+            <ChoiceRow
+              key={option.id}
+              kind={kind}
+              label={option.name}
+              warning={warningOf(option)}
+              trailing={option.soldOut ? <Badge label="Sold out" /> : delta}
+              checked={checked}
+              disabled={!checked && (option.soldOut || full)}
+              onPress={onPress}
+            />
+          );
+        })}
+      </ChoiceGroup>
+    </View>
+  );
+}
+
+function describeDelta(cents: number): string | undefined {
+  if (cents === 0) return undefined;
+  return cents > 0 ? `+${formatMoney(cents)}` : formatMoney(cents);
+}
+
+const useStyles = makeStyles((colors) => ({
+  group: { gap: SPACE.sm },
+  invalidChip: { borderColor: colors.danger },
+}));

@@ -1,0 +1,17 @@
+import type { Cafe } from '@cafe/contract/cafes';
+import { useCafes } from '../../state/cafes';
+import { ASAP, useCartStore } from '../../state/cart-store';
+import { type PickupView, viewPickup } from '../../state/pickup';
+
+export interface CafeVisit {
+  cafe: Cafe | undefined;
+  pickup: PickupView | undefined;
+}
+
+/** A link or a QR poster can open a cafe that is not the cart's. Its pickup is then ASAP. */
+export function useCafeVisit(cafeId: string): CafeVisit {
+  const listing = useCafes().data;
+  const choice = useCartStore((cart) => (cart.cafeId === cafeId ? cart.pickup : ASAP));
+  const cafe = listing?.cafes.find(({ id }) => id === cafeId);
+  return { cafe, pickup: listing && cafe && viewPickup(choice, cafe, listing.asOf) };
+}

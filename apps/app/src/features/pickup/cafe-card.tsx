@@ -1,0 +1,42 @@
+import type { Cafe } from '@cafe/contract/cafes';
+import type { ReactElement } from 'react';
+import { Badge } from '../../ui/badge';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { RadioCard } from './radio-card';
+
+interface CafeCardProps {
+  cafe: Cafe;
+  checked: boolean;
+  onPress: () => void;
+}
+
+export function CafeCard({ cafe, checked, onPress }: CafeCardProps): ReactElement {
+  const { asap } = cafe;
+  return (
+    <RadioCard checked={checked} onPress={onPress}>
+      <Row spread wrap gap="xs">
+        <Text variant="strong">{cafe.name}</Text>
+        <StateBadge asap={asap} />
+      </Row>
+      <Text variant="small" color="muted">
+        {cafe.locationHint}
+      </Text>
+      <Text variant="small" color="muted">
+        {cafe.todayHours}
+      </Text>
+      {!asap.available && (
+        <Text variant="smallStrong" color="muted">
+          {asap.message}
+        </Text>
+      )}
+    </RadioCard>
+  );
+}
+
+function StateBadge({ asap }: Pick<Cafe, 'asap'>): ReactElement {
+  if (asap.available) return <Badge tone="primary" label={`Open · about ${asap.minutes} min`} />;
+  if (asap.reason === 'paused') return <Badge tone="warning" label="Busy" />;
+  if (asap.reason === 'closing_soon') return <Badge tone="warning" label="Closing soon" />;
+  return <Badge label="Closed" />;
+}

@@ -1,0 +1,41 @@
+import type { Cafe } from '@cafe/contract/cafes';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { ASAP, type PickupChoice, useCartStore } from '../../state/cart-store';
+import { prefetchMenu } from '../../state/menu';
+import { isOffered } from '../../state/pickup';
+
+interface PickupDraft {
+  cafe: Cafe | undefined;
+  /** `null` until a time that the cafe offers is chosen. */
+  choice: PickupChoice | null;
+  /** The slot that was chosen has since passed or filled. */
+  lapsed: boolean;
+  chooseCafe: (cafeId: string) => void;
+  chooseTime: (choice: PickupChoice) => void;
+}
+
+/** What is selected on the screen. It starts from the cart on each visit, and changes nothing. */
+export function usePickupDraft(cafes: readonly Cafe[], startCafeId: string | null): PickupDraft {
+  const cart = useCartStore();
+  const [picked, setPicked] = useState<{ cafeId?: string; choice?: PickupChoice }>({});
+  useFocusEffect(useCallback(() => () => setPicked({}), []));
+
+  const cafeId = picked.cafeId ?? startCafeId;
+  const cafe = cafes.length === 1 ? cafes[0] : cafes.find(({ id }) => id === cafeId);
+  useEffect(() => {
+    if (cafe?.id) prefetchMenu(cafe.id);
+  }, [cafe?.id]);
+
+  // A time left over from an earlier visit, with nothing in the cart, is not worth a warning.
+  const kept = cafe?.id === cart.cafeId && (cart.lines.length > 0 || isOffered(cart.pickup, cafe));
+  const wanted = picked.choice ?? (kept ? cart.pickup : ASAP);
+  const offered = cafe !== undefined && isOffered(wanted, cafe);
+  return {
+    cafe,
+    choice: offered ? wanted : null,
+    lapsed: !offered && wanted.mode === 'scheduled',
+    chooseCafe: (id) => id !== cafe?.id && setPicked({ cafeId: id }),
+    chooseTime: (choice) => setPicked({ ...picked, choice }),
+  };
+}

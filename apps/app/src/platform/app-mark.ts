@@ -1,0 +1,3 @@
+import type { ImageSource } from 'expo-image';
+
+export const APP_MARK: ImageSource = require('../../assets/icon.png');

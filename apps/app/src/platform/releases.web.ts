@@ -1,0 +1,58 @@
+import { HOUR } from '@cafe/domain/duration';
+import { onForeground } from './foreground';
+
+/**
+ * Installs the service worker, and reloads into a new release at a moment when nothing can be
+ * lost: on a screen that allows it, and before anyone has touched that screen.
+ */
+export function watchReleases(mayReload: () => boolean): { onScreenChange: () => void } {
+  // Browsers offer service workers only over HTTPS or on localhost.
+  if (__DEV__ || !('serviceWorker' in navigator)) return { onScreenChange: () => undefined };
+  const workers = navigator.serviceWorker;
+  let registration: ServiceWorkerRegistration | undefined;
+  let controlled = workers.controller !== null;
+  let outdated = false;
+  let touched = false;
+
+  const moveOn = (): void => {
+    if (touched || !mayReload()) return;
+    if (outdated) location.reload();
+    else registration?.waiting?.postMessage('take-over');
+  };
+  const onScreenChange = (): void => {
+    touched = false;
+    moveOn();
+  };
+  const lookForRelease = (): void => void registration?.update().catch(() => undefined);
+  const watchInstall = (): void =>
+    registration?.installing?.addEventListener('statechange', moveOn);
+
+  for (const event of ['pointerdown', 'keydown', 'wheel']) {
+    addEventListener(
+      event,
+      () => {
+        touched = true;
+      },
+      { capture: true, passive: true },
+    );
+  }
+  workers.addEventListener('controllerchange', () => {
+    // The first worker to take control holds the release that is already running.
+    outdated = controlled;
+    controlled = true;
+    moveOn();
+  });
+  onForeground(lookForRelease);
+  setInterval(lookForRelease, HOUR);
+  workers.register('/service-worker.js').then(
+    (registered) => {
+      registration = registered;
+      registration?.addEventListener('updatefound', watchInstall);
+      watchInstall();
+      moveOn();
+    },
+    // Without a worker the site still works, though not after an offline reload.
+    () => undefined,
+  );
+  return { onScreenChange };
+}

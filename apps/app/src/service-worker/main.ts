@@ -1,0 +1,5 @@
+import { keepPictures } from './pictures';
+import { serveRelease } from './release';
+
+serveRelease();
+keepPictures();
