@@ -60,14 +60,14 @@ export const checkoutEndpoints = {
   'POST /api/orders': {
     summary:
       'Place and pay for an order. Safe to repeat with the same key. The order stays `pending_payment` while PayPal awaits approval or the outcome is unknown',
-    access: 'anyone',
+    access: 'guest_or_account',
     body: orderRequest,
     response: placedOrder,
   },
   'POST /api/orders/recover': {
     summary:
       'Find the order that a key made, after a lost reply. `not_found` is not final, since the request may still arrive: keep the key',
-    access: 'anyone',
+    access: 'guest_or_account',
     body: z.object({ idempotencyKey }),
     response: placedOrder,
   },

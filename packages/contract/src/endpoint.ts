@@ -2,13 +2,14 @@ import type { z } from 'zod';
 
 /**
  * Who may call an endpoint:
- * - `anyone`: no sign-in needed, though one is recognised
+ * - `anyone`: no credentials are read
+ * - `guest_or_account`: no sign-in is needed, but one that is sent must be valid
  * - `account`: any signed-in user
  * - `order`: the account that placed `:orderId`, or the holder of its guest token
  * - `staff`: staff of `:cafeId`, or an administrator
  * - `admin`: an administrator
  */
-export type Access = 'anyone' | 'account' | 'order' | 'staff' | 'admin';
+export type Access = 'anyone' | 'guest_or_account' | 'account' | 'order' | 'staff' | 'admin';
 
 /** A request or reply that is not JSON: a picture, a stream, a page or a file. */
 export interface Media {

@@ -5,6 +5,7 @@ import { accountClosureEndpoints, identityEndpoints } from './identity';
 import { menuEndpoints } from './menu';
 import { notificationEndpoints } from './notifications';
 import { orderEndpoints } from './orders';
+import { paymentEndpoints } from './payments';
 import { rewardEndpoints } from './rewards';
 import { siteEndpoints } from './site';
 import { topUpEndpoints, walletEndpoints } from './wallet';
@@ -15,6 +16,7 @@ export const endpoints = {
   ...menuEndpoints,
   ...checkoutEndpoints,
   ...orderEndpoints,
+  ...paymentEndpoints,
   ...notificationEndpoints,
   ...counterEndpoints,
   ...identityEndpoints,

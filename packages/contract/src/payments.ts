@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { EndpointTable } from './endpoint';
 import { id } from './fields';
 
 export const cardInput = z.object({
@@ -29,3 +30,14 @@ export const payment = z.object({
   refundPendingCents: z.int(),
 });
 export type Payment = z.infer<typeof payment>;
+
+const backToApp = {
+  summary: 'Where PayPal returns a phone. It redirects to the app, which then confirms the payment',
+  access: 'anyone',
+  response: { contentType: 'text/plain' },
+} as const;
+
+export const paymentEndpoints = {
+  'GET /api/paypal-return/order/:id': backToApp,
+  'GET /api/paypal-return/top-up/:id': backToApp,
+} as const satisfies EndpointTable;

@@ -23,7 +23,7 @@ export const ORDERING_REFUSALS = {
   ],
   paypal_not_completed: [402, 'PayPal payment not completed'],
   payment_unavailable: [
-    503,
+    402,
     'Payments are not working right now. You have not been charged. Try again shortly.',
   ],
   order_changed: [409, 'That order has just changed. Check it and try again.'],

@@ -1,0 +1,65 @@
+import { endpoints } from '@cafe/contract/endpoints';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import { sendError } from '../platform/http/errors';
+import { endEventStreams } from '../platform/http/event-stream';
+import { registerOpenApi } from '../platform/http/openapi';
+import { registerEndpoints } from '../platform/http/register-endpoints';
+import { registerWebsites, type Website } from '../platform/http/websites';
+import type { Services } from '../platform/services';
+import { authorise } from './authorise';
+import { handlers } from './handlers';
+
+export interface HttpOptions {
+  publicUrl: string | null;
+  websites: readonly Website[];
+}
+
+const MAX_BODY_BYTES = 256 * 1024;
+/** Below this, compressing costs the server more than it saves a slow connection. */
+const COMPRESS_ABOVE_BYTES = 4096;
+
+/** The whole HTTP application, not yet listening. */
+export async function buildHttp(
+  services: Services,
+  options: HttpOptions,
+): Promise<FastifyInstance> {
+  const http = Fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: sendError,
+  });
+  http.setErrorHandler(sendError);
+  http.addHook('preClose', async () => endEventStreams(services.live));
+  await http.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // React Native for Web writes its styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  await http.register(compress, {
+    threshold: COMPRESS_ABOVE_BYTES,
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+  });
+  await registerOpenApi(http);
+  registerEndpoints(http, services, {
+    endpoints,
+    handlers,
+    authorise,
+    publicUrl: options.publicUrl,
+  });
+  await registerWebsites(http, options.websites);
+  return http;
+}

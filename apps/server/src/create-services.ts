@@ -1,0 +1,34 @@
+import { claimDatabase, loadSettings } from './features/site/settings';
+import { MIGRATIONS } from './migrations/migrations';
+import { createBackground } from './platform/background';
+import type { Database } from './platform/database/database';
+import { migrate } from './platform/database/migrate';
+import { createLive } from './platform/live';
+import type { Services, SiteSettings } from './platform/services';
+import { createSigner } from './platform/signer';
+import { topics } from './platform/topics';
+
+export interface Adapters extends Pick<Services, 'clock' | 'ids' | 'log' | 'gateways'> {
+  database: Database;
+  mode: SiteSettings['mode'];
+}
+
+/** Brings the database up to date and joins the adapters together. */
+export async function createServices({ database, mode, ...adapters }: Adapters): Promise<Services> {
+  const { db, bus } = database;
+  await migrate(db, MIGRATIONS);
+  const signer = createSigner(await claimDatabase(db, mode, adapters.ids));
+  const background = createBackground(adapters.log);
+  const live = await createLive(bus, adapters.ids.next('srv'), background);
+
+  let settings = await loadSettings(db);
+  const site = {
+    current: (): SiteSettings => settings,
+    async reload(): Promise<void> {
+      const loaded = await loadSettings(db);
+      if (loaded.version >= settings.version) settings = loaded;
+    },
+  };
+  live.watch(topics.site, () => background.run(site.reload));
+  return { ...adapters, db, signer, background, live, site };
+}

@@ -1,0 +1,21 @@
+import { refusedField } from '@cafe/contract/refusals';
+import { slots } from '@cafe/domain/pickup';
+import { sql } from 'kysely';
+import type { Tx } from '../../platform/transaction';
+import { type CafeNow, fullSlots } from './queries';
+
+export function checkSlot(cafe: CafeNow, slot: Date, now: Date, latest?: Date): void {
+  if (!slots(cafe, now, latest).some((offered) => offered.getTime() === slot.getTime())) {
+    throw refusedField('slot_unavailable', 'pickup');
+  }
+}
+
+/** Holds a capped slot until this transaction ends, so that two people cannot take its last place. */
+export async function holdSlot(tx: Tx, cafe: CafeNow, slot: Date): Promise<void> {
+  if (cafe.slotCap === null) return;
+  await sql`select pg_advisory_xact_lock(hashtextextended(${`${cafe.id} ${slot.getTime()}`}, 0))`.execute(
+    tx.db,
+  );
+  if ((await fullSlots(tx.db, cafe, tx.now)).has(slot.getTime()))
+    throw refusedField('slot_full', 'pickup');
+}

@@ -1,0 +1,123 @@
+import type { OrderRequest } from '@cafe/contract/checkout';
+import { refusedField } from '@cafe/contract/refusals';
+import type { Account } from '../../platform/http/handlers';
+import type { Services } from '../../platform/services';
+import { digest } from '../../platform/signer';
+import { type Tx, transact } from '../../platform/transaction';
+import { holdSlot } from '../cafes/pickup';
+import { lockOpenAccount } from '../identity/accounts';
+import { insertOrder } from '../orders/insert-order';
+import { lockOrder } from '../orders/lock-order';
+import { accountOnly, checkPaymentChoice, type Payer } from '../payments/payment-choice';
+import { insertPayment, type PaymentRow } from '../payments/queries';
+import { claimReward } from '../rewards/rewards';
+import { postToLedger } from '../wallet/ledger';
+import { quoteOrder } from './quote-order';
+import { receiveOrder } from './receive-order';
+
+export interface RecordedOrder {
+  orderId: string;
+  userId: string | null;
+  /** What is left for the gateway to do, if anything. */
+  charge: { payment: PaymentRow; payer: Payer } | null;
+}
+
+/** Step one: write the order down with all that it claims, before any gateway hears of it. */
+export async function recordOrder(
+  services: Services,
+  account: Account | null,
+  request: OrderRequest,
+): Promise<RecordedOrder> {
+  const userId = account?.id ?? null;
+  const customerName = account?.displayName ?? request.guest?.name;
+  if (customerName === undefined)
+    throw refusedField('invalid_request', 'guest', 'Enter your name and mobile number.');
+  const { cafe, pickupAt, pickupDate, cart } = await quoteOrder(services, userId, request);
+  const { idempotencyKey, creditCents, rewardId = null } = request;
+  const restCents = cart.totalCents - creditCents;
+  const payer = await checkPayer(services, userId, request, restCents);
+
+  return transact(services, async (tx) => {
+    if (userId) await checkCredit(tx, userId, creditCents);
+    if (request.pickup.mode === 'scheduled') await holdSlot(tx, cafe, pickupAt);
+    const orderId = await insertOrder(
+      tx,
+      {
+        idempotencyKey,
+        fingerprint: fingerprint(request),
+        cafeId: cafe.id,
+        userId,
+        customerName,
+        guestPhone: account ? null : (request.guest?.phone ?? null),
+        pickupMode: request.pickup.mode,
+        pickupAt,
+        pickupDate,
+        creditCents,
+        rewardId,
+      },
+      cart,
+    );
+    if (rewardId) await claimReward(tx, rewardId, orderId);
+    if (userId && creditCents > 0) {
+      await postToLedger(tx, { userId, deltaCents: -creditCents, reason: 'order', refId: orderId });
+      await insertPayment(tx, {
+        purpose: 'order',
+        method: 'credit',
+        orderId,
+        userId,
+        amountCents: creditCents,
+      });
+    }
+    if (!payer) {
+      await receiveOrder(tx, await lockOrder(tx, orderId));
+      return { orderId, userId, charge: null };
+    }
+    const payment = await insertPayment(tx, {
+      ...payer.details,
+      purpose: 'order',
+      orderId,
+      userId,
+      amountCents: restCents,
+    });
+    return { orderId, userId, charge: { payment, payer } };
+  });
+}
+
+/** What must be the same for a key to be the same order. Card details never go into it. */
+export function fingerprint({
+  cafeId,
+  pickup,
+  lines,
+  expectedTotalCents,
+  rewardId,
+  creditCents,
+  payment,
+}: OrderRequest): string {
+  const when = pickup.mode === 'asap' ? null : pickup.at;
+  return digest(
+    JSON.stringify([cafeId, when, lines, expectedTotalCents, rewardId, creditCents, payment?.kind]),
+  );
+}
+
+async function checkPayer(
+  services: Services,
+  userId: string | null,
+  request: OrderRequest,
+  restCents: number,
+): Promise<Payer | null> {
+  if (request.creditCents > 0) accountOnly(userId);
+  if (restCents < 0)
+    throw refusedField(
+      'invalid_request',
+      'creditCents',
+      'That is more credit than the order costs.',
+    );
+  if (restCents === 0) return null;
+  if (!request.payment) throw refusedField('invalid_request', 'payment', 'Choose how to pay.');
+  return checkPaymentChoice(services, userId, request.payment, restCents);
+}
+
+async function checkCredit(tx: Tx, userId: string, creditCents: number): Promise<void> {
+  const { balanceCents } = await lockOpenAccount(tx, userId);
+  if (creditCents > balanceCents) throw refusedField('insufficient_credit', 'creditCents');
+}

@@ -1,0 +1,40 @@
+import { later, SECOND } from '@cafe/domain/duration';
+import { PAYMENT_WINDOW } from '@cafe/domain/order-status';
+import { sql } from 'kysely';
+import { finishAll } from '../../platform/database/retry-queue';
+import type { Services } from '../../platform/services';
+import { transact } from '../../platform/transaction';
+import { cancelOrder } from '../cancellation/cancel-order';
+import { lockOrder } from '../orders/lock-order';
+import { askAboutPayment } from '../payments/call-gateway';
+import { drainPayments } from '../payments/queries';
+import { settleOrderPayment } from './settle-order';
+
+const ASK_EVERY = 10 * SECOND;
+const EXPIRE_AT_ONCE = 100;
+
+export function followUpOrderPayments(services: Services): Promise<void> {
+  return drainPayments(services, 'order', ASK_EVERY, async (payment) =>
+    settleOrderPayment(services, payment, await askAboutPayment(services, payment)),
+  );
+}
+
+/** Needs no gateway, so an outage there never keeps credit, a reward or a slot tied up. */
+export async function expireUnpaidOrders(services: Services): Promise<void> {
+  const overdue = await services.db
+    .selectFrom('orders')
+    .select('id')
+    .where(sql<boolean>`status = 'pending_payment'`)
+    .where('createdAt', '<=', later(services.clock.now(), -PAYMENT_WINDOW))
+    .limit(EXPIRE_AT_ONCE)
+    .execute();
+  await finishAll(
+    overdue.map(({ id }) =>
+      transact(services, async (tx) => {
+        const order = await lockOrder(tx, id);
+        if (order.status === 'pending_payment')
+          await cancelOrder(tx, order, { reason: 'payment_expired' });
+      }),
+    ),
+  );
+}

@@ -1,0 +1,43 @@
+import type { identityEndpoints } from '@cafe/contract/identity';
+import type { Handlers } from '../../platform/http/handlers';
+import {
+  changePassword,
+  changeProfile,
+  completePasswordReset,
+  requestPasswordReset,
+} from './change-credentials';
+import { describeSession, describeUser, renewSession } from './sessions';
+import { register, signIn } from './sign-in';
+
+export const identityRoutes: Handlers<typeof identityEndpoints> = {
+  'POST /api/accounts': async (services, { body, client }) =>
+    describeSession(services, await register(services, body, client)),
+
+  'POST /api/sessions': async (services, { body, client }) =>
+    describeSession(services, await signIn(services, body, client)),
+
+  'POST /api/sessions/current/renew': (services, { account }) => renewSession(services, account),
+
+  'DELETE /api/sessions/current': async ({ db }, { account }) => {
+    await db.deleteFrom('sessions').where('id', '=', account.sessionId).execute();
+    return {};
+  },
+
+  'POST /api/password-resets': async (services, { body, client }) => {
+    await requestPasswordReset(services, body.email, client);
+    return {};
+  },
+
+  'POST /api/password-resets/complete': async (services, { body }) =>
+    describeSession(services, await completePasswordReset(services, body.token, body.password)),
+
+  'GET /api/me': async (services, { account }) => describeUser(services, account),
+
+  'PUT /api/me': async (services, { account, body }) =>
+    describeUser(services, await changeProfile(services, account, body)),
+
+  'POST /api/me/password': async (services, { account, body }) => {
+    await changePassword(services, account, body.currentPassword, body.newPassword);
+    return {};
+  },
+};

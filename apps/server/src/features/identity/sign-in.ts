@@ -1,0 +1,56 @@
+import { Refused } from '@cafe/contract/refusals';
+import { HOUR, MINUTE } from '@cafe/domain/duration';
+import { countAttempt, forgiveAttempt } from '../../platform/attempt-limits';
+import type { Account, Client } from '../../platform/http/handlers';
+import type { Services } from '../../platform/services';
+import { transact } from '../../platform/transaction';
+import { insertAccount, lockAccount } from './accounts';
+import { hashNewPassword, passwordMatches } from './passwords';
+import { startSession } from './sessions';
+
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+export async function register(
+  services: Services,
+  { email, password, displayName }: Credentials & { displayName: string },
+  client: Client,
+): Promise<Account> {
+  // A whole hospital shares a few addresses, so limits by address are loose.
+  await countAttempt(services, [{ key: `register ${client.address}`, most: 1000, windowMs: HOUR }]);
+  const passwordHash = await hashNewPassword(password, 'password');
+  return transact(services, async (tx) =>
+    startSession(
+      tx,
+      await insertAccount(tx, { email, displayName, passwordHash, role: 'customer' }),
+    ),
+  );
+}
+
+export async function signIn(
+  services: Services,
+  { email, password }: Credentials,
+  client: Client,
+): Promise<Account> {
+  const limits = [
+    { key: `sign-in ${email}`, most: 10, windowMs: 10 * MINUTE },
+    { key: `sign-in from ${client.address}`, most: 1000, windowMs: 10 * MINUTE },
+  ];
+  await countAttempt(services, limits);
+  const user = await services.db
+    .selectFrom('users')
+    .select(['id', 'passwordHash'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+  if (!(await passwordMatches(user?.passwordHash, password)) || !user)
+    throw new Refused('wrong_credentials');
+  await forgiveAttempt(services, limits);
+  return transact(services, async (tx) => {
+    const account = await lockAccount(tx, user.id);
+    // A reset that finished while we were hashing must not leave the old password a session.
+    if (account.passwordHash !== user.passwordHash) throw new Refused('wrong_credentials');
+    return startSession(tx, account);
+  });
+}

@@ -1,0 +1,47 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import type { CafeMenu } from '@cafe/contract/menu';
+import { Refused } from '@cafe/contract/refusals';
+import { indexMenu, type MenuIndex } from '@cafe/domain/menu';
+import type { Services } from '../../platform/services';
+import { digest } from '../../platform/signer';
+import { signTopic, topics } from '../../platform/topics';
+import { loadMenu } from './queries';
+
+export interface CachedMenu {
+  index: MenuIndex;
+  json: Buffer;
+  gzipped: Buffer;
+  etag: string;
+}
+
+const caches = new WeakMap<Services, Map<string, { version: number; menu: Promise<CachedMenu> }>>();
+
+/** A menu at least as new as `version`, which the caller has just read from the database. */
+export function cachedMenu(
+  services: Services,
+  cafeId: string,
+  version: number,
+): Promise<CachedMenu> {
+  const cache = caches.get(services) ?? new Map();
+  caches.set(services, cache);
+  const held = cache.get(cafeId);
+  if (held?.version === version) return held.menu;
+  const menu = buildMenu(services, cafeId);
+  cache.set(cafeId, { version, menu });
+  menu.catch(() => cache.delete(cafeId));
+  return menu;
+}
+
+async function buildMenu({ db, signer }: Services, cafeId: string): Promise<CachedMenu> {
+  const menu = await loadMenu(db, cafeId);
+  if (!menu) throw new Refused('not_found');
+  const reply: CafeMenu = { cafeId, topic: signTopic(signer, topics.menu(cafeId)), ...menu };
+  const json = Buffer.from(JSON.stringify(reply));
+  return {
+    index: indexMenu(menu),
+    json,
+    gzipped: await promisify(gzip)(json),
+    etag: `W/"${digest(json)}"`,
+  };
+}

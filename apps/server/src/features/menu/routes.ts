@@ -1,0 +1,33 @@
+import type { menuEndpoints } from '@cafe/contract/menu';
+import { Refused } from '@cafe/contract/refusals';
+import { type Handlers, RawReply } from '../../platform/http/handlers';
+import { cachedMenu } from './menu-cache';
+import { menuVersion } from './queries';
+
+export const menuRoutes: Handlers<typeof menuEndpoints> = {
+  'GET /api/cafes/:cafeId/menu': async (services, { params: { cafeId }, client }) => {
+    const version = await menuVersion(services.db, cafeId);
+    if (version === undefined)
+      throw new Refused('not_found', { message: 'We could not find that cafe.' });
+    const { json, gzipped, etag } = await cachedMenu(services, cafeId, version);
+    const caching = { etag, 'cache-control': 'no-cache', vary: 'accept-encoding' };
+    if (client.headers['if-none-match'] === etag) return new RawReply('', caching, 304);
+    const headers = { ...caching, 'content-type': 'application/json; charset=utf-8' };
+    return client.headers['accept-encoding']?.includes('gzip')
+      ? new RawReply(gzipped, { ...headers, 'content-encoding': 'gzip' })
+      : new RawReply(json, headers);
+  },
+
+  'GET /api/images/:imageId': async ({ db }, { params, query: { size } }) => {
+    const image = await db
+      .selectFrom('images')
+      .select(`${size} as bytes`)
+      .where('id', '=', params.imageId)
+      .executeTakeFirst();
+    if (!image) throw new Refused('not_found');
+    return new RawReply(image.bytes, {
+      'content-type': 'image/webp',
+      'cache-control': 'public, max-age=31536000, immutable',
+    });
+  },
+};

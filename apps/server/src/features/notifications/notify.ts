@@ -1,0 +1,63 @@
+import { later, SECOND } from '@cafe/domain/duration';
+import { formatOrderNumber, type OrderStatus, STATUS_LABELS } from '@cafe/domain/order-status';
+import { sql } from 'kysely';
+import type { Row } from '../../platform/database/schema';
+import { topics } from '../../platform/topics';
+import type { Tx } from '../../platform/transaction';
+import { pushNotification } from './push';
+
+const FIRST_RETRY = 30 * SECOND;
+
+type Message = Pick<Row<'notifications'>, 'orderId' | 'userId' | 'title' | 'body'>;
+
+interface NotifiedOrder {
+  id: string;
+  userId: string | null;
+  number: number | null;
+  status: OrderStatus;
+  cafeName: string;
+}
+
+/** It may show on a locked screen, so it holds the number, the cafe and the news, and nothing else. */
+export function notifyAboutOrder(
+  tx: Tx,
+  order: NotifiedOrder,
+  news: string = STATUS_LABELS[order.status],
+): Promise<void> {
+  const name = order.number === null ? 'Your order' : `Order ${formatOrderNumber(order.number)}`;
+  return record(tx, {
+    orderId: order.id,
+    userId: order.userId,
+    title: `${name}: ${news}`,
+    body: order.cafeName,
+  });
+}
+
+export function notifyUser(tx: Tx, userId: string, title: string, body: string): Promise<void> {
+  tx.announce(topics.user(userId));
+  return record(tx, { orderId: null, userId, title, body });
+}
+
+async function record(tx: Tx, message: Message): Promise<void> {
+  const id = tx.ids.next('ntf');
+  const { nextAttemptAt } = await tx.db
+    .insertInto('notifications')
+    .values({
+      ...message,
+      id,
+      createdAt: tx.now,
+      nextAttemptAt: sql`case when exists (
+        select from push_devices where order_id = ${message.orderId} or user_id = ${message.userId}
+        ) then ${later(tx.now, FIRST_RETRY)}::timestamptz end`,
+    })
+    .returning('nextAttemptAt')
+    .executeTakeFirstOrThrow();
+  if (!nextAttemptAt) return;
+  // In the background, so that a slow push service never delays an order.
+  tx.afterCommit(
+    (services) =>
+      void services.background.run(() =>
+        pushNotification(services, { ...message, id, attempts: 0 }),
+      ),
+  );
+}

@@ -1,0 +1,63 @@
+import { Refused } from '@cafe/contract/refusals';
+import { type OrderAction, statusAfter } from '@cafe/domain/order-status';
+import { sql } from 'kysely';
+import type { Row } from '../../platform/database/schema';
+import { topics } from '../../platform/topics';
+import type { Tx } from '../../platform/transaction';
+import type { LockedOrder } from './lock-order';
+
+export interface OrderChange {
+  /** Left out when the status stays as it is. */
+  action?: OrderAction;
+  set?: Partial<Omit<Row<'orders'>, 'id' | 'status' | 'version'>>;
+  actorId?: string | null;
+  /** For the order's history. */
+  note?: string;
+}
+
+/** The only writer of an existing order: it moves the version on, keeps the history and tells the screens. */
+export async function changeOrder(
+  tx: Tx,
+  order: LockedOrder,
+  change: OrderChange,
+): Promise<LockedOrder> {
+  const status = change.action ? statusAfter(order.status, change.action) : order.status;
+  if (!status) throw new Refused('action_not_possible');
+  const version = order.version + 1;
+  const set = { ...change.set, status, version };
+  await tx.db
+    .with('event', (db) =>
+      db.insertInto('orderEvents').values({
+        orderId: order.id,
+        version,
+        status,
+        actorId: change.actorId ?? null,
+        note: change.note ?? '',
+        at: tx.now,
+      }),
+    )
+    .updateTable('orders')
+    .set(set)
+    .where('id', '=', order.id)
+    .where('version', '=', order.version)
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  tx.announce(topics.order(order.id), topics.queue(order.cafeId));
+  if (order.userId) tx.announce(topics.user(order.userId));
+  return { ...order, ...set };
+}
+
+/** The cafe's next number for a pickup date. It may be past the last one, which the caller must check. */
+export async function takeOrderNumber(tx: Tx, cafeId: string, pickupDate: string): Promise<number> {
+  const { lastNumber } = await tx.db
+    .insertInto('orderNumbers')
+    .values({ cafeId, pickupDate, lastNumber: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['cafeId', 'pickupDate'])
+        .doUpdateSet({ lastNumber: sql`order_numbers.last_number + 1` }),
+    )
+    .returning('lastNumber')
+    .executeTakeFirstOrThrow();
+  return lastNumber;
+}

@@ -1,0 +1,86 @@
+import { Refused } from '@cafe/contract/refusals';
+import { type CartLine, lineAllergens } from '@cafe/domain/cart';
+import type { PricedCart, PricedLine } from '@cafe/domain/pricing';
+import { json } from '../../platform/database/columns';
+import type { NewRow, Row } from '../../platform/database/schema';
+import type { Tx } from '../../platform/transaction';
+
+export type OrderedLine = CartLine & { cupName?: string };
+
+export type OrderDetails = Pick<
+  Row<'orders'>,
+  | 'idempotencyKey'
+  | 'fingerprint'
+  | 'cafeId'
+  | 'userId'
+  | 'customerName'
+  | 'guestPhone'
+  | 'pickupMode'
+  | 'pickupAt'
+  | 'pickupDate'
+  | 'creditCents'
+  | 'rewardId'
+>;
+
+/** Writes a pending order with its own copy of every name, price and allergen. Returns its id. */
+export async function insertOrder(
+  tx: Tx,
+  details: OrderDetails,
+  { lines, ...totals }: PricedCart<OrderedLine>,
+): Promise<string> {
+  const id = tx.ids.next('ord');
+  const start = { version: 1, status: 'pending_payment' } as const;
+  const inserted = await tx.db
+    .insertInto('orders')
+    .values({
+      ...details,
+      ...totals,
+      ...start,
+      id,
+      estimatedReadyAt: details.pickupAt,
+      createdAt: tx.now,
+    })
+    .onConflict((conflict) => conflict.column('idempotencyKey').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!inserted) throw new Refused('key_reused');
+  await tx.db
+    .with('event', (db) =>
+      db
+        .insertInto('orderEvents')
+        .values({ ...start, orderId: id, actorId: details.userId, note: '', at: tx.now }),
+    )
+    .insertInto('orderLines')
+    .values(
+      lines.map((line, position) => ({
+        id: tx.ids.next('lin'),
+        orderId: id,
+        position,
+        ...snapshot(line),
+      })),
+    )
+    .execute();
+  return id;
+}
+
+function snapshot(
+  priced: PricedLine<OrderedLine>,
+): Omit<NewRow<'orderLines'>, 'id' | 'orderId' | 'position'> {
+  const { line, entry, options } = priced;
+  return {
+    itemId: line.itemId,
+    name: entry.item.name,
+    optionIds: options.map((option) => option.id),
+    optionNames: options.map((option) => option.name),
+    optionPricesCents: options.map((option) => option.priceDeltaCents),
+    unitPriceCents: priced.unitPriceCents,
+    quantity: line.quantity,
+    discountCents: priced.discountCents,
+    gstCents: priced.gstCents,
+    gstFree: entry.item.gstFree,
+    note: line.note,
+    cupName: line.cupName ?? null,
+    allergens: json(lineAllergens(priced)),
+    allergyAlert: [...new Set(line.allergyAlert)],
+  };
+}

@@ -1,0 +1,147 @@
+import { HOUR, later, MINUTE } from '@cafe/domain/duration';
+import type { CancelReason } from '@cafe/domain/order-status';
+import { sql } from 'kysely';
+import type { CardSource, ChargeOutcome, Gateway } from '../../gateways/payment/gateway';
+import type { Services } from '../../platform/services';
+import { isChargeable, type PaymentRow } from './queries';
+
+/** What we have learnt about a payment. Nothing is written until a flow settles it. */
+export type Verdict =
+  | Extract<ChargeOutcome, { kind: 'succeeded' }>
+  /** `chargesAccountedFor` is how many of the charges we sent are known to have moved no money. */
+  | { kind: 'failed'; reason: CancelReason; chargesAccountedFor: number }
+  | { kind: 'undecided'; awaitingPayer: boolean };
+
+const UNDECIDED: Verdict = { kind: 'undecided', awaitingPayer: false };
+
+/** A card payment still unsent after this was cut off by a crash, and its card details are gone. */
+const UNSENT_FOR_TOO_LONG = MINUTE;
+/** Only this long after our last request does "nothing was charged" become final. */
+const NOTHING_STILL_IN_FLIGHT = 2 * HOUR;
+
+export function givenUp(reason: CancelReason): Verdict {
+  return { kind: 'failed', reason, chargesAccountedFor: 0 };
+}
+
+/** Starts a payment, or carries on with one. Safe to repeat, even at the same moment. */
+export async function attemptPayment(
+  services: Services,
+  payment: PaymentRow,
+  { source, returnUrl }: { source?: CardSource; returnUrl?: string },
+): Promise<Verdict> {
+  const gateway = gatewayFor(services, payment);
+  if (!gateway || !isChargeable(payment, services.clock.now()))
+    return askAboutPayment(services, payment);
+  if (payment.providerRef !== null) {
+    const verdict = await askAboutPayment(services, payment);
+    return verdict.kind === 'undecided' && source
+      ? charge(services, gateway, payment, payment.providerRef, source)
+      : verdict;
+  }
+
+  const { id: paymentId, amountCents } = payment;
+  const prepared = await gateway.prepare({
+    paymentId,
+    amountCents,
+    siteName: services.site.current().name,
+    returnUrl,
+  });
+  if (prepared.kind === 'unavailable') return givenUp('payment_unavailable');
+  if (source) return charge(services, gateway, payment, prepared.ref, source);
+  await services.db
+    .updateTable('payments')
+    .set({ providerRef: prepared.ref, approvalUrl: prepared.approvalUrl })
+    .where('id', '=', paymentId)
+    .where('providerRef', 'is', null)
+    .where('chargeableUntil', 'is not', null)
+    .execute();
+  return { kind: 'undecided', awaitingPayer: true };
+}
+
+/** Asks the gateway where a payment stands, and captures it if the payer has approved in time. */
+export async function askAboutPayment(services: Services, payment: PaymentRow): Promise<Verdict> {
+  const now = services.clock.now();
+  const { id: paymentId, amountCents, providerRef: ref, chargesSent, lastSentAt } = payment;
+  if (ref === null) {
+    return later(payment.createdAt, UNSENT_FOR_TOO_LONG) <= now
+      ? givenUp('payment_unavailable')
+      : UNDECIDED;
+  }
+  const gateway = gatewayFor(services, payment);
+  if (!gateway) return UNDECIDED;
+
+  const outcome = await gateway.lookUp({ paymentId, amountCents, ref });
+  if (outcome.kind === 'approved' && isChargeable(payment, now))
+    return charge(services, gateway, payment, ref);
+  const uncharged = outcome.kind === 'approved' || outcome.kind === 'not_charged';
+  if (uncharged && lastSentAt && later(lastSentAt, NOTHING_STILL_IN_FLIGHT) <= now) {
+    return { kind: 'failed', reason: 'payment_expired', chargesAccountedFor: chargesSent };
+  }
+  return judge(payment, outcome, chargesSent);
+}
+
+/** The payer's return from PayPal is only a hint, but with no approval it means that they backed out. */
+export async function confirmPayment(
+  services: Services,
+  payment: PaymentRow,
+  returnedFromPayPal: boolean,
+): Promise<Verdict> {
+  const verdict = await askAboutPayment(services, payment);
+  const backedOut = returnedFromPayPal && verdict.kind === 'undecided' && verdict.awaitingPayer;
+  return backedOut ? givenUp('paypal_not_completed') : verdict;
+}
+
+async function charge(
+  services: Services,
+  gateway: Gateway,
+  payment: PaymentRow,
+  ref: string,
+  source?: CardSource,
+): Promise<Verdict> {
+  const now = services.clock.now();
+  // Committed before the call: a crash leaves a trace, and a closed payment is never charged.
+  const sending = await services.db
+    .updateTable('payments')
+    .set({
+      providerRef: sql`coalesce(provider_ref, ${ref})`,
+      approvalUrl: null,
+      chargesSent: sql`charges_sent + 1`,
+      lastSentAt: now,
+    })
+    .where('id', '=', payment.id)
+    .where('chargeableUntil', '>', now)
+    .returning('providerRef')
+    .executeTakeFirst();
+  if (!sending?.providerRef) return UNDECIDED;
+  const outcome = await gateway.charge(
+    { paymentId: payment.id, amountCents: payment.amountCents, ref: sending.providerRef },
+    source,
+  );
+  return judge(payment, outcome, 1);
+}
+
+function judge(
+  { method }: PaymentRow,
+  outcome: ChargeOutcome,
+  chargesAccountedFor: number,
+): Verdict {
+  if (outcome.kind === 'succeeded') return outcome;
+  if (outcome.kind !== 'declined') {
+    return {
+      kind: 'undecided',
+      awaitingPayer: method === 'paypal' && outcome.kind === 'not_charged',
+    };
+  }
+  const reason = method === 'paypal' ? 'paypal_not_completed' : DECLINE_REASONS[outcome.reason];
+  return { kind: 'failed', reason, chargesAccountedFor };
+}
+
+export const DECLINE_REASONS = {
+  declined: 'payment_declined',
+  authentication_required: 'authentication_required',
+  unavailable: 'payment_unavailable',
+} as const;
+
+export function gatewayFor({ gateways }: Services, { method }: PaymentRow): Gateway | null {
+  return method === 'credit' ? null : gateways[method];
+}

@@ -1,0 +1,117 @@
+import { later, SECOND } from '@cafe/domain/duration';
+import { type CancelReason, PAYMENT_WINDOW } from '@cafe/domain/order-status';
+import { sql } from 'kysely';
+import { drain } from '../../platform/database/retry-queue';
+import type { Db, NewRow, Row } from '../../platform/database/schema';
+import type { Services } from '../../platform/services';
+import type { Tx } from '../../platform/transaction';
+
+export type PaymentRow = Row<'payments'>;
+
+/** Longer than a request can spend at the gateway, so that the sweep does not race it. */
+const FIRST_FOLLOW_UP = 20 * SECOND;
+
+type PaymentDetails = Omit<NewRow<'payments'>, 'id' | 'status' | 'createdAt' | 'nextAttemptAt'> & {
+  nextAttemptAt?: Date;
+};
+
+export function insertPayment(tx: Tx, details: PaymentDetails): Promise<PaymentRow> {
+  return tx.db
+    .insertInto('payments')
+    .values({
+      id: tx.ids.next('pay'),
+      status: 'pending',
+      createdAt: tx.now,
+      chargeableUntil: later(tx.now, PAYMENT_WINDOW),
+      nextAttemptAt: later(tx.now, FIRST_FOLLOW_UP),
+      ...details,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function getPayment(db: Db, paymentId: string): Promise<PaymentRow> {
+  return db
+    .selectFrom('payments')
+    .selectAll()
+    .where('id', '=', paymentId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Card or PayPal first, then credit, which is the order in which they are refunded. */
+export function paymentsFor(db: Db, orderId: string): Promise<PaymentRow[]> {
+  return db
+    .selectFrom('payments')
+    .selectAll()
+    .where('orderId', '=', orderId)
+    .orderBy(sql`method = 'credit'`)
+    .execute();
+}
+
+export async function pendingGatewayPayment(
+  db: Db,
+  orderId: string,
+): Promise<PaymentRow | undefined> {
+  return (await paymentsFor(db, orderId)).find(
+    ({ method, status }) => method !== 'credit' && status === 'pending',
+  );
+}
+
+export function isChargeable({ chargeableUntil }: PaymentRow, now: Date): boolean {
+  return chargeableUntil !== null && chargeableUntil > now;
+}
+
+/**
+ * Stops any further charge. The payment fails only if each charge sent so far is accounted for;
+ * otherwise it stays pending, and the sweep keeps asking what became of them.
+ */
+export async function closePayment(
+  tx: Tx,
+  paymentId: string,
+  reason: CancelReason,
+  chargesAccountedFor: number,
+): Promise<void> {
+  const accountedFor = sql`charges_sent <= ${chargesAccountedFor}`;
+  await tx.db
+    .updateTable('payments')
+    .set({
+      chargeableUntil: null,
+      approvalUrl: null,
+      failure: sql`coalesce(failure, ${reason})`,
+      status: sql`case when ${accountedFor} then 'failed' else 'pending' end`,
+      settledAt: sql`case when ${accountedFor} then ${tx.now}::timestamptz end`,
+    })
+    .where('id', '=', paymentId)
+    .where('status', '=', 'pending')
+    .execute();
+}
+
+export async function confirmCreditPayment(tx: Tx, orderId: string): Promise<void> {
+  await tx.db
+    .updateTable('payments')
+    .set({ status: 'succeeded', chargeableUntil: null, settledAt: tx.now })
+    .where('orderId', '=', orderId)
+    .where('method', '=', 'credit')
+    .execute();
+}
+
+/** Pending payments that are due another look: steadily while they can be charged, then less and less. */
+export function drainPayments(
+  services: Services,
+  purpose: PaymentRow['purpose'],
+  intervalMs: number,
+  work: (payment: PaymentRow) => Promise<unknown>,
+): Promise<void> {
+  const waiting = sql`status = 'pending' and method <> 'credit' and purpose = ${purpose}`;
+  const steady = { when: sql`chargeable_until is not null`, intervalMs };
+  return drain(services, { table: 'payments', waiting, steady }, work);
+}
+
+export function pendingPaymentsOf(db: Db, userId: string): Promise<PaymentRow[]> {
+  return db
+    .selectFrom('payments')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where(sql<boolean>`status = 'pending'`)
+    .execute();
+}

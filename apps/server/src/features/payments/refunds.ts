@@ -1,0 +1,81 @@
+import { later, SECOND } from '@cafe/domain/duration';
+import { sql } from 'kysely';
+import { drain } from '../../platform/database/retry-queue';
+import type { Row } from '../../platform/database/schema';
+import type { Services } from '../../platform/services';
+import { topics } from '../../platform/topics';
+import type { Tx } from '../../platform/transaction';
+import { gatewayFor } from './call-gateway';
+import { getPayment, type PaymentRow } from './queries';
+
+export type RefundDetails = Pick<Row<'refunds'>, 'amountCents' | 'gstCents' | 'reason' | 'note'>;
+
+const FIRST_RETRY = 30 * SECOND;
+
+/**
+ * Writes down that money is owed, and sends it once that has committed. Returns the refund's id.
+ * A refund of credit is complete at once: the caller posts it to the ledger.
+ */
+export async function recordRefund(
+  tx: Tx,
+  payment: PaymentRow,
+  details: RefundDetails,
+): Promise<string> {
+  await tx.db
+    .updateTable('payments')
+    .set({ refundedCents: sql`refunded_cents + ${details.amountCents}` })
+    .where('id', '=', payment.id)
+    .execute();
+  const toCredit = payment.method === 'credit';
+  const refund = await tx.db
+    .insertInto('refunds')
+    .values({
+      ...details,
+      id: tx.ids.next('ref'),
+      paymentId: payment.id,
+      orderId: payment.orderId,
+      status: toCredit ? 'succeeded' : 'pending',
+      createdAt: tx.now,
+      settledAt: toCredit ? tx.now : null,
+      nextAttemptAt: later(tx.now, FIRST_RETRY),
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (payment.orderId) tx.announce(topics.order(payment.orderId));
+  if (!toCredit) tx.afterCommit((services) => sendRefund(services, refund));
+  return refund.id;
+}
+
+export function retryRefunds(services: Services): Promise<void> {
+  return drain(services, { table: 'refunds', waiting: sql`status = 'pending'` }, (refund) =>
+    sendRefund(services, refund),
+  );
+}
+
+async function sendRefund(
+  services: Services,
+  { id, paymentId, amountCents }: Row<'refunds'>,
+): Promise<void> {
+  const payment = await getPayment(services.db, paymentId);
+  const gateway = gatewayFor(services, payment);
+  // A gateway that has been switched off may hold an earlier attempt, so the refund keeps waiting.
+  if (!gateway || payment.captureRef === null) return;
+  const outcome = await gateway.refund({
+    refundId: id,
+    captureRef: payment.captureRef,
+    amountCents,
+  });
+  if (outcome.kind === 'unknown') return;
+  await services.db
+    .updateTable('refunds')
+    .set(
+      outcome.kind === 'succeeded'
+        ? { status: 'succeeded', providerRef: outcome.ref, settledAt: services.clock.now() }
+        : { status: 'needs_payout', failure: outcome.detail },
+    )
+    .where('id', '=', id)
+    .where('status', 'in', outcome.kind === 'succeeded' ? ['pending', 'needs_payout'] : ['pending'])
+    .execute();
+  if (payment.orderId) services.live.announce([topics.order(payment.orderId)]);
+  if (payment.userId) services.live.announce([topics.user(payment.userId)]);
+}

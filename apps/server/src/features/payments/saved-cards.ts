@@ -1,0 +1,87 @@
+import { refusedField } from '@cafe/contract/refusals';
+import { later, SECOND } from '@cafe/domain/duration';
+import type { CardSummary } from '../../gateways/payment/gateway';
+import { drain } from '../../platform/database/retry-queue';
+import type { Db, Row } from '../../platform/database/schema';
+import type { Services } from '../../platform/services';
+import { topics } from '../../platform/topics';
+import type { Tx } from '../../platform/transaction';
+
+type SavedCard = Row<'savedCards'>;
+
+const MAX_SAVED_CARDS = 10;
+const FIRST_RETRY = 30 * SECOND;
+
+export function savedCardsOf(db: Db, userId: string): Promise<SavedCard[]> {
+  return db
+    .selectFrom('savedCards')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('nextAttemptAt', 'is', null)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+}
+
+export async function findSavedCard(
+  db: Db,
+  userId: string,
+  cardId: string,
+): Promise<SavedCard | undefined> {
+  return (await savedCardsOf(db, userId)).find(({ id }) => id === cardId);
+}
+
+export async function checkRoomForCard(db: Db, userId: string, field: string): Promise<void> {
+  if ((await savedCardsOf(db, userId)).length >= MAX_SAVED_CARDS)
+    throw refusedField('too_many_cards', field);
+}
+
+/** Stores a gateway's reference to a card and returns our id for it. Saving a card twice keeps the first. */
+export async function keepCard(
+  tx: Tx,
+  userId: string,
+  providerCardRef: string,
+  { brand, last4, expiry }: CardSummary,
+): Promise<string> {
+  const twin = (await savedCardsOf(tx.db, userId)).find(
+    (card) => card.brand === brand && card.last4 === last4 && card.expiry === expiry,
+  );
+  if (twin?.providerCardRef === providerCardRef) return twin.id;
+  const card = await tx.db
+    .insertInto('savedCards')
+    .values({
+      id: tx.ids.next('crd'),
+      userId,
+      providerCardRef,
+      brand,
+      last4,
+      expiry,
+      createdAt: tx.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (twin) await discardCard(tx, card);
+  tx.announce(topics.user(userId));
+  return twin?.id ?? card.id;
+}
+
+/** The card is unusable at once, and its row stays until the gateway has removed it too. */
+export async function discardCard(tx: Tx, card: SavedCard): Promise<void> {
+  await tx.db
+    .updateTable('savedCards')
+    .set({ nextAttemptAt: later(tx.now, FIRST_RETRY) })
+    .where('id', '=', card.id)
+    .execute();
+  tx.announce(topics.user(card.userId));
+  tx.afterCommit((services) => removeAtGateway(services, card));
+}
+
+export function retryCardRemovals(services: Services): Promise<void> {
+  return drain(services, { table: 'savedCards' }, (card) => removeAtGateway(services, card));
+}
+
+async function removeAtGateway({ db, gateways }: Services, card: SavedCard): Promise<void> {
+  if ((await gateways.card?.removeCard(card.providerCardRef)) === 'removed') {
+    await db.deleteFrom('savedCards').where('id', '=', card.id).execute();
+  }
+}

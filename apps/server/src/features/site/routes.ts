@@ -1,0 +1,32 @@
+import { Refused } from '@cafe/contract/refusals';
+import type { siteEndpoints } from '@cafe/contract/site';
+import { eventStream } from '../../platform/http/event-stream';
+import type { Handlers } from '../../platform/http/handlers';
+import { readSignedTopic, signTopic, topics } from '../../platform/topics';
+
+export const siteRoutes: Handlers<typeof siteEndpoints> = {
+  'GET /api/health': async () => ({ status: 'ok' }),
+
+  'GET /api/site': async ({ site, signer, gateways: { card, paypal, push } }) => ({
+    ...site.current(),
+    takesCards: card !== null,
+    takesPayPal: paypal !== null,
+    minimumChargeCents: Math.max(card?.minimumChargeCents ?? 1, paypal?.minimumChargeCents ?? 1),
+    cardNotice: card?.notice ?? null,
+    testCards: [...(card?.testCards ?? [])],
+    webPushKey: push.webPushKey,
+    topic: signTopic(signer, topics.site),
+  }),
+
+  'GET /api/live': async ({ live, signer }, { query }) => {
+    const watched = new Map<string, string>();
+    for (const signed of query.topics) {
+      const topic = readSignedTopic(signer, signed);
+      // One stale topic, cached from another installation, must not silence the rest.
+      if (topic !== null) watched.set(topic, signed);
+    }
+    if (watched.size === 0)
+      throw new Refused('forbidden', { message: 'None of those topics is yours to watch.' });
+    return eventStream(live, watched);
+  },
+};

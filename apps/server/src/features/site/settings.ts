@@ -1,0 +1,38 @@
+import { DEFAULT_REWARD_RULES } from '@cafe/domain/rewards';
+import { json } from '../../platform/database/columns';
+import type { Db } from '../../platform/database/schema';
+import type { Ids } from '../../platform/ids';
+import type { SiteSettings } from '../../platform/services';
+import { StartupError } from '../../platform/startup-error';
+
+/** Marks a new database demo or live for good, so that practice credit never becomes real. Returns its signing key. */
+export async function claimDatabase(db: Db, mode: SiteSettings['mode'], ids: Ids): Promise<string> {
+  await db
+    .insertInto('site')
+    .values({
+      mode,
+      signingKey: ids.secret() + ids.secret(),
+      name: 'Hospital Cafes',
+      timeZone: 'Australia/Perth',
+      topUpAmountsCents: [1000, 2000, 5000],
+      balanceCapCents: 50_000,
+      rewardRules: json(DEFAULT_REWARD_RULES),
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const site = await db.selectFrom('site').select(['mode', 'signingKey']).executeTakeFirstOrThrow();
+  if (site.mode === mode) return site.signingKey;
+  throw new StartupError(
+    site.mode === 'demo'
+      ? 'This database holds a demo, whose money is not real. Give a live site a new, empty database.'
+      : 'This database belongs to a live site, so the demo will not touch it. Use `hospital-cafe serve`.',
+  );
+}
+
+export async function loadSettings(db: Db): Promise<SiteSettings> {
+  const { signingKey: _secret, ...settings } = await db
+    .selectFrom('site')
+    .selectAll()
+    .executeTakeFirstOrThrow();
+  return settings;
+}

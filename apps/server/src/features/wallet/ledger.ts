@@ -1,0 +1,57 @@
+import type { LedgerEntry } from '@cafe/contract/wallet';
+import { formatOrderNumber } from '@cafe/domain/order-status';
+import { toMoment } from '@cafe/domain/site-time';
+import { toPage } from '../../platform/database/page';
+import type { Db, NewRow } from '../../platform/database/schema';
+import type { Services } from '../../platform/services';
+import { topics } from '../../platform/topics';
+import type { Tx } from '../../platform/transaction';
+
+const PAGE_SIZE = 30;
+
+/** The one way to change a balance. The database applies the entry, and refuses to go below zero. */
+export async function postToLedger(
+  tx: Tx,
+  entry: Omit<NewRow<'ledgerEntries'>, 'createdAt'>,
+): Promise<void> {
+  await tx.db
+    .insertInto('ledgerEntries')
+    .values({ ...entry, createdAt: tx.now })
+    .execute();
+  tx.announce(topics.user(entry.userId));
+}
+
+export async function balanceOf(db: Db, userId: string): Promise<number> {
+  const user = await db
+    .selectFrom('users')
+    .select('balanceCents')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return user.balanceCents;
+}
+
+export async function ledgerPage(
+  { db, site }: Services,
+  userId: string,
+  before: string | undefined,
+): Promise<{ entries: LedgerEntry[]; next: string | null }> {
+  const beforeId = before === undefined ? Number.MAX_SAFE_INTEGER : Number(before);
+  const rows = await db
+    .selectFrom('ledgerEntries as entry')
+    .leftJoin('orders', 'orders.id', 'entry.refId')
+    .selectAll('entry')
+    .select('orders.number')
+    .where('entry.userId', '=', userId)
+    .where('entry.id', '<', Number.isSafeInteger(beforeId) ? beforeId : 0)
+    .orderBy('entry.id', 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  const described = rows.map((row) => ({
+    ...row,
+    id: String(row.id),
+    orderNumber: row.number === null ? null : formatOrderNumber(row.number),
+    createdAt: toMoment(site.current().timeZone, row.createdAt),
+  }));
+  const [entries, next] = toPage(described, PAGE_SIZE);
+  return { entries, next };
+}

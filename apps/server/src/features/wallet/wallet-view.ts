@@ -1,0 +1,55 @@
+import type { Wallet } from '@cafe/contract/wallet';
+import { toMoment } from '@cafe/domain/site-time';
+import { AUTO_TOP_UP_THRESHOLD_CENTS } from '@cafe/domain/tender';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/database/schema';
+import type { Services } from '../../platform/services';
+import { savedCardsOf } from '../payments/saved-cards';
+
+export async function viewWallet({ db, site }: Services, userId: string): Promise<Wallet> {
+  const { timeZone, balanceCapCents, topUpAmountsCents } = site.current();
+  const user = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const cards = await savedCardsOf(db, userId);
+  const lastUsed = await lastPayment(db, userId);
+  return {
+    balanceCents: user.balanceCents,
+    balanceCapCents,
+    topUpAmountsCents,
+    cards: cards.map(({ id, brand, last4, expiry }) => ({
+      id,
+      brand,
+      last4,
+      expiry: `${expiry.slice(5)}/${expiry.slice(2, 4)}`,
+    })),
+    autoTopUp: {
+      enabled: user.autoTopUpCardId !== null,
+      thresholdCents: AUTO_TOP_UP_THRESHOLD_CENTS,
+      amountCents: user.autoTopUpCents,
+      cardId: user.autoTopUpCardId,
+      consentedAt: user.autoTopUpConsentedAt && toMoment(timeZone, user.autoTopUpConsentedAt),
+    },
+    lastUsed: { ...lastUsed, cardId: cards.find(({ id }) => id === lastUsed.cardId)?.id ?? null },
+  };
+}
+
+async function lastPayment(db: Db, userId: string): Promise<Wallet['lastUsed']> {
+  const recent = await db
+    .selectFrom('payments')
+    .select(['orderId', 'method', 'savedCardId'])
+    .where('userId', '=', userId)
+    .where(sql<boolean>`purpose = 'order' and status = 'succeeded'`)
+    .orderBy('createdAt', 'desc')
+    .limit(2)
+    .execute();
+  const lastOrder = recent.filter(({ orderId }) => orderId === recent[0]?.orderId);
+  const lastUsed: Wallet['lastUsed'] = { credit: false, method: null, cardId: null };
+  for (const { method, savedCardId } of lastOrder) {
+    if (method === 'credit') lastUsed.credit = true;
+    else Object.assign(lastUsed, { method, cardId: savedCardId });
+  }
+  return lastUsed;
+}

@@ -1,0 +1,29 @@
+import { type Migration, Migrator, sql } from 'kysely';
+import { StartupError } from '../startup-error';
+import type { Db } from './schema';
+
+/** Kysely holds an advisory lock throughout, so servers that start together take turns. */
+export async function migrate(db: Db, scripts: Record<string, string>): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(scripts).map(([name, script]): [string, Migration] => [
+      name,
+      { up: async (tx) => void (await sql.raw(script).execute(tx)) },
+    ]),
+  );
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (!error) return;
+  if (await isNewerThan(db, scripts)) {
+    throw new StartupError(
+      'This database was upgraded by a newer release. Run that release, or restore a backup from before the upgrade.',
+    );
+  }
+  throw error;
+}
+
+async function isNewerThan(db: Db, scripts: Record<string, string>): Promise<boolean> {
+  return sql<{ name: string }>`select name from kysely_migration`.execute(db).then(
+    ({ rows }) => rows.some(({ name }) => !(name in scripts)),
+    () => false,
+  );
+}

@@ -1,0 +1,68 @@
+import type { Allergen, AllergenWarning } from '@cafe/domain/allergens';
+import type { CancelReason, OrderStatus } from '@cafe/domain/order-status';
+import type { Generated } from 'kysely';
+import type { Json } from '../columns';
+
+export interface OrderTables {
+  orders: {
+    id: string;
+    idempotencyKey: string;
+    fingerprint: string;
+    version: number;
+    status: OrderStatus;
+    cafeId: string;
+    userId: string | null;
+    customerName: string;
+    guestPhone: string | null;
+    pickupMode: 'asap' | 'scheduled';
+    pickupAt: Date;
+    /** "YYYY-MM-DD" in the site's zone. */
+    pickupDate: string;
+    estimatedReadyAt: Date;
+    number: number | null;
+    subtotalCents: number;
+    discountCents: number;
+    totalCents: number;
+    gstCents: number;
+    creditCents: number;
+    rewardId: string | null;
+    cancelReason: CancelReason | null;
+    cancelNote: Generated<string>;
+    noShow: Generated<boolean>;
+    createdAt: Date;
+    /** Set when it became a sale. A payment that came too late leaves it empty. */
+    paidAt: Date | null;
+    firstStartedAt: Date | null;
+    readyAt: Date | null;
+  };
+  orderLines: {
+    id: string;
+    orderId: string;
+    position: number;
+    itemId: string;
+    name: string;
+    optionIds: string[];
+    optionNames: string[];
+    optionPricesCents: number[];
+    unitPriceCents: number;
+    quantity: number;
+    discountCents: number;
+    gstCents: number;
+    gstFree: boolean;
+    note: string;
+    cupName: string | null;
+    allergens: Json<AllergenWarning>;
+    allergyAlert: Allergen[];
+    allergyAlertErased: Generated<boolean>;
+    refundedAt: Date | null;
+  };
+  orderEvents: {
+    orderId: string;
+    version: number;
+    status: OrderStatus;
+    actorId: string | null;
+    note: string;
+    at: Date;
+  };
+  orderNumbers: { cafeId: string; pickupDate: string; lastNumber: number };
+}

@@ -1,0 +1,26 @@
+import { REFUSALS, Refused } from '@cafe/contract/refusals';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+/** Every failure leaves in one shape, and an unexpected one says nothing of its cause. */
+export function sendError(
+  error: FastifyError | Refused,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { refusal } = error instanceof Refused ? error : classify(error);
+  if (refusal.code === 'internal_error') request.log.error({ err: error }, 'request failed');
+  void reply
+    .code(REFUSALS[refusal.code][0])
+    .headers({ 'cache-control': 'no-store', 'content-type': 'application/json; charset=utf-8' })
+    .send({ error: refusal });
+}
+
+function classify({ statusCode = 500 }: FastifyError): Refused {
+  if (statusCode >= 500) return new Refused('internal_error');
+  if (statusCode === 413) return new Refused('too_large');
+  if (statusCode === 403 || statusCode === 404) return new Refused('not_found');
+  // The parser's own message quotes the body, which may hold a card number.
+  return new Refused('invalid_request', {
+    message: 'The request could not be read. Send valid JSON.',
+  });
+}

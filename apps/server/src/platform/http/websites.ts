@@ -1,0 +1,44 @@
+import path from 'node:path';
+import { Refused } from '@cafe/contract/refusals';
+import serveFiles from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+/** A built single-page site, and the path that it is served under, such as `/` or `/admin/`. */
+export interface Website {
+  prefix: string;
+  folder: string;
+}
+
+const NAMED_BY_CONTENT = /^(_expo|assets)[\\/]/;
+
+export async function registerWebsites(
+  http: FastifyInstance,
+  websites: readonly Website[],
+): Promise<void> {
+  for (const [position, { prefix, folder }] of websites.entries()) {
+    await http.register(serveFiles, {
+      root: folder,
+      prefix,
+      decorateReply: position === 0,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders(response, file): void {
+        const forever = NAMED_BY_CONTENT.test(path.relative(folder, file));
+        response.setHeader(
+          'cache-control',
+          forever ? 'public, max-age=31536000, immutable' : 'no-cache',
+        );
+      },
+    });
+  }
+
+  const longestFirst = [...websites].sort((a, b) => b.prefix.length - a.prefix.length);
+  http.setNotFoundHandler((request, reply) => {
+    const [pathname = ''] = request.url.split('?');
+    const isScreen =
+      request.method === 'GET' && !pathname.startsWith('/api/') && path.extname(pathname) === '';
+    const website = longestFirst.find(({ prefix }) => `${pathname}/`.startsWith(prefix));
+    if (!isScreen || !website) throw new Refused('not_found');
+    return reply.header('cache-control', 'no-cache').sendFile('index.html', website.folder);
+  });
+}

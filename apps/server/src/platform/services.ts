@@ -1,0 +1,34 @@
+import type { Mailer } from '../gateways/mail/mailer';
+import type { Gateway, PaymentGateway } from '../gateways/payment/gateway';
+import type { PushSender } from '../gateways/push/push-sender';
+import type { Background } from './background';
+import type { Clock } from './clock';
+import type { Db, Row } from './database/schema';
+import type { Ids } from './ids';
+import type { Live } from './live';
+import type { Log } from './log';
+import type { Signer } from './signer';
+
+export type SiteSettings = Omit<Row<'site'>, 'signingKey'>;
+
+export interface Gateways {
+  /** `null` when the site does not offer it. */
+  card: PaymentGateway | null;
+  paypal: Gateway | null;
+  push: PushSender;
+  mail: Mailer;
+}
+
+/** Everything outside a function's arguments that it may depend on. */
+export interface Services {
+  db: Db;
+  clock: Clock;
+  ids: Ids;
+  log: Log;
+  live: Live;
+  signer: Signer;
+  background: Background;
+  gateways: Gateways;
+  /** Held in memory, since nearly every reply needs the zone, and reloaded when it changes. */
+  site: { current(): SiteSettings; reload(): Promise<void> };
+}

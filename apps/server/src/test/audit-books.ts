@@ -1,0 +1,58 @@
+import { sql } from 'kysely';
+import type { StatementLine } from '../gateways/paypal/stand-in/statement';
+import type { Db } from '../platform/database/schema';
+
+/** Each finds the rows that break one promise about money. */
+const BREACHES: Record<string, string> = {
+  'a balance differs from its ledger': `
+    select id from users
+    where balance_cents <> (select coalesce(sum(delta_cents), 0) from ledger_entries where user_id = users.id)`,
+  'a balance differs from its top-ups less its spending': `
+    select id from users where balance_cents <> (
+      select coalesce(sum((amount_cents - refunded_cents) * case when purpose = 'order' then -1 else 1 end), 0)
+      from payments where user_id = users.id and status = 'succeeded' and (purpose <> 'order' or method = 'credit'))`,
+  'a payment is still pending': `select id from payments where status = 'pending'`,
+  'a refund is still pending': `select id from refunds where status = 'pending'`,
+  'an order is still unpaid': `select id from orders where status = 'pending_payment'`,
+  'a paid order is not covered exactly': `
+    select id from orders where paid_at is not null and total_cents <> (
+      select coalesce(sum(amount_cents), 0) from payments where order_id = orders.id and status = 'succeeded')`,
+  'a cancelled order has kept money': `
+    select orders.id from orders join payments on order_id = orders.id
+    where orders.status = 'cancelled' and payments.status = 'succeeded' and refunded_cents <> amount_cents`,
+  'refunds do not add up to their payment': `
+    select id from payments
+    where refunded_cents <> (select coalesce(sum(amount_cents), 0) from refunds where payment_id = payments.id)`,
+  'more GST was refunded than collected': `
+    select id from orders where gst_cents < (select sum(gst_cents) from refunds where order_id = orders.id)`,
+  'lines do not add up to their order': `
+    select id from orders where (total_cents, gst_cents) <> (
+      select sum(unit_price_cents * quantity - discount_cents), sum(gst_cents) from order_lines where order_id = orders.id)`,
+  'stamps do not add up': `
+    select id from users where stamps <> (select count(*) from stamps where user_id = users.id)
+      - (select coalesce(sum(stamps_spent), 0) from rewards where user_id = users.id and state <> 'revoked')`,
+  'a cancelled order has kept a stamp or a reward': `
+    select id from orders where status = 'cancelled' and (
+      exists (select from stamps where order_id = orders.id) or exists (select from rewards where used_order_id = orders.id))`,
+};
+
+/** Lists every way in which settled books disagree with themselves or with the gateways' own statement. */
+export async function auditBooks(db: Db, statement: StatementLine[]): Promise<string[]> {
+  const faults: string[] = [];
+  for (const [fault, query] of Object.entries(BREACHES)) {
+    const { rows } = await sql.raw<{ id: string }>(query).execute(db);
+    faults.push(...rows.map(({ id }) => `${fault}: ${id}`));
+  }
+
+  const { rows: ours } = await sql<StatementLine>`
+    select id as payment_id, amount_cents as charged_cents,
+      (select coalesce(sum(amount_cents), 0) from refunds
+        where payment_id = payments.id and status = 'succeeded') as refunded_cents
+    from payments where status = 'succeeded' and method <> 'credit'`.execute(db);
+  const describe = (line: StatementLine): string =>
+    `${line.paymentId} charged ${line.chargedCents}, refunded ${line.refundedCents}`;
+  const unmatched = new Set(ours.map(describe));
+  for (const line of statement.map(describe))
+    if (!unmatched.delete(line)) faults.push(`only the gateway has ${line}`);
+  return [...faults, ...[...unmatched].map((line) => `only we have ${line}`)];
+}

@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './e2e/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+    actionTimeout: 15_000,
+    locale: 'en-AU',
+    // Not Perth, so that a screen which trusted the device's zone would show it.
+    timezoneId: 'Australia/Sydney',
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    {
+      name: 'phone',
+      grepInvert: /@computer/,
+      use: { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true },
+    },
+    // The acceptance checks run at both sizes, and so does any test tagged @both.
+    {
+      name: 'computer',
+      grep: /check \d+:|@both|@computer/,
+      use: { viewport: { width: 1280, height: 800 } },
+    },
+  ],
+});
