@@ -1,14 +1,17 @@
 import { readFile, stat } from 'node:fs/promises';
 import { formatMoney } from '@cafe/domain/money';
-import { checkFileSize } from '../features/menu-sheets/files/file-limits';
+import { checkFileSize, unreadable } from '../features/menu-sheets/files/file-limits';
 import { groupBy } from '../features/menu-sheets/group-by';
 import { readMenuSheet } from '../features/menu-sheets/read-menu-sheet';
 import type { MenuSheet, SheetItem, SheetOption } from '../features/menu-sheets/sheet';
 
 /** Prints what a menu file holds. A file that cannot be read at all throws. */
 export async function checkMenu(file: string, options: { json: boolean }): Promise<void> {
-  checkFileSize((await stat(file)).size);
-  const sheet = await readMenuSheet(await readFile(file));
+  const cannotOpen = (error: Error): never => {
+    throw unreadable(`Cannot open ${file} (${error.message}).`);
+  };
+  checkFileSize((await stat(file).catch(cannotOpen)).size);
+  const sheet = await readMenuSheet(await readFile(file).catch(cannotOpen));
   process.stdout.write(`${options.json ? toJson(sheet) : summarise(sheet)}\n`);
 }
 
