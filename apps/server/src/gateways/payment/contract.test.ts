@@ -1,13 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { createPayPalCardGateway } from '../paypal/card-gateway';
+import type { StatementLine } from '../paypal/stand-in/statement';
 import { card, prepared, startPayPal } from '../paypal/test/harness';
 import type { CardSource, PaymentGateway } from './gateway';
 import type { GatewayBooks } from './gateway-books';
+import { createLocalGateway } from './local-gateway';
 import { createMemoryBooks } from './memory-books';
 
 interface Subject {
   gateway: PaymentGateway;
-  statement(): Promise<{ paymentId: string; chargedCents: number; refundedCents: number }[]>;
+  statement(): Promise<StatementLine[]>;
   /** Gives a card whose charge will go unanswered, before or after the money moves. */
   timingOut(when: 'before' | 'after'): CardSource;
 }
@@ -38,7 +40,19 @@ async function startPayPalCards(books: GatewayBooks): Promise<Subject> {
   };
 }
 
-describe.each([['PayPal', startPayPalCards]])('the %s card gateway', (_, startSubject) => {
+async function startLocal(books: GatewayBooks): Promise<Subject> {
+  const gateway = createLocalGateway(books);
+  return {
+    gateway,
+    statement: gateway.statement,
+    timingOut: (when) => typed(when === 'before' ? '4000000000000119' : '4000000000000259'),
+  };
+}
+
+describe.each([
+  ['local', startLocal],
+  ['PayPal', startPayPalCards],
+])('the %s card gateway', (_, startSubject) => {
   async function start(books = createMemoryBooks()) {
     const subject = await startSubject(books);
     const { gateway } = subject;
@@ -142,6 +156,14 @@ describe.each([['PayPal', startPayPalCards]])('the %s card gateway', (_, startSu
   it('can save a card that is later declined', async () => {
     const { pay, saved } = await start();
     expect((await pay(await saved(BAD))).outcome).toEqual(DECLINED);
+  });
+
+  it("passes on a bank's request for authentication, and charges nothing", async () => {
+    const { gateway, pay, statement } = await start();
+    const { charge, outcome } = await pay(typed('4000000000003220'));
+    expect(outcome).toEqual({ kind: 'declined', reason: 'authentication_required' });
+    expect(await gateway.lookUp(charge)).toEqual(outcome);
+    expect(await statement()).toEqual([]);
   });
 
   it('refunds once for each id, even to a removed card', async () => {
