@@ -20,4 +20,5 @@ export const SCREENS: Screens = {
   // Account, wallet and rewards
 
   // Behind the counter
+  Staff: async () => (await import('../features/staff/staff-screen')).StaffScreen,
 };

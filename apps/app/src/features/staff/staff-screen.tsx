@@ -1,0 +1,56 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { go } from '../../navigation/go';
+import type { ScreenProps } from '../../navigation/routes';
+import { useCafes } from '../../state/cafes';
+import { useUser } from '../../state/session';
+import { Button } from '../../ui/button';
+import { RowsCard } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { EmptyState, QueryState } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { Counter } from './counter';
+
+export function StaffScreen({ params }: ScreenProps<'Staff'>): ReactElement {
+  const user = useUser();
+  if (!user || user.role === 'customer') return <StaffOnly signedIn={user !== null} />;
+  const cafeId = user.role === 'admin' ? params.cafe : user.staffCafeId;
+  return cafeId ? <Counter key={cafeId} cafeId={cafeId} /> : <CafePicker />;
+}
+
+function StaffOnly({ signedIn }: { signedIn: boolean }): ReactElement {
+  const message = signedIn
+    ? 'Your account is not a staff account. If you work at a cafe, ask the site administrator.'
+    : 'Sign in with a staff account to see your cafe’s orders.';
+  return (
+    <Screen title="Staff queue" onBack={() => go('PickupTime')}>
+      <EmptyState icon={Lock} title="This screen is for cafe staff" message={message}>
+        {!signedIn && <Button label="Sign in" onPress={() => go('SignIn')} />}
+        <Button label="Order from a cafe" variant="neutral" onPress={() => go('PickupTime')} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function CafePicker(): ReactElement {
+  return (
+    <Screen title="Staff queue" onBack={() => go('Account')}>
+      <Text color="muted">Choose the cafe whose orders you want to see.</Text>
+      <QueryState query={useCafes()}>
+        {({ cafes }) => (
+          <RowsCard>
+            {cafes.map(({ id, name, locationHint }) => (
+              <ListRow
+                key={id}
+                title={name}
+                detail={locationHint}
+                onPress={() => go('Staff', { cafe: id })}
+              />
+            ))}
+          </RowsCard>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
