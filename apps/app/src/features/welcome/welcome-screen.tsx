@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import { go, replace } from '../../navigation/go';
+import { go } from '../../navigation/go';
 import { APP_MARK } from '../../platform/app-mark';
 import { prefetchCafes } from '../../state/cafes';
 import { useUser } from '../../state/session';
@@ -15,8 +15,13 @@ import { SPACE } from '../../ui/tokens';
 /** `public/index.html` paints this layout before the code arrives. Change the two together. */
 export function WelcomeScreen(): ReactElement | null {
   const signedIn = useUser() !== null;
+  const navigation = useNavigation();
   useFocusEffect(
-    useCallback(() => (signedIn ? replace('PickupTime') : prefetchCafes()), [signedIn]),
+useCallback(() => {
+// At launch `replace` is not ready yet, whereas the screen's own navigator is.
+if (signedIn) navigation.dispatch(StackActions.popTo('Tabs'));
+else prefetchCafes();
+}, [signedIn, navigation]),
   );
 
   if (signedIn) return null;
