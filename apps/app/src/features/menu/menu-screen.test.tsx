@@ -1,0 +1,82 @@
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { renderApp } from '../../../test/render-app';
+import { FLAT_WHITE, MENU, moment } from '../../../test/samples';
+import { choosePickup } from '../../state/cart-store';
+import { checkConnection } from '../../state/online';
+
+const find = (role, name) => screen.findByRole(role, { name });
+const press = async (role, name) => userEvent.press(await find(role, name));
+
+test('items show their price, and a sell-out arrives live', async () => {
+  const network = await renderApp('/cafes/atrium');
+  expect(await find('button', /Mocha/)).toHaveTextContent(/\$5\.60Sold out/);
+  expect(await find('button', /Long black/)).not.toHaveTextContent(/Sold out/);
+
+  const items = MENU.items.map((item) => ({ ...item, soldOut: item.id === 'long-black' }));
+  network.handlers['GET /api/cafes/:cafeId/menu'] = { ...MENU, items };
+  act(() => network.publish(MENU.topic));
+  await waitFor(() => expect(screen.getByRole('button', { name: /Long black/ })).toHaveTextContent(/Sold out/));
+});
+
+test('search narrows the menu, and says when nothing matches', async () => {
+  await renderApp('/cafes/atrium');
+  await press('button', 'Search the menu');
+  await userEvent.type(screen.getByLabelText('Search the menu'), ' CROISS');
+  expect(screen.getByText('Butter croissant')).toBeOnTheScreen();
+  expect(screen.queryByText('Flat white')).toBeNull();
+  await userEvent.type(screen.getByLabelText('Search the menu'), 'zz');
+  expect(screen.getByText('Nothing matches')).toBeOnTheScreen();
+  await press('button', 'Clear search');
+  expect(screen.getByText('Flat white')).toBeOnTheScreen();
+});
+
+test('a dietary filter shows only tagged items', async () => {
+  await renderApp('/cafes/atrium');
+  await press('button', 'Diet and allergens');
+  await press('checkbox', 'Vegan');
+  await press('button', 'Done');
+  expect(screen.getByText('Long black')).toBeOnTheScreen();
+  expect(screen.queryByText('Flat white')).toBeNull();
+  await press('button', 'Show all');
+  expect(screen.getByText('Flat white')).toBeOnTheScreen();
+});
+
+test('an avoided allergen is flagged on the items that list it', async () => {
+  await renderApp('/cafes/atrium');
+  await press('button', 'Diet and allergens');
+  await press('button', /Allergens I avoid/);
+  await press('checkbox', 'Almond');
+  await press('button', 'Done');
+  expect(await find('button', /Butter croissant/)).toHaveTextContent(/May contain almond\./);
+  expect(await find('button', /Long black/)).not.toHaveTextContent(/contain/i);
+});
+
+test('serving hours are set against the pickup time', async () => {
+  choosePickup('atrium', { mode: 'scheduled', at: moment(12, 0) });
+  await renderApp('/cafes/atrium');
+  expect(await screen.findByText('Only served 6:00 am to 11:00 am')).toBeOnTheScreen();
+  await press('button', 'Not at this time');
+  await press('button', /Add to cart/);
+  expect(screen.getByText('Not served at your pickup time')).toBeOnTheScreen();
+});
+
+test('offline, the menu stays with a banner until the server answers again', async () => {
+  const network = await renderApp('/cafes/atrium');
+  await find('button', /Flat white/);
+  network.offline = true;
+  await act(checkConnection);
+  expect(screen.getByText('You are offline')).toBeOnTheScreen();
+  expect(screen.getByText('Flat white')).toBeOnTheScreen();
+  network.offline = false;
+  await act(checkConnection);
+  expect(screen.queryByText('You are offline')).toBeNull();
+});
+
+test('a computer lists the order beside the menu', async () => {
+  await renderApp('/cafes/atrium', { cart: [FLAT_WHITE], width: 1280 });
+  const panel = within(await screen.findByLabelText('Your order'));
+  expect(await panel.findByText('Regular, Almond')).toBeOnTheScreen();
+  expect(panel.getByRole('button', { name: 'Checkout $6.30' })).toBeOnTheScreen();
+  await press('button', 'Remove Flat white');
+  expect(panel.getByText('Nothing here yet')).toBeOnTheScreen();
+});
