@@ -25,12 +25,13 @@
 
       /* The Welcome screen's layout, painted before the code arrives. */
       #splash { position: fixed; inset: 0; display: flex; padding: 16px; background: var(--page); color: var(--text); font: 1rem / 1.375rem Figtree, system-ui, sans-serif; text-align: center; }
-      #splash > div { display: grid; grid-template: 1fr 54px 54px / 1fr 1fr; gap: 12px; width: 100%; max-width: 400px; height: 100%; max-height: 812px; margin: auto; }
+      #splash > div { display: grid; grid-template: 1fr 54px 54px / 1fr 1fr; gap: 12px; width: 100%; max-width: 400px; height: 100%; margin: auto; }
       #splash > div > div { border-radius: 14px; background: var(--tint); }
       #splash > div > :nth-child(-n + 2) { grid-column: span 2; }
-      #splash section { display: grid; gap: 12px; place-content: center; justify-items: center; }
+      #splash section { display: grid; gap: 12px; place-content: center; justify-items: center; padding: 24px 0; }
       #splash img { margin-bottom: 12px; border-radius: 36px; }
       #splash p { margin: 0; }
+      @media (min-width: 900px) { #splash > div { height: auto; } }
       .brand { color: var(--primary); font-size: 1.1875rem; font-weight: 700; line-height: 1.5625rem; }
       .headline { font-size: 1.75rem; font-weight: 800; line-height: 2.125rem; letter-spacing: -0.4px; }
       .pitch { color: var(--muted); }

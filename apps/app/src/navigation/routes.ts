@@ -36,7 +36,7 @@ const TABLE = {
   ResetPassword: { path: 'reset-password', title: 'Reset password' },
 
   Staff: { path: 'staff', title: 'Staff queue', bare: true },
-  Board: { path: 'board', title: 'Pickup board', bare: true },
+  Board: { path: 'board', title: 'Pickup board', bare: true, reloadable: true },
 
   NotFound: { path: '*', title: 'Page not found' },
 } as const satisfies Record<string, Route>;

@@ -12,6 +12,10 @@ export function moveFocusTo(target: HostInstance | null): void {
   if (target) AccessibilityInfo.sendAccessibilityEvent(target, 'focus');
 }
 
+export function focusScreen(heading: HostInstance | null): void {
+  moveFocusTo(heading);
+}
+
 /** Scrolls a part of a form into view, and takes a screen reader there. */
 export function reveal(target: HostInstance | null | undefined, scroll: ScrollView | null): void {
   const frame = scroll?.getNativeScrollRef();

@@ -29,6 +29,21 @@ export function moveFocusTo(target: HTMLElement | null): void {
   target.focus({ preventScroll: true });
 }
 
+const lastUsed = new WeakMap<Element, HTMLElement>();
+document.addEventListener('focusin', ({ target }) => {
+  // Fields are left out, since returning to one would open a phone's keyboard.
+  if (!(target instanceof HTMLElement) || target.matches('input, textarea')) return;
+  const screen = target.closest('main');
+  if (screen) lastUsed.set(screen, target);
+});
+
+/** Starts at the heading, or on coming back, at the control that led away. */
+export function focusScreen(heading: HTMLElement | null): void {
+  const screen = heading?.closest('main');
+  const control = screen && lastUsed.get(screen);
+  moveFocusTo(control?.isConnected ? control : heading);
+}
+
 export function reveal(target: HTMLElement | null | undefined): void {
   const still = matchMedia('(prefers-reduced-motion: reduce)').matches;
   moveFocusTo(target?.querySelector('[tabindex="0"]') ?? null);

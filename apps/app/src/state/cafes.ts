@@ -3,7 +3,7 @@ import { SECOND } from '@cafe/domain/duration';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { api } from './api';
 import { useLive } from './live';
-import { queryClient } from './query-cache';
+import { queryClient, refreshQuery } from './query-cache';
 
 type Listing = Reply<'GET /api/cafes'>;
 
@@ -22,7 +22,7 @@ export function useCafes(): UseQueryResult<Listing> {
 }
 
 export function refreshCafes(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey });
+  return refreshQuery(queryKey);
 }
 
 export function prefetchCafes(): void {

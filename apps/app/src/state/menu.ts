@@ -3,7 +3,7 @@ import { indexMenu, type MenuIndex } from '@cafe/domain/menu';
 import { skipToken, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { api } from './api';
 import { useLive } from './live';
-import { queryClient } from './query-cache';
+import { queryClient, refreshQuery } from './query-cache';
 
 export interface IndexedMenu extends CafeMenu {
   index: MenuIndex;
@@ -15,7 +15,7 @@ export function useMenu(cafeId: string | null): UseQueryResult<IndexedMenu> {
     queryFn: cafeId === null ? skipToken : () => getMenu(cafeId),
     select: withIndex,
   });
-  useLive(query.data?.topic, () => queryClient.invalidateQueries({ queryKey: ['menu', cafeId] }));
+  useLive(query.data?.topic, () => refreshQuery(['menu', cafeId]));
   return query;
 }
 

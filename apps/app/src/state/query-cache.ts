@@ -2,7 +2,13 @@ import { NoAnswer } from '@cafe/contract/client';
 import { DAY, SECOND } from '@cafe/domain/duration';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { onlineManager, type Query, QueryClient } from '@tanstack/react-query';
+import {
+  hashKey,
+  onlineManager,
+  type Query,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import {
   type PersistedQueryClientSaveOptions,
   persistQueryClientRestore,
@@ -35,6 +41,21 @@ for (const name of PUBLIC) {
   queryClient.setQueryDefaults([name], { gcTime: Infinity, staleTime: 5 * SECOND });
 }
 queryClient.setQueryDefaults(['order'], { gcTime: DAY });
+
+const refreshing = new Map<string, Promise<void>>();
+
+/** Fetches a query again. Every screen that shows it asks at once, and they share one request. */
+export function refreshQuery(queryKey: QueryKey): Promise<void> {
+  const id = hashKey(queryKey);
+  const pending =
+    refreshing.get(id) ??
+    Promise.resolve().then(() => {
+      refreshing.delete(id);
+      return queryClient.invalidateQueries({ queryKey });
+    });
+  refreshing.set(id, pending);
+  return pending;
+}
 
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,

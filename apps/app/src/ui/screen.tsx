@@ -4,7 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { type ReactElement, type ReactNode, type Ref, use, useCallback, useRef } from 'react';
 import { KeyboardAvoidingView, type Text as NativeText, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { moveFocusTo } from '../platform/accessibility';
+import { focusScreen } from '../platform/accessibility';
 import { IconButton } from './button';
 import { Row, Stack } from './layout';
 import { Text, type TextProps } from './text';
@@ -93,7 +93,7 @@ export function ScreenTitle(props: TextProps & { children: string }): ReactEleme
   const navigation = useNavigation();
   const title = props.children;
   useFocusEffect(useCallback(() => navigation.setOptions({ title }), [navigation, title]));
-  useFocusEffect(useCallback(() => moveFocusTo(heading.current), []));
+  useFocusEffect(useCallback(() => focusScreen(heading.current), []));
   return <Text ref={heading} variant="title" level={1} {...props} />;
 }
 

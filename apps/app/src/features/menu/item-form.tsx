@@ -1,3 +1,4 @@
+import { warningFor } from '@cafe/domain/allergens';
 import {
   checkLine,
   lineAllergens,
@@ -12,8 +13,9 @@ import { type ScrollView, StyleSheet, type TextInput, View } from 'react-native'
 import { go } from '../../navigation/go';
 import { announce, reveal } from '../../platform/accessibility';
 import { type NamedLine, removeLine, type StoredLine } from '../../state/cart-store';
+import { useAvoidedAllergens } from '../../state/preferences';
 import { Button, TextButton } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Stepper } from '../../ui/stepper';
@@ -39,6 +41,7 @@ export function ItemForm({ cafeId, entry, editing, onDone }: ItemFormProps): Rea
   const { item, groups } = entry;
   const computer = useBreakpoint() === 'computer';
   const { pickup } = useCafeVisit(cafeId);
+  const avoided = useAvoidedAllergens();
   const [draft, setDraft] = useState<NamedLine>(() => editing ?? freshLine(entry));
   const [tried, setTried] = useState(false);
   const saving = useRef(false);
@@ -76,23 +79,30 @@ export function ItemForm({ cafeId, entry, editing, onDone }: ItemFormProps): Rea
   };
 
   const hero = <ItemHero item={item} onBack={onDone} />;
+  const warning = resolved && lineAllergens(resolved);
+  const allergens = warning && <AllergenNotice warning={warning} />;
+  // A warning that concerns this person stays beside the button, where no scrolling can hide it.
+  const pinned = warning !== null && warningFor(avoided, warning) !== null;
   const actions = (
-    <Row wrap style={computer && styles.half}>
-      <Stepper
-        label="quantity"
-        value={draft.quantity}
-        min={1}
-        max={MAX_QUANTITY}
-        onChange={(quantity) => change({ quantity })}
-      />
-      <Button
-        label={editing ? 'Update cart' : 'Add to cart'}
-        trailing={formatMoney(resolved?.totalCents ?? 0)}
-        disabled={item.soldOut}
-        onPress={submit}
-        style={styles.add}
-      />
-    </Row>
+    <Stack gap="sm" style={computer && styles.half}>
+      {pinned && allergens}
+      <Row wrap>
+        <Stepper
+          label="quantity"
+          value={draft.quantity}
+          min={1}
+          max={MAX_QUANTITY}
+          onChange={(quantity) => change({ quantity })}
+        />
+        <Button
+          label={editing ? 'Update cart' : 'Add to cart'}
+          trailing={formatMoney(resolved?.totalCents ?? 0)}
+          disabled={item.soldOut}
+          onPress={submit}
+          style={styles.add}
+        />
+      </Row>
+    </Stack>
   );
   return (
     <Screen
@@ -105,6 +115,7 @@ export function ItemForm({ cafeId, entry, editing, onDone }: ItemFormProps): Rea
         <View style={[styles.stack, computer && styles.column]}>
           {computer && hero}
           <ItemFacts item={item} />
+          {computer && !pinned && allergens}
           {item.soldOut && <Notice title="Sold out" message="Please choose something else." />}
           {notServed && (
             <Notice
@@ -130,7 +141,7 @@ export function ItemForm({ cafeId, entry, editing, onDone }: ItemFormProps): Rea
               onToggle={(id) => change({ optionIds: toggleOption(group, line.optionIds, id) })}
             />
           ))}
-          {resolved && <AllergenNotice warning={lineAllergens(resolved)} />}
+          {!computer && !pinned && allergens}
           <TextField
             ref={note}
             label="Note for the cafe"

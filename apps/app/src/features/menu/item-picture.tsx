@@ -20,7 +20,7 @@ export function ItemPicture({ url, size, style }: ItemPictureProps): ReactElemen
       {url ? (
         <Image
           source={`${API_ADDRESS}${url}?size=${size}`}
-          alt=""
+          accessibilityLabel=""
           loading="lazy"
           style={StyleSheet.absoluteFill}
         />

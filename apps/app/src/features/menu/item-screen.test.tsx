@@ -14,7 +14,10 @@ test('Add with no milk is blocked, marked and announced', async () => {
   expect(await screen.findByRole('radio', { name: /Regular/ })).toBeChecked();
   await press('button', 'Add to cart $5.50');
   expect(screen.getByText('Choose 1 for Milk.')).toBeOnTheScreen();
-  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith('Choose 1 for Milk.', expect.anything());
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    'Choose 1 for Milk.',
+    expect.anything(),
+  );
   expect(lines()).toEqual([]);
 });
 
@@ -28,7 +31,9 @@ test('the price and allergens follow the options, and Add returns to Menu', asyn
   await press('button', 'Increase quantity');
   await userEvent.type(screen.getByLabelText('Note for the cafe'), ' Extra hot ');
   await press('button', 'Add to cart $12.60');
-  expect(await screen.findByRole('button', { name: 'View cart · 2 items $12.60' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'View cart · 2 items $12.60' }),
+  ).toBeOnTheScreen();
   expect(lines()).toMatchObject([{ ...FLAT_WHITE, quantity: 2, note: 'Extra hot' }]);
 });
 
@@ -71,7 +76,10 @@ test("adding from another cafe's link asks before clearing the cart", async () =
   expect(lines()).toMatchObject([FLAT_WHITE]);
   await press('button', /Add to cart/);
   await press('button', 'Clear cart');
-  expect(useCartStore.getState()).toMatchObject({ cafeId: 'courtyard', lines: [{ itemId: 'long-black' }] });
+  expect(useCartStore.getState()).toMatchObject({
+    cafeId: 'courtyard',
+    lines: [{ itemId: 'long-black' }],
+  });
 });
 
 test('a sold-out item cannot be added', async () => {

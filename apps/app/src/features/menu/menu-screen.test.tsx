@@ -15,7 +15,9 @@ test('items show their price, and a sell-out arrives live', async () => {
   const items = MENU.items.map((item) => ({ ...item, soldOut: item.id === 'long-black' }));
   network.handlers['GET /api/cafes/:cafeId/menu'] = { ...MENU, items };
   act(() => network.publish(MENU.topic));
-  await waitFor(() => expect(screen.getByRole('button', { name: /Long black/ })).toHaveTextContent(/Sold out/));
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: /Long black/ })).toHaveTextContent(/Sold out/),
+  );
 });
 
 test('search narrows the menu, and says when nothing matches', async () => {

@@ -3,7 +3,10 @@ import { menuSections } from './sections';
 
 const menu = {
   ...MENU,
-  items: [...MENU.items, item('latte', 'Caffè latte', { description: "The barista's half-strength pick" })],
+  items: [
+    ...MENU.items,
+    item('latte', 'Caffè latte', { description: "The barista's half-strength pick" }),
+  ],
 };
 
 test.each([

@@ -5,6 +5,8 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RadioCard } from './radio-card';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface CafeCardProps {
   cafe: Cafe;
   checked: boolean;
@@ -23,7 +25,7 @@ export function CafeCard({ cafe, checked, onPress }: CafeCardProps): ReactElemen
         {cafe.locationHint}
       </Text>
       <Text variant="small" color="muted">
-        {cafe.todayHours}
+        {cafe.todayHours.replace(/ (?=[ap]m\b)/g, NO_BREAK_SPACE)}
       </Text>
       {!asap.available && (
         <Text variant="smallStrong" color="muted">

@@ -11,6 +11,7 @@ import { confirmCafeSwitch } from '../../ui/confirm-cafe-switch';
 import { Row, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { EmptyState, OfflineNotice, QueryState } from '../../ui/states';
+import { Heading } from '../../ui/text';
 import { FieldError } from '../../ui/text-field';
 import { useBreakpoint } from '../../ui/theme';
 import { CafeCard } from './cafe-card';
@@ -53,10 +54,10 @@ export function PickupForm(props: PickupFormProps): ReactElement {
   };
 
   const action = cafes.length > 0 && (
-    <>
+    <Stack gap="sm">
       {tried && incomplete && <FieldError message={missing} />}
       <Button label={actionLabel(cafe?.id)} onPress={submit} />
-    </>
+    </Stack>
   );
   const Columns = computer ? Row : Stack;
   return (
@@ -77,7 +78,8 @@ export function PickupForm(props: PickupFormProps): ReactElement {
                 <OfflineNotice message={`These times are from ${asOf.date}, ${asOf.time}.`} />
               )}
               <Columns gap={computer ? 'xxl' : 'lg'} align="stretch">
-                <Stack grow={computer}>
+                <Stack gap="sm" grow={computer}>
+                  {computer && <Heading>Cafe</Heading>}
                   <ChoiceGroup label="Cafe" kind="radio" layout="stack">
                     {cafes.map((each) => (
                       <CafeCard
@@ -89,7 +91,7 @@ export function PickupForm(props: PickupFormProps): ReactElement {
                     ))}
                   </ChoiceGroup>
                 </Stack>
-                <Stack grow={computer}>
+                <Stack gap="xl" grow={computer}>
                   <TimeChoices
                     cafe={cafe}
                     now={asOf}

@@ -13,7 +13,7 @@ import { Notice } from '../../ui/notice';
 import { Heading, Text } from '../../ui/text';
 import { RadioCard } from './radio-card';
 
-const SLOTS_AT_FIRST = 3;
+const SLOTS_AT_FIRST = 4;
 
 interface TimeChoicesProps {
   cafe: Cafe | undefined;

@@ -10,26 +10,34 @@ import { Button } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';
 import { Screen, ScreenTitle } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useBreakpoint } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
 
 /** `public/index.html` paints this layout before the code arrives. Change the two together. */
 export function WelcomeScreen(): ReactElement | null {
   const signedIn = useUser() !== null;
+  const computer = useBreakpoint() === 'computer';
   const navigation = useNavigation();
   useFocusEffect(
-useCallback(() => {
-// At launch `replace` is not ready yet, whereas the screen's own navigator is.
-if (signedIn) navigation.dispatch(StackActions.popTo('Tabs'));
-else prefetchCafes();
-}, [signedIn, navigation]),
+    useCallback(() => {
+      // At launch `replace` is not ready yet, whereas the screen's own navigator is.
+      if (signedIn) navigation.dispatch(StackActions.popTo('Tabs'));
+      else prefetchCafes();
+    }, [signedIn, navigation]),
   );
 
   if (signedIn) return null;
   return (
     <Screen>
-      <Stack style={styles.page}>
+      <Stack style={[styles.page, !computer && styles.tall]}>
         <Stack align="center" style={styles.pitch}>
-          <Image source={APP_MARK} alt="" style={styles.mark} />
+          <Image
+            source={APP_MARK}
+            accessibilityLabel=""
+            aria-hidden
+            loading="eager"
+            style={styles.mark}
+          />
           <Text variant="heading" color="primary">
             Hospital Cafes
           </Text>
@@ -49,7 +57,8 @@ else prefetchCafes();
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, width: '100%', maxWidth: 400, maxHeight: 812, margin: 'auto' },
+  page: { width: '100%', maxWidth: 400, margin: 'auto' },
+  tall: { flexGrow: 1 },
   pitch: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.xl },
   mark: { width: 144, height: 144, borderRadius: 36, marginBottom: SPACE.md },
 });
