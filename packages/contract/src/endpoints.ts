@@ -2,6 +2,7 @@ import { cafeEndpoints } from './cafes';
 import { checkoutEndpoints } from './checkout';
 import { counterEndpoints } from './counter';
 import { accountClosureEndpoints, identityEndpoints } from './identity';
+import { invoiceEndpoints } from './invoices';
 import { menuEndpoints } from './menu';
 import { notificationEndpoints } from './notifications';
 import { orderEndpoints } from './orders';
@@ -16,6 +17,7 @@ export const endpoints = {
   ...menuEndpoints,
   ...checkoutEndpoints,
   ...orderEndpoints,
+  ...invoiceEndpoints,
   ...paymentEndpoints,
   ...notificationEndpoints,
   ...counterEndpoints,

@@ -4,6 +4,7 @@ import { cafeRoutes } from '../features/cafes/routes';
 import { checkoutRoutes } from '../features/checkout/routes';
 import { counterRoutes } from '../features/counter/routes';
 import { identityRoutes } from '../features/identity/routes';
+import { invoiceRoutes } from '../features/invoices/routes';
 import { menuRoutes } from '../features/menu/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { orderRoutes } from '../features/orders/routes';
@@ -20,6 +21,7 @@ export const handlers: Handlers<Endpoints> = {
   ...menuRoutes,
   ...checkoutRoutes,
   ...orderRoutes,
+  ...invoiceRoutes,
   ...paymentRoutes,
   ...notificationRoutes,
   ...counterRoutes,

@@ -1,0 +1,87 @@
+import type { OrderRecord } from '@cafe/contract/admin/orders';
+import { Refused } from '@cafe/contract/refusals';
+import { sum } from '@cafe/domain/money';
+import { formatOrderNumber } from '@cafe/domain/order-status';
+import { readSnapshot } from '../../platform/database/read-snapshot';
+import type { Db } from '../../platform/database/schema';
+import type { Services } from '../../platform/services';
+import { paymentLabel } from '../payments/payment-view';
+import { paymentsFor } from '../payments/queries';
+import { describeDateTime } from './date-time';
+
+type When = (instant: Date) => string;
+
+/** All that is known of an order and its money. Notes and allergy alerts are the counter's business, and are left out. */
+export function loadOrderRecord(services: Services, orderId: string): Promise<OrderRecord> {
+  const when: When = (instant) => describeDateTime(services.site.current().timeZone, instant);
+  return readSnapshot(services.db, async (db) => {
+    const order = await db
+      .selectFrom('orders')
+      .innerJoin('cafes', 'cafes.id', 'orders.cafeId')
+      .leftJoin('users', 'users.id', 'orders.userId')
+      .selectAll('orders')
+      .select(['cafes.name as cafeName', 'users.email'])
+      .where('orders.id', '=', orderId)
+      .executeTakeFirst();
+    if (!order) throw new Refused('not_found');
+    const payments = await paymentsFor(db, orderId);
+    const paid = payments.filter(({ status }) => status === 'succeeded');
+    return {
+      ...order,
+      number: order.number === null ? null : formatOrderNumber(order.number),
+      phone: order.guestPhone,
+      pickupAt: when(order.pickupAt),
+      paidAt: order.paidAt && when(order.paidAt),
+      keptCents: sum(paid.map((payment) => payment.amountCents - payment.refundedCents)),
+      payments: payments.map((payment) => ({
+        ...payment,
+        label: paymentLabel(payment),
+        reference: payment.captureRef ?? payment.providerRef,
+        at: when(payment.settledAt ?? payment.createdAt),
+      })),
+      lines: await linesOf(db, orderId),
+      refunds: await refundsOf(db, orderId, when),
+      events: await eventsOf(db, orderId, when),
+    };
+  });
+}
+
+async function linesOf(db: Db, orderId: string): Promise<OrderRecord['lines']> {
+  const lines = await db
+    .selectFrom('orderLines')
+    .selectAll()
+    .where('orderId', '=', orderId)
+    .orderBy('position')
+    .execute();
+  return lines.map((line) => ({ ...line, refunded: line.refundedAt !== null }));
+}
+
+async function refundsOf(db: Db, orderId: string, when: When): Promise<OrderRecord['refunds']> {
+  const refunds = await db
+    .selectFrom('refunds')
+    .innerJoin('payments', 'payments.id', 'refunds.paymentId')
+    .selectAll('refunds')
+    .select(['method', 'cardBrand', 'cardLast4'])
+    .where('refunds.orderId', '=', orderId)
+    .orderBy('refunds.createdAt')
+    .orderBy('method')
+    .execute();
+  return refunds.map((refund) => ({
+    ...refund,
+    label: paymentLabel(refund),
+    reference: refund.providerRef,
+    at: when(refund.createdAt),
+  }));
+}
+
+async function eventsOf(db: Db, orderId: string, when: When): Promise<OrderRecord['events']> {
+  const events = await db
+    .selectFrom('orderEvents')
+    .leftJoin('users', 'users.id', 'orderEvents.actorId')
+    .selectAll('orderEvents')
+    .select('users.displayName as actorName')
+    .where('orderId', '=', orderId)
+    .orderBy('orderEvents.version')
+    .execute();
+  return events.map((event) => ({ ...event, at: when(event.at) }));
+}

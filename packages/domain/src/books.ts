@@ -1,0 +1,29 @@
+export const PAYMENT_METHODS = ['card', 'paypal', 'credit'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+
+export const REFUND_REASONS = ['cancelled', 'line', 'goodwill', 'late_payment', 'balance'] as const;
+export type RefundReason = (typeof REFUND_REASONS)[number];
+
+export const REFUND_STATUSES = ['pending', 'succeeded', 'needs_payout', 'paid_out'] as const;
+export type RefundStatus = (typeof REFUND_STATUSES)[number];
+
+export const METHOD_LABELS: Record<PaymentMethod, string> = {
+  card: 'Card',
+  paypal: 'PayPal',
+  credit: 'Credit balance',
+};
+
+export const REFUND_REASON_LABELS: Record<RefundReason, string> = {
+  cancelled: 'Order cancelled',
+  line: 'Item refunded',
+  goodwill: 'Refund after collection',
+  late_payment: 'Payment for an order that did not go ahead',
+  balance: 'Balance of a deleted account',
+};
+
+export const REFUND_STATUS_LABELS: Record<RefundStatus, string> = {
+  pending: 'Refund pending',
+  succeeded: 'Refunded',
+  needs_payout: 'To be paid out by hand',
+  paid_out: 'Paid out by hand',
+};
