@@ -18,6 +18,12 @@ export const SCREENS: Screens = {
   // Paying and tracking
 
   // Account, wallet and rewards
+  SignIn: async () => (await import('../features/sign-in/sign-in-screen')).SignInScreen,
+  Register: async () => (await import('../features/sign-in/register-screen')).RegisterScreen,
+  ForgotPassword: async () =>
+    (await import('../features/sign-in/forgot-password-screen')).ForgotPasswordScreen,
+  ResetPassword: async () =>
+    (await import('../features/sign-in/reset-password-screen')).ResetPasswordScreen,
 
   // Behind the counter
   Staff: async () => (await import('../features/staff/staff-screen')).StaffScreen,

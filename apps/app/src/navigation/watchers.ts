@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
 
 /** Components that draw nothing and run for as long as the app does, whichever screen is open. */
-export const WATCHERS: Record<string, () => Promise<ComponentType>> = {};
+export const WATCHERS: Record<string, () => Promise<ComponentType>> = {
+  session: async () => (await import('../features/sign-in/session-watcher')).SessionWatcher,
+};

@@ -1,0 +1,30 @@
+import type { Session } from '@cafe/contract/identity';
+import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
+import { navigationRef, replace } from '../../navigation/go';
+import { type ScreenName, tabRoute } from '../../navigation/routes';
+import { startSession } from '../../state/session';
+
+const SIGN_IN_SCREENS: string[] = [
+  'SignIn',
+  'Register',
+  'ForgotPassword',
+  'ResetPassword',
+] satisfies ScreenName[];
+
+/** Signing in from these is a fresh start, with no task to go back to. */
+const STARTING_POINTS = ['Welcome', tabRoute('Account')];
+
+/** Starts the session, and returns to whichever screen asked for it. */
+export function enter(session: Session): void {
+  const routes = navigationRef.getRootState()?.routes ?? [];
+  const beneath = routes.filter(({ name }) => !SIGN_IN_SCREENS.includes(name)).at(-1);
+  const asker = beneath && (getFocusedRouteNameFromRoute(beneath) ?? beneath.name);
+  const inTabs = beneath?.name === 'Tabs';
+  const resuming = asker !== undefined && !STARTING_POINTS.includes(asker);
+
+  startSession(session);
+  if (session.user.role === 'staff' && (inTabs || !resuming)) replace('Staff');
+  else if (beneath && resuming) {
+    navigationRef.dispatch(StackActions.pop(routes.length - 1 - routes.indexOf(beneath)));
+  } else replace('PickupTime');
+}

@@ -1,0 +1,58 @@
+import { REFUSALS, Refused } from '@cafe/contract/refusals';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { replace } from '../../navigation/go';
+import { linkFragment } from '../../platform/link-fragment';
+import { api } from '../../state/api';
+import { PasswordField } from '../../ui/account-fields';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/states';
+import { showToast } from '../../ui/toast';
+import { useSubmit } from '../../ui/use-submit';
+import { enter } from './enter';
+import { leaveSignIn, SignInPage } from './sign-in-page';
+
+const TITLE = 'Reset password';
+
+export function ResetPasswordScreen(): ReactElement {
+  const [token] = useState(linkFragment);
+  const form = useForm({ defaultValues: { password: '' } });
+  const submission = useSubmit(form, async ({ password }) => {
+    enter(await api('POST /api/password-resets/complete', { body: { token, password } }));
+    showToast('Your password is changed, and you are signed in.');
+  });
+  const { failure } = submission;
+
+  if (token === '' || (failure instanceof Refused && failure.refusal.code === 'link_expired')) {
+    return (
+      <Screen title={TITLE} onBack={leaveSignIn}>
+        <EmptyState
+          icon={Unlink}
+          title="This link does not work"
+          message={REFUSALS.link_expired[1]}
+        >
+          <Button label="Ask for a new link" onPress={() => replace('ForgotPassword')} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <SignInPage
+      title={TITLE}
+      intro="Choosing a new password signs you out everywhere else."
+      action="Save password"
+      submission={submission}
+    >
+      <PasswordField
+        choosing
+        control={form.control}
+        name="password"
+        label="New password"
+        enterKeyHint="go"
+        onSubmitEditing={submission.submit}
+      />
+    </SignInPage>
+  );
+}

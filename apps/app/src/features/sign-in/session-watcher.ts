@@ -1,0 +1,42 @@
+import { DAY, HOUR } from '@cafe/domain/duration';
+import { useEffect } from 'react';
+import { onForeground } from '../../platform/foreground';
+import { useAccountQuery } from '../../state/account-query';
+import { api } from '../../state/api';
+import { createDeviceStore } from '../../state/device-store';
+import { sessionToken, startSession, updateUser, useUser } from '../../state/session';
+
+const useRenewal = createDeviceStore('person', 'renewal', { renewedAt: 0 });
+
+/** Keeps a sign-in that is in use from lapsing, and its name, role and cafe up to date. */
+export function SessionWatcher(): null {
+  const userId = useUser()?.id;
+  const latest = useAccountQuery('me', () => api('GET /api/me')).data;
+  useEffect(() => {
+    if (latest && latest.id === userId) updateUser(latest);
+  }, [latest, userId]);
+
+  useEffect(() => {
+    if (!userId) return;
+    void renewIfDue();
+    const timer = setInterval(renewIfDue, HOUR);
+    const stopListening = onForeground(renewIfDue);
+    return () => {
+      clearInterval(timer);
+      stopListening();
+    };
+  }, [userId]);
+  return null;
+}
+
+async function renewIfDue(): Promise<void> {
+  // The distance either way, so that a clock that was set back cannot put renewal off.
+  if (Math.abs(Date.now() - useRenewal.getState().renewedAt) < DAY) return;
+  const token = sessionToken();
+  // The old token has weeks left, so a failure can wait for the next turn.
+  const renewed = await api('POST /api/sessions/current/renew').catch(() => null);
+  // A reply that arrives after signing out must not sign anyone back in.
+  if (!renewed || token !== sessionToken()) return;
+  startSession(renewed);
+  useRenewal.setState({ renewedAt: Date.now() });
+}

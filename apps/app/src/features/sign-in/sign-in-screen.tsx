@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { go } from '../../navigation/go';
+import { api } from '../../state/api';
+import { EmailField, PasswordField } from '../../ui/account-fields';
+import { TextButton } from '../../ui/button';
+import { useSubmit } from '../../ui/use-submit';
+import { enter } from './enter';
+import { SignInPage } from './sign-in-page';
+
+export function SignInScreen(): ReactElement {
+  const form = useForm({ defaultValues: { email: '', password: '' } });
+  const submission = useSubmit(form, (body) => api('POST /api/sessions', { body }).then(enter));
+  return (
+    <SignInPage
+      title="Sign in"
+      intro="Your credit, saved cards and stamps work at every cafe."
+      action="Sign in"
+      submission={submission}
+      links={
+        <>
+          <TextButton role="link" label="Forgot password?" onPress={() => go('ForgotPassword')} />
+          <TextButton role="link" label="New here? Register" onPress={() => go('Register')} />
+        </>
+      }
+    >
+      <EmailField control={form.control} name="email" />
+      <PasswordField
+        control={form.control}
+        name="password"
+        enterKeyHint="go"
+        onSubmitEditing={submission.submit}
+      />
+    </SignInPage>
+  );
+}

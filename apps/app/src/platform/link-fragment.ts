@@ -1,0 +1,4 @@
+/** What follows the `#` in the link that opened this screen. Mailed links open the website. */
+export function linkFragment(): string {
+  return '';
+}

@@ -1,0 +1,3 @@
+export function linkFragment(): string {
+  return location.hash.slice(1);
+}
