@@ -1,3 +1,4 @@
+import { adminCafeEndpoints } from './admin/cafes';
 import { cafeEndpoints } from './cafes';
 import { checkoutEndpoints } from './checkout';
 import { counterEndpoints } from './counter';
@@ -26,6 +27,7 @@ export const endpoints = {
   ...walletEndpoints,
   ...topUpEndpoints,
   ...rewardEndpoints,
+  ...adminCafeEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

@@ -35,3 +35,13 @@ export function formatMoney(cents: number): string {
   const grouped = toDecimal(Math.abs(cents)).replace(/\B(?=(\d{3})+\.)/g, ',');
   return `${cents < 0 ? '−' : ''}$${grouped}`;
 }
+
+const TYPED_DOLLARS = /^([-−+]?)\$?(\d{1,3}(?:,\d{3})+|\d*)(?:[.,](\d{0,2}))?$/;
+
+/** Cents from "4.5", "$1,200" or "4,50", and `null` from anything that is not plainly an amount. */
+export function parseDollars(typed: string): number | null {
+  const [, sign = '', dollars = '', cents = ''] = TYPED_DOLLARS.exec(typed.trim()) ?? [];
+  if (dollars + cents === '') return null;
+  const size = Number(dollars.replaceAll(',', '')) * 100 + Number(cents.padEnd(2, '0'));
+  return sign === '' || sign === '+' ? size : 0 - size;
+}

@@ -1,5 +1,6 @@
 import type { Endpoints } from '@cafe/contract/endpoints';
 import { accountClosureRoutes } from '../features/account-closure/routes';
+import { adminCafeRoutes } from '../features/cafes/admin-routes';
 import { cafeRoutes } from '../features/cafes/routes';
 import { checkoutRoutes } from '../features/checkout/routes';
 import { counterRoutes } from '../features/counter/routes';
@@ -30,4 +31,5 @@ export const handlers: Handlers<Endpoints> = {
   ...walletRoutes,
   ...topUpRoutes,
   ...rewardRoutes,
+  ...adminCafeRoutes,
 };

@@ -1,11 +1,17 @@
 import type { Insertable, Kysely, Selectable, Updateable } from 'kysely';
 import type { AccountTables } from './tables/accounts';
+import type { BackOfficeTables } from './tables/back-office';
 import type { CatalogueTables } from './tables/catalogue';
 import type { MoneyTables } from './tables/money';
 import type { OrderTables } from './tables/orders';
 
 /** Names are camelCase here and snake_case in SQL. */
-export interface Tables extends CatalogueTables, AccountTables, OrderTables, MoneyTables {}
+export interface Tables
+  extends CatalogueTables,
+    AccountTables,
+    BackOfficeTables,
+    OrderTables,
+    MoneyTables {}
 
 export type Db = Kysely<Tables>;
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

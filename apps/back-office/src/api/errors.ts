@@ -1,0 +1,11 @@
+import { type Refusal, Refused } from '@cafe/contract/refusals';
+
+export function refusalOf(error: unknown): Refusal | undefined {
+  return error instanceof Refused ? error.refusal : undefined;
+}
+
+export function describeError(error: unknown): string {
+  return (
+    refusalOf(error)?.message ?? 'The server did not answer. Check your connection and try again.'
+  );
+}

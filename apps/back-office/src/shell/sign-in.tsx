@@ -1,0 +1,52 @@
+import { createClient } from '@cafe/contract/client';
+import { Refused } from '@cafe/contract/refusals';
+import { Anchor, TextInput } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { api } from '../api/api';
+import { setSessionToken } from '../api/session';
+import { Form } from '../ui/form';
+import { PageHeader } from '../ui/page';
+import { useSaveForm } from '../ui/use-save-form';
+import { Doorway } from './brand';
+
+async function signIn(body: { email: string; password: string }): Promise<string> {
+  const { token, user } = await api('POST /api/sessions', { body });
+  if (user.role === 'admin') return token;
+  await createClient({ baseUrl: '', sessionToken: () => token })('DELETE /api/sessions/current');
+  throw new Refused('forbidden', {
+    message: 'The back office is for administrators. Cafe staff sign in at /staff.',
+  });
+}
+
+export function SignIn(): ReactNode {
+  const signingIn = useSaveForm({
+    values: { email: '', password: '' },
+    save: signIn,
+    onSaved: setSessionToken,
+  });
+  const { form } = signingIn;
+  return (
+    <Doorway>
+      <PageHeader title="Back office" description="Sign in with an administrator's account." />
+      <Form
+        of={signingIn}
+        submitLabel="Sign in"
+        guarded={false}
+        actions={<Anchor href="/forgot-password">Forgot your password?</Anchor>}
+      >
+        <TextInput
+          label="Email"
+          inputMode="email"
+          autoComplete="username"
+          {...form.getInputProps('email')}
+        />
+        <TextInput
+          label="Password"
+          type="password"
+          autoComplete="current-password"
+          {...form.getInputProps('password')}
+        />
+      </Form>
+    </Doorway>
+  );
+}

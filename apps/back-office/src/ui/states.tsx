@@ -1,0 +1,77 @@
+import { Alert, Button, Center, Loader, Stack, Text, ThemeIcon } from '@mantine/core';
+import { notifications } from '@mantine/notifications';
+import { Check, CircleAlert, type LucideIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { describeError } from '../api/errors';
+
+interface QueryStateProps<Data> {
+  query: { data: Data | undefined; error: Error | null; refetch(): unknown };
+  children(data: Data): ReactNode;
+}
+
+/** Once there is data it stays on screen, so a failed refresh never throws away a form. */
+export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  if (!query.error) return <Loading />;
+  return (
+    <Stack align="flex-start">
+      <ErrorNotice error={query.error} />
+      <Button variant="default" onClick={() => query.refetch()}>
+        Try again
+      </Button>
+    </Stack>
+  );
+}
+
+export function Loading(): ReactNode {
+  return (
+    <Center py={64} role="status" aria-label="Loading">
+      <Loader />
+    </Center>
+  );
+}
+
+export function ErrorNotice({ error }: { error: Error | null }): ReactNode {
+  if (!error) return null;
+  return (
+    <Alert color="red" icon={<CircleAlert />} w="100%">
+      {describeError(error)}
+    </Alert>
+  );
+}
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  /** What to do next. */
+  children?: ReactNode;
+  action?: ReactNode;
+}
+
+export function EmptyState({ icon: Icon, title, children, action }: EmptyStateProps): ReactNode {
+  return (
+    <Stack align="center" ta="center" gap="xs" py="xl">
+      <ThemeIcon variant="light" size={56} radius="xl">
+        <Icon />
+      </ThemeIcon>
+      <Text size="lg" fw={700}>
+        {title}
+      </Text>
+      {children && (
+        <Text c="dimmed" maw={440}>
+          {children}
+        </Text>
+      )}
+      {action}
+    </Stack>
+  );
+}
+
+export function showDone(message: string): void {
+  notifications.show({
+    message: <Text c="var(--text)">{message}</Text>,
+    icon: <Check size={18} />,
+    withCloseButton: false,
+    bg: 'var(--card)',
+  });
+}

@@ -1,0 +1,130 @@
+:root {
+  --page: #faf7f2;
+  --card: #ffffff;
+  --line: #e7e1d6;
+  --text: #1e2622;
+  --muted: #57625c;
+  --outline: #7c847f;
+  --primary: #14573f;
+  --primary-tint: #e3f0e8;
+  --warning: #7a4700;
+  --warning-tint: #fdefd2;
+  --danger: #a32a1b;
+  --danger-tint: #fce6e2;
+  --picture-ground: #f4e7d3;
+}
+
+@media screen and (prefers-color-scheme: dark) {
+  :root {
+    --page: #121614;
+    --card: #1c221f;
+    --line: #313a35;
+    --text: #f1eee7;
+    --muted: #aab4ae;
+    --outline: #85908a;
+    --primary: #86d3ac;
+    --primary-tint: #1a3529;
+    --warning: #f3c672;
+    --warning-tint: #3a2c10;
+    --danger: #ffa99b;
+    --danger-tint: #43201a;
+  }
+}
+
+body {
+  background: var(--page);
+  overflow-wrap: break-word;
+}
+
+/* Keeps a focused field clear of the header and of a form's save bar. */
+html {
+  scroll-padding-block: 80px 120px;
+}
+
+.mantine-Card-root,
+.mantine-Paper-root {
+  background: var(--card);
+  --paper-border-color: var(--line);
+}
+
+.mantine-Input-wrapper[data-variant="default"]:not([data-error]) {
+  --input-bd: var(--outline);
+  --input-bg: var(--card);
+}
+
+.mantine-Input-input:focus-visible {
+  outline: 1px solid var(--input-bd);
+}
+
+.mantine-Checkbox-input:not(:checked),
+.mantine-Radio-radio:not(:checked) {
+  border-color: var(--outline);
+}
+
+.mantine-Switch-input:not(:checked) + .mantine-Switch-track {
+  background: var(--outline);
+}
+
+.mantine-Table-table {
+  --table-border-color: var(--line);
+  --table-hover-color: var(--page);
+  font-variant-numeric: tabular-nums;
+}
+
+.mantine-Table-thead {
+  color: var(--muted);
+  font-size: var(--mantine-font-size-sm);
+}
+
+.mantine-NavLink-root {
+  border-radius: var(--mantine-radius-md);
+  min-height: 44px;
+}
+
+.mantine-NavLink-label {
+  font-size: var(--mantine-font-size-md);
+  font-weight: 600;
+}
+
+main:focus,
+h1:focus {
+  outline: none;
+}
+
+.skip-link:not(:focus) {
+  position: absolute;
+  clip-path: inset(50%);
+}
+
+.save-bar {
+  position: sticky;
+  bottom: 0;
+  z-index: 10;
+  padding-block: var(--mantine-spacing-sm);
+  border-top: 1px solid var(--line);
+  background: var(--page);
+}
+
+.mantine-Modal-body .save-bar,
+.mantine-Drawer-body .save-bar,
+.mantine-Card-root .save-bar {
+  position: static;
+  padding-block: 0;
+  border: 0;
+  background: none;
+}
+
+@media print {
+  body {
+    background: none;
+  }
+
+  .screen-only {
+    display: none;
+  }
+
+  .mantine-AppShell-main {
+    min-height: 0;
+    padding: 0;
+  }
+}

@@ -1,0 +1,84 @@
+import { type UseFormReturnType, useForm } from '@mantine/form';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { refusalOf } from '../api/errors';
+import { showDone } from './states';
+
+interface SaveFormOptions<Values, Result> {
+  /** As the server has them now, `version` included, and named as in the request's body. */
+  values: Values;
+  save(values: Values): Promise<Result>;
+  /** Shown once saved, such as "Cafe saved". */
+  doneMessage?: string;
+  onSaved?(result: Result): void;
+}
+
+export interface SaveForm<Values> {
+  form: UseFormReturnType<Values>;
+  saving: boolean;
+  error: Error | null;
+  submit(): void;
+  /** After an edit conflict: takes the other person's version, with or without this one's changes. */
+  resolveConflict(keepMine: boolean): void;
+}
+
+/** Show it with `<Form>`, and give each field `{...form.getInputProps('name')}`. */
+export function useSaveForm<Values extends Record<string, unknown>, Result>({
+  values,
+  save,
+  doneMessage,
+  onSaved,
+}: SaveFormOptions<Values, Result>): SaveForm<Values> {
+  const form = useForm<Values>({ initialValues: values });
+  const mutation = useMutation({
+    mutationFn: save,
+    onSuccess(result: Result, sent: Values): void {
+      form.resetDirty(sent);
+      if (doneMessage) showDone(doneMessage);
+      onSaved?.(result);
+    },
+    onError(error: Error): void {
+      const problems = refusalOf(error)?.problems ?? [];
+      form.setErrors(
+        Object.fromEntries(
+          problems.map(({ field, code, message }) => [
+            field,
+            code === 'invalid_type' ? 'Fill this in.' : message,
+          ]),
+        ),
+      );
+    },
+  });
+
+  const adoptLatest = (keepMine: boolean): void => {
+    const before = form.getInitialValues();
+    const mine = Object.entries(form.getValues()).filter(
+      ([name, value]) => keepMine && JSON.stringify(value) !== JSON.stringify(before[name]),
+    );
+    form.setValues({ ...values, ...Object.fromEntries(mine) });
+    form.resetDirty(values);
+  };
+
+  // An edited form keeps its old version, so that saving over someone else's change is refused.
+  const followServer = useEffectEvent((_latest: string): void => {
+    if (!form.isDirty() || mutation.isSuccess) adoptLatest(true);
+    if (mutation.isSuccess) mutation.reset();
+  });
+  const latest = JSON.stringify(values);
+  useEffect(() => followServer(latest), [latest]);
+
+  return {
+    form,
+    saving: mutation.isPending,
+    error: mutation.error,
+    submit(): void {
+      if (mutation.isPending) return;
+      form.clearErrors();
+      mutation.mutate(form.getValues());
+    },
+    resolveConflict(keepMine: boolean): void {
+      adoptLatest(keepMine);
+      mutation.reset();
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import type { AuditArea } from '@cafe/domain/audit';
+import type { Account } from '../../platform/http/handlers';
+import type { Tx } from '../../platform/transaction';
+
+/** `null` is the command line. */
+export type Actor = Pick<Account, 'id' | 'displayName' | 'email'> | null;
+
+interface AuditEntry {
+  area: AuditArea;
+  /** Such as "Changed Flat white at Atrium Espresso". It outlives accounts, so name no customer. */
+  summary: string;
+  /** One line for each thing that changed, such as "Price: $5.00 to $5.20". */
+  details?: string[];
+}
+
+/** Call it in the transaction that makes the change, so that neither exists without the other. */
+export async function recordAudit(tx: Tx, actor: Actor, entry: AuditEntry): Promise<void> {
+  await tx.db
+    .insertInto('auditEntries')
+    .values({
+      area: entry.area,
+      summary: entry.summary,
+      details: entry.details ?? [],
+      actorId: actor?.id ?? null,
+      actorName: actor?.displayName ?? 'Command line',
+      actorEmail: actor?.email ?? '',
+      at: tx.now,
+    })
+    .execute();
+}

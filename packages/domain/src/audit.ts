@@ -1,0 +1,2 @@
+export const AUDIT_AREAS = ['site', 'cafes', 'menus', 'people', 'rewards', 'orders'] as const;
+export type AuditArea = (typeof AUDIT_AREAS)[number];
