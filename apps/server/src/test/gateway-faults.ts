@@ -1,6 +1,6 @@
 import type { PaymentGateway } from '../gateways/payment/gateway';
 
-type Operation = 'charge' | 'lookUp' | 'refund';
+type Operation = 'charge' | 'lookUp' | 'refund' | 'removeCard';
 
 /** `slow_request` times out for us, and reaches the gateway only at `deliverSlowRequests`. */
 type Fault = 'lost_request' | 'lost_reply' | 'slow_request' | 'refused';
@@ -38,6 +38,10 @@ export function withFaults(gateway: PaymentGateway): {
       ...gateway,
       charge: (charge, source) => send('charge', () => gateway.charge(charge, source)),
       lookUp: (charge) => send('lookUp', () => gateway.lookUp(charge)),
+      removeCard: async (cardRef) =>
+        (await send('removeCard', () => gateway.removeCard(cardRef))) === 'removed'
+          ? 'removed'
+          : 'unknown',
       refund: (refund) => send('refund', () => gateway.refund(refund)),
     },
     faults: {

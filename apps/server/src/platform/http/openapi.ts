@@ -51,6 +51,7 @@ export function describeEndpoint(url: string, endpoint: Endpoint): FastifySchema
 
 export async function registerOpenApi(http: FastifyInstance): Promise<void> {
   await http.register(swagger, {
+    hideUntagged: true,
     openapi: {
       openapi: '3.1.0',
       info: {
@@ -68,5 +69,5 @@ export async function registerOpenApi(http: FastifyInstance): Promise<void> {
     transform: jsonSchemaTransform,
     transformObject: jsonSchemaTransformObject,
   });
-  http.get('/api/openapi.json', { schema: { hide: true } }, async () => http.swagger());
+  http.get('/api/openapi.json', async () => http.swagger());
 }
