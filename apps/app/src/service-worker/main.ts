@@ -1,5 +1,7 @@
+import { deliverNotifications } from './notifications';
 import { keepPictures } from './pictures';
 import { serveRelease } from './release';
 
 serveRelease();
 keepPictures();
+deliverNotifications();
