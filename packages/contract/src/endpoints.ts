@@ -1,4 +1,6 @@
 import { adminCafeEndpoints } from './admin/cafes';
+import { orderDeskEndpoints } from './admin/orders';
+import { reportEndpoints } from './admin/reports';
 import { cafeEndpoints } from './cafes';
 import { checkoutEndpoints } from './checkout';
 import { counterEndpoints } from './counter';
@@ -19,6 +21,8 @@ export const endpoints = {
   ...checkoutEndpoints,
   ...orderEndpoints,
   ...invoiceEndpoints,
+  ...orderDeskEndpoints,
+  ...reportEndpoints,
   ...paymentEndpoints,
   ...notificationEndpoints,
   ...counterEndpoints,

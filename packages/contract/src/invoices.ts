@@ -6,4 +6,9 @@ export const invoiceEndpoints = {
     access: 'order',
     response: { contentType: 'text/html' },
   },
+  'GET /api/admin/orders/:orderId/invoice': {
+    summary: "A copy of the customer's tax invoice",
+    access: 'admin',
+    response: { contentType: 'text/html' },
+  },
 } as const satisfies EndpointTable;

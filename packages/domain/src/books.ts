@@ -27,3 +27,25 @@ export const REFUND_STATUS_LABELS: Record<RefundStatus, string> = {
   needs_payout: 'To be paid out by hand',
   paid_out: 'Paid out by hand',
 };
+
+export const REPORT_NAMES = ['sales', 'items', 'gst', 'service', 'credit', 'gateways'] as const;
+export type ReportName = (typeof REPORT_NAMES)[number];
+
+/** Credit and gateway money belong to no cafe. */
+export function isSiteWide(report: ReportName): boolean {
+  return report === 'credit' || report === 'gateways';
+}
+
+/** Five years. */
+export const MAX_REPORT_DAYS = 1827;
+
+export const ATTENTION_KINDS = [
+  'unattended_cafe',
+  'overdue_order',
+  'refund_payout',
+  'balance_payout',
+  'failing_refund',
+  'stuck_payment',
+  'card_removal',
+] as const;
+export type AttentionKind = (typeof ATTENTION_KINDS)[number];

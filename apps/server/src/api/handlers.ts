@@ -8,8 +8,10 @@ import { identityRoutes } from '../features/identity/routes';
 import { invoiceRoutes } from '../features/invoices/routes';
 import { menuRoutes } from '../features/menu/routes';
 import { notificationRoutes } from '../features/notifications/routes';
+import { orderDeskRoutes } from '../features/order-desk/routes';
 import { orderRoutes } from '../features/orders/routes';
 import { paymentRoutes } from '../features/payments/routes';
+import { reportRoutes } from '../features/reports/routes';
 import { rewardRoutes } from '../features/rewards/routes';
 import { siteRoutes } from '../features/site/routes';
 import { topUpRoutes } from '../features/top-ups/routes';
@@ -23,6 +25,8 @@ export const handlers: Handlers<Endpoints> = {
   ...checkoutRoutes,
   ...orderRoutes,
   ...invoiceRoutes,
+  ...orderDeskRoutes,
+  ...reportRoutes,
   ...paymentRoutes,
   ...notificationRoutes,
   ...counterRoutes,

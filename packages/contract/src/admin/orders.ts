@@ -1,6 +1,17 @@
-import { PAYMENT_METHODS, REFUND_REASONS, REFUND_STATUSES } from '@cafe/domain/books';
+import {
+  ATTENTION_KINDS,
+  PAYMENT_METHODS,
+  REFUND_REASONS,
+  REFUND_STATUSES,
+} from '@cafe/domain/books';
 import { CANCEL_REASONS, ORDER_STATUSES } from '@cafe/domain/order-status';
 import { z } from 'zod';
+import type { EndpointTable } from '../endpoint';
+import { cents, done, id, pageQuery, text } from '../fields';
+
+export const calendarDate = z.iso
+  .date('Enter a date as YYYY-MM-DD.')
+  .startsWith('2', 'Enter a date from the year 2000 on.');
 
 /** In the site's zone, with the year: "Wed 6 Jan 2027, 9:54 am". */
 const dateTime = z.string();
@@ -77,3 +88,98 @@ const orderRecord = z.object({
   ),
 });
 export type OrderRecord = z.infer<typeof orderRecord>;
+
+const orderSearch = pageQuery.extend({
+  /** An order number or reference, or part of a name, mobile number or email. */
+  q: text(254).default(''),
+  from: calendarDate.optional(),
+  to: calendarDate.optional(),
+  cafeId: id.optional(),
+  status: z.enum(ORDER_STATUSES).optional(),
+});
+export type OrderSearch = z.output<typeof orderSearch>;
+
+const foundOrder = orderRecord
+  .pick({
+    id: true,
+    number: true,
+    status: true,
+    noShow: true,
+    cafeName: true,
+    customerName: true,
+    email: true,
+    phone: true,
+    pickupAt: true,
+    totalCents: true,
+  })
+  .extend({ refundedCents: z.int() });
+export type FoundOrder = z.infer<typeof foundOrder>;
+
+const reason = text(140).min(1, 'Give a reason.');
+
+/** The version that the administrator saw, so that a double click or a resent request acts once. */
+const seen = z.object({ version: z.int32() });
+
+const goodwillRefund = seen.extend({
+  amountCents: cents.min(1, 'Enter an amount above zero.'),
+  reason,
+});
+export type GoodwillRefund = z.output<typeof goodwillRefund>;
+
+const closing = z.discriminatedUnion('outcome', [
+  seen.extend({ outcome: z.literal('collected') }),
+  seen.extend({ outcome: z.literal('cancelled'), reason }),
+]);
+export type Closing = z.output<typeof closing>;
+
+const matter = z.object({
+  id: z.string(),
+  kind: z.enum(ATTENTION_KINDS),
+  /** "Order 0042 at Atrium Espresso" */
+  subject: z.string(),
+  /** What is known of the cause. */
+  detail: z.string(),
+  /** The customer's name and contact, as far as they are still held. */
+  person: z.string(),
+  amountCents: z.int().nullable(),
+  since: dateTime,
+  order: z.object({ id: z.string(), version: z.int() }).nullable(),
+});
+export type Matter = z.infer<typeof matter>;
+
+export const orderDeskEndpoints = {
+  'GET /api/admin/orders': {
+    summary: 'Search orders, latest pickup first, 50 at a time. The dates are pickup dates',
+    access: 'admin',
+    query: orderSearch,
+    response: z.object({ orders: z.array(foundOrder), next: z.string().nullable() }),
+  },
+  'GET /api/admin/orders/:orderId': {
+    summary: 'An order with its history, payments and refunds',
+    access: 'admin',
+    response: orderRecord,
+  },
+  'POST /api/admin/orders/:orderId/refund': {
+    summary: 'Refund all or part of a collected order, card or PayPal first and then credit',
+    access: 'admin',
+    body: goodwillRefund,
+    response: orderRecord,
+  },
+  'POST /api/admin/orders/:orderId/close': {
+    summary: 'Close an order left unfinished two hours after its pickup time',
+    access: 'admin',
+    body: closing,
+    response: orderRecord,
+  },
+  'GET /api/admin/attention': {
+    summary: 'What the server cannot finish by itself: the oldest 200 of each kind',
+    access: 'admin',
+    response: z.object({ matters: z.array(matter) }),
+  },
+  'POST /api/admin/refunds/:refundId/paid-out': {
+    summary: 'Record that a refund which the gateway refused has been paid another way',
+    access: 'admin',
+    body: z.object({ reference: text(80).min(1, 'Enter the reference of the payment.') }),
+    response: done,
+  },
+} as const satisfies EndpointTable;

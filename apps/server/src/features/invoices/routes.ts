@@ -5,4 +5,7 @@ import { taxInvoice } from './tax-invoice';
 export const invoiceRoutes: Handlers<typeof invoiceEndpoints> = {
   'GET /api/orders/:orderId/invoice': (services, { params }) =>
     taxInvoice(services, params.orderId),
+
+  'GET /api/admin/orders/:orderId/invoice': (services, { params }) =>
+    taxInvoice(services, params.orderId),
 };

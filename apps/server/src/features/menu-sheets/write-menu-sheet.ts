@@ -1,7 +1,6 @@
 import { toDecimal } from '@cafe/domain/money';
-import { stringify } from 'csv-stringify/sync';
 import writeExcelFile, { type Cell } from 'write-excel-file/node';
-import { escapeFormula } from './cells/text';
+import { escapeFormula, writeCsv } from '../../platform/csv';
 import { type Field, HEADINGS } from './layouts/columns';
 import { type ExportRow, exportRows } from './layouts/export-rows';
 import { ROW_TYPES } from './layouts/own-export';
@@ -43,14 +42,7 @@ function toCsv(rows: readonly ExportRow[]): Buffer {
       return field === 'price' && typeof value === 'number' ? toDecimal(value) : value;
     }),
   );
-  // Without the byte-order mark, Excel reads the file as Windows-1252.
-  return Buffer.from(
-    stringify([HEADING_ROW, ...cells], {
-      bom: true,
-      record_delimiter: 'windows',
-      quoted_match: /[;\t\r\n]/,
-    }),
-  );
+  return writeCsv([HEADING_ROW, ...cells]);
 }
 
 function toWorkbook(rows: readonly ExportRow[]): Promise<Buffer> {

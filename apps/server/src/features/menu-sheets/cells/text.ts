@@ -6,7 +6,6 @@ const UNREADABLE = /[^\P{Cc}\t\n\r]|[\p{Surrogate}\uFFFD]/u;
 const HTML_TAG = /<\/?(?:p|br|div|span|b|i|u|em|strong|ul|ol|li|a|h\d)[\s/>]/i;
 /** Ample for a description's words. Unclosed tags take quadratic time to parse. */
 const LONGEST_HTML = 8000;
-const FORMULA = /^'*\s*[=+\-@＝＋－＠]/;
 
 const htmlToText = compile({
   wordwrap: false,
@@ -17,15 +16,6 @@ const htmlToText = compile({
     { selector: 'p', options: { leadingLineBreaks: 1, trailingLineBreaks: 1 } },
   ],
 });
-
-/** A leading apostrophe stops a spreadsheet from running text as a formula. */
-export function escapeFormula(text: string): string {
-  return FORMULA.test(text) ? `'${text}` : text;
-}
-
-export function unescapeFormula(text: string): string {
-  return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
-}
 
 /** Line breaks, tabs and no-break spaces become plain spaces. */
 export function parseName(text: string, heading: string): string {

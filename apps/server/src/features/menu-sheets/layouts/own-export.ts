@@ -1,7 +1,7 @@
 import { MAX_GROUPS_PER_ITEM, MAX_OPTIONS_PER_GROUP } from '@cafe/domain/menu-limits';
+import { unescapeFormula } from '../../../platform/csv';
 import { BadRow, quote } from '../cells/bad-row';
 import { parseChoiceCount, parsePrice, parsePriceDelta } from '../cells/numbers';
-import { unescapeFormula } from '../cells/text';
 import { parseYesNo, wordKey } from '../cells/words';
 import { groupBy } from '../group-by';
 import {

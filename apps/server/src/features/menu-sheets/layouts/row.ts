@@ -1,5 +1,5 @@
+import { unescapeFormula } from '../../../platform/csv';
 import { BadRow, quote } from '../cells/bad-row';
-import { unescapeFormula } from '../cells/text';
 import { isFilled, type Line } from '../files/table';
 import type { SheetProblem } from '../sheet';
 import { type Columns, type Field, HEADINGS } from './columns';
