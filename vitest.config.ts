@@ -11,7 +11,13 @@ const onPostgres = {
   ...server,
   name: 'postgres',
   // These use no database, so once is enough.
-  exclude: ['**/gateways/**', '**/menu-sheets/**', '**/sample-cafes/**'],
+  exclude: [
+    '**/gateways/**',
+    '**/menu-sheets/**',
+    '**/sample-cafes/**',
+    '**/cli/**',
+    '**/platform/database/embedded*',
+  ],
   globalSetup: 'apps/server/src/test/postgres-setup.ts',
 };
 
@@ -19,7 +25,7 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: 'rules', include: ['packages/*/src/**/*.test.ts'], testTimeout: 60_000 } },
-      { test: { ...server, name: 'embedded' } },
+      { test: { ...server, name: 'embedded', exclude: ['**/*.postgres.test.ts'] } },
       ...(findPostgres() ? [{ test: onPostgres }] : []),
     ],
   },

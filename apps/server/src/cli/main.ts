@@ -1,5 +1,5 @@
 import { Refused } from '@cafe/contract/refusals';
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 import { StartupError } from '../platform/startup-error';
 
 const program = new Command('hospital-cafe').description(
@@ -11,6 +11,7 @@ program
   .description('run the site with sample data and pretend money')
   .option('--lan', 'let other devices on this network connect')
   .option('--empty', 'start with no sample data')
+  .addOption(new Option('--behind <address>').hideHelp())
   .action(async (options) => (await import('./demo')).runDemo(options));
 
 program

@@ -6,7 +6,7 @@ import type { Log } from '../platform/log';
 export async function openDatabase(env: NodeJS.ProcessEnv, log: Log): Promise<Database> {
   // Each is loaded only if used: the embedded one alone would double a real server's memory.
   if (env.DATABASE_URL)
-    return (await import('../platform/database/postgres')).openPostgres(env.DATABASE_URL, log);
+    return (await import('../platform/database/postgres')).connectPostgres(env.DATABASE_URL, log);
   return (await import('../platform/database/embedded')).openEmbedded(
     path.resolve(env.DATA_DIR || '.data'),
     log,

@@ -6,6 +6,30 @@ export function createLog(level: LevelWithSilent, destination?: DestinationStrea
   return pino({ level, serializers: { err: describeError } }, destination);
 }
 
+/** For a person at a terminal. */
+export function createReadableLog(): Log {
+  return createLog('info', {
+    write(line: string): void {
+      const {
+        time,
+        msg,
+        err,
+        level: _level,
+        pid: _pid,
+        hostname: _host,
+        ...rest
+      } = JSON.parse(line);
+      const details = Object.entries(rest).map(
+        ([name, value]) => ` ${name}=${JSON.stringify(value)}`,
+      );
+      const cause = err ? `\n${err.stack ?? err.message}` : '';
+      console.log(
+        `${new Date(time).toLocaleTimeString('en-AU')}  ${msg}${details.join('')}${cause}`,
+      );
+    },
+  });
+}
+
 // A database error's other fields quote the row, which may hold personal data.
 function describeError(error: unknown): Record<string, unknown> {
   if (!(error instanceof Error)) return { message: String(error) };

@@ -1,6 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log';
+import { StartupError } from '../startup-error';
 import { type Bus, createDb, type Database, PARSERS } from './database';
 
 const POOL_SIZE = 16;
@@ -9,6 +11,20 @@ const RELISTEN_DELAY_MS = 500;
 const MAX_PREPARED_STATEMENTS = 400;
 const MAX_PREPARED_LENGTH = 6000;
 const CHANNEL = 'hospital_cafe_live';
+
+/** Opens the database that `DATABASE_URL` names, or says in one line why it cannot. */
+export async function connectPostgres(url: string, log: Log): Promise<Database> {
+  if (!/^postgres(ql)?:\/\//.test(url))
+    throw new StartupError('DATABASE_URL must look like postgres://user:password@host/database.');
+  const database = openPostgres(url, log);
+  try {
+    await sql`select 1`.execute(database.db);
+    return database;
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(`Cannot connect to the database in DATABASE_URL: ${message || code}.`);
+  }
+}
 
 export function openPostgres(connectionString: string, log: Log): Database {
   const types = new pg.TypeOverrides();

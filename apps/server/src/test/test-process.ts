@@ -1,0 +1,55 @@
+import { type ChildProcess, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { onTestFinished, vi } from 'vitest';
+
+const MAIN = path.join(import.meta.dirname, '../cli/main.ts');
+
+export const PATIENTLY = { timeout: 120_000, interval: 50 };
+
+export function temporaryFolder(): string {
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'hospital-cafe-test-'));
+  onTestFinished(() => fs.rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** `hospital-cafe` as a real process, which sees only the settings given. */
+export function runCommand(args: string[], settings: NodeJS.ProcessEnv = {}) {
+  const env = { PATH: process.env.PATH, ...settings };
+  return follow(spawn(process.execPath, ['--import=tsx', MAIN, ...args], { env }));
+}
+
+/** Collects what a process prints, and ends it when the test does. */
+export function follow(child: ChildProcess) {
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream?.setEncoding('utf8').on('data', (text) => {
+      output += text;
+    });
+  }
+  let running = true;
+  const exited = once(child, 'close').then(([status]) => {
+    running = false;
+    return { status, output };
+  });
+  const stop = (signal: NodeJS.Signals = 'SIGTERM') => {
+    child.kill(signal);
+    return exited;
+  };
+  onTestFinished(async () => void (await stop('SIGKILL')));
+
+  return {
+    exited,
+    stop,
+    output: () => output,
+    /** Waits until the output matches, and gives the match's first group. */
+    async prints(pattern: RegExp) {
+      await vi.waitUntil(() => !running || pattern.test(output), PATIENTLY);
+      const match = pattern.exec(output);
+      if (!match) throw new Error(`It ended without printing ${pattern}:\n${output}`);
+      return match[1] ?? '';
+    },
+  };
+}

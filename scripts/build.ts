@@ -1,0 +1,3 @@
+import { buildStaleWebsites } from './websites';
+
+await buildStaleWebsites();

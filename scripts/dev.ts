@@ -1,0 +1,45 @@
+// One address for everything. Vite serves the back office, and passes the rest on.
+import path from 'node:path';
+import { createServer } from 'vite';
+import { DEFAULT_PORT, portProblem } from '../apps/server/src/cli/port-problem.mjs';
+import { stopWhenNpmDoes } from './follow-npm';
+import { binOf, EXPO_ENV, ROOT, runNode } from './programs';
+
+const port = Number(process.env.PORT) || DEFAULT_PORT;
+const [apiPort, metroPort] = [String(port + 1), String(port + 2)];
+const problem = (await portProblem(apiPort)) ?? (await portProblem(metroPort));
+if (problem) {
+  console.error(`${problem} Development uses PORT and the two after it.`);
+  process.exit(1);
+}
+
+stopWhenNpmDoes();
+const api = { target: `http://127.0.0.1:${apiPort}` };
+const vite = await createServer({
+  root: path.join(ROOT, 'apps/back-office'),
+  clearScreen: false,
+  server: {
+    host: '127.0.0.1',
+    port,
+    strictPort: true,
+    proxy: {
+      '/api': api,
+      '/paypal-stand-in': api,
+      '^/(?!admin)': { target: `http://localhost:${metroPort}`, ws: true },
+    },
+  },
+});
+await vite.listen();
+
+const server = ['apps/server/src/cli/main.ts', 'demo', '--behind', `http://localhost:${port}`];
+const succeeded = await Promise.race([
+  runNode([binOf('tsx'), 'watch', '--clear-screen=false', ...server, ...process.argv.slice(2)], {
+    env: { PORT: apiPort },
+  }),
+  runNode([binOf('expo'), 'start', '--localhost', '--port', metroPort], {
+    cwd: 'apps/app',
+    env: { ...EXPO_ENV, EXPO_OFFLINE: '1' },
+    quiet: true,
+  }),
+]);
+process.exit(succeeded ? 0 : 1);
