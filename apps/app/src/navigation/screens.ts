@@ -18,6 +18,11 @@ export const SCREENS: Screens = {
   // Paying and tracking
 
   // Account, wallet and rewards
+  Wallet: async () => (await import('../features/wallet/wallet-screen')).WalletScreen,
+  PayPalTopUp: async () =>
+    (await import('../features/wallet/paypal-top-up-screen')).PayPalTopUpScreen,
+  Rewards: async () => (await import('../features/rewards/rewards-screen')).RewardsScreen,
+  Account: async () => (await import('../features/account/account-screen')).AccountScreen,
   SignIn: async () => (await import('../features/sign-in/sign-in-screen')).SignInScreen,
   Register: async () => (await import('../features/sign-in/register-screen')).RegisterScreen,
   ForgotPassword: async () =>

@@ -1,6 +1,6 @@
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useLive } from './live';
-import { queryClient } from './query-cache';
+import { refreshQuery } from './query-cache';
 import { useUser } from './session';
 
 /** Something of the signed-in user's, kept fresh by their live topic. A guest has no data. */
@@ -10,11 +10,11 @@ export function useAccountQuery<Data>(
 ): UseQueryResult<Data> {
   const user = useUser();
   const queryKey = [name, user?.id];
-  useLive(user?.topic, () => queryClient.invalidateQueries({ queryKey }));
+  useLive(user?.topic, () => refreshQuery(queryKey));
   return useQuery({ queryKey, queryFn, enabled: user !== null });
 }
 
 /** Resolves once whatever shows it is up to date. */
 export function refreshAccountQuery(name: string): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [name] });
+  return refreshQuery([name]);
 }

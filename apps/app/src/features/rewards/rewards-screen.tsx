@@ -1,0 +1,50 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useOnline } from '../../state/online';
+import { useRewards } from '../../state/rewards';
+import { useUser } from '../../state/session';
+import { Card } from '../../ui/card';
+import { Section } from '../../ui/columns';
+import { Stack } from '../../ui/layout';
+import { RegisterPrompt } from '../../ui/register-prompt';
+import { Screen } from '../../ui/screen';
+import { OfflineNotice, QueryState } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { RewardCard } from './reward-card';
+import { StampCard } from './stamp-card';
+
+export function RewardsScreen(): ReactElement {
+  const signedIn = useUser() !== null;
+  const online = useOnline();
+  const query = useRewards();
+  return (
+    <Screen title="Rewards">
+      {signedIn ? (
+        <QueryState query={query}>
+          {(rewards) => (
+            <Stack gap="lg">
+              {!online && <OfflineNotice message="Your latest stamps may not show yet." />}
+              <StampCard rewards={rewards} />
+              <Section title="Ready to use">
+                {rewards.available.map((reward) => (
+                  <RewardCard key={reward.id} reward={reward} />
+                ))}
+                {rewards.available.length === 0 && (
+                  <Card>
+                    <Text color="muted">Fill your card, and your reward will be waiting here.</Text>
+                  </Card>
+                )}
+              </Section>
+            </Stack>
+          )}
+        </QueryState>
+      ) : (
+        <RegisterPrompt
+          icon={Star}
+          title="Register to earn rewards"
+          message="Collect stamps as you order, and fill your card for a reward. Registering is free."
+        />
+      )}
+    </Screen>
+  );
+}

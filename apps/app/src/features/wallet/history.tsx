@@ -1,0 +1,85 @@
+import type { LedgerEntry } from '@cafe/contract/wallet';
+import { formatMoney } from '@cafe/domain/money';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { api } from '../../state/api';
+import { Button } from '../../ui/button';
+import { Card, RowsCard } from '../../ui/card';
+import { Section } from '../../ui/columns';
+import { Stack } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { describeError, QueryState } from '../../ui/states';
+import { Text } from '../../ui/text';
+
+export function History({ userId }: { userId: string }): ReactElement {
+  const query = useInfiniteQuery({
+    // Under the wallet's own key, so that it is refreshed with the balance.
+    queryKey: ['wallet', userId, 'ledger'],
+    queryFn: ({ pageParam }) => api('GET /api/wallet/ledger', { query: { before: pageParam } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next ?? undefined,
+    select: ({ pages }) => pages.flatMap(({ entries }) => entries),
+  });
+  return (
+    <Section title="History">
+      <QueryState query={query}>
+        {(entries) =>
+          entries.length === 0 ? (
+            <Card>
+              <Text color="muted">Your top-ups and the orders you pay from credit show here.</Text>
+            </Card>
+          ) : (
+            <RowsCard>
+              {entries.map((entry) => (
+                <Entry key={entry.id} entry={entry} />
+              ))}
+            </RowsCard>
+          )
+        }
+      </QueryState>
+      {query.isFetchNextPageError && <Notice tone="danger" message={describeError(query.error)} />}
+      {query.hasNextPage && (
+        <Button
+          label="Show earlier"
+          variant="secondary"
+          size="small"
+          busy={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+    </Section>
+  );
+}
+
+function Entry({ entry }: { entry: LedgerEntry }): ReactElement {
+  const { deltaCents, balanceAfterCents, createdAt } = entry;
+  const added = deltaCents > 0;
+  return (
+    <ListRow
+      title={describeEntry(entry)}
+      detail={`${createdAt.date}, ${createdAt.time}`}
+      trailing={
+        <Stack gap="none" align="flex-end">
+          <Text variant="strong" color={added ? 'primary' : 'text'} figures>
+            {`${added ? '+' : ''}${formatMoney(deltaCents)}`}
+          </Text>
+          <Text variant="small" color="muted" figures>
+            Balance {formatMoney(balanceAfterCents)}
+          </Text>
+        </Stack>
+      }
+    />
+  );
+}
+
+/** An order that was never paid for has no number. */
+function describeEntry({ reason, orderNumber }: LedgerEntry): string {
+  return {
+    topup: 'Top-up',
+    auto_topup: 'Auto top-up',
+    order: orderNumber ? `Order ${orderNumber}` : 'Held for an order',
+    refund: orderNumber ? `Refund for order ${orderNumber}` : 'Credit returned',
+    payout: 'Balance refunded',
+  }[reason];
+}

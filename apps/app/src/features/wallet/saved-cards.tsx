@@ -1,0 +1,65 @@
+import type { SavedCard, Wallet } from '@cafe/contract/wallet';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { announce } from '../../platform/accessibility';
+import { api } from '../../state/api';
+import { describeCard, refreshWallet } from '../../state/wallet';
+import { TextButton } from '../../ui/button';
+import { RowsCard } from '../../ui/card';
+import { Section } from '../../ui/columns';
+import { confirm } from '../../ui/confirm';
+import { ListRow } from '../../ui/list-row';
+import { toastError } from '../../ui/toast-error';
+import { AddCardDialog } from './add-card-dialog';
+
+export function SavedCards({ wallet, canAdd }: { wallet: Wallet; canAdd: boolean }): ReactElement {
+  const [adding, setAdding] = useState(false);
+  const close = (): void => setAdding(false);
+  return (
+    <Section title="Saved cards">
+      <RowsCard>
+        {wallet.cards.map((card) => (
+          <ListRow
+            key={card.id}
+            icon={CreditCard}
+            title={describeCard(card)}
+            detail={`Expires ${card.expiry}`}
+            trailing={
+              <TextButton
+                label="Remove"
+                aria-label={`Remove ${describeCard(card)}`}
+                onPress={() => removeCard(card, wallet).catch(toastError)}
+              />
+            }
+          />
+        ))}
+        {canAdd && <ListRow icon={Plus} title="Add a card" onPress={() => setAdding(true)} />}
+      </RowsCard>
+      {adding && (
+        <AddCardDialog
+          intro="The payment gateway keeps the card. We keep its brand, expiry and last four digits."
+          onClose={close}
+          onSaved={close}
+        />
+      )}
+    </Section>
+  );
+}
+
+async function removeCard(card: SavedCard, { autoTopUp }: Wallet): Promise<void> {
+  const agreed = await confirm({
+    title: `Remove ${describeCard(card)}?`,
+    message:
+      autoTopUp.enabled && autoTopUp.cardId === card.id
+        ? 'Auto top-up uses this card, so it will switch off.'
+        : 'Refunds for past orders still go back to it.',
+    confirmLabel: 'Remove card',
+    cancelLabel: 'Keep card',
+    destructive: true,
+  });
+  if (!agreed) return;
+  await api('DELETE /api/wallet/cards/:cardId', { params: { cardId: card.id } });
+  await refreshWallet();
+  announce('Card removed.');
+}
