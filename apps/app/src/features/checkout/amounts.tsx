@@ -1,0 +1,15 @@
+import type { PricedCart } from '@cafe/domain/pricing';
+import type { ReactElement } from 'react';
+import { Stack } from '../../ui/layout';
+import { Amount } from '../../ui/amount';
+
+export function Amounts({ price }: { price: PricedCart }): ReactElement {
+  return (
+    <Stack gap="xs" role="group" aria-label="Amounts">
+      <Amount label="Subtotal" cents={price.subtotalCents} />
+      {price.discountCents > 0 && <Amount label="Discount" cents={-price.discountCents} />}
+      <Amount label="Total" cents={price.totalCents} variant="heading" />
+      <Amount label="Includes GST of" cents={price.gstCents} />
+    </Stack>
+  );
+}

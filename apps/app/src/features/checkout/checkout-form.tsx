@@ -1,0 +1,103 @@
+import type { Cafe } from '@cafe/contract/cafes';
+import type { Site } from '@cafe/contract/site';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { goBackOr } from '../../navigation/go';
+import type { Cart } from '../../state/cart';
+import { Card } from '../../ui/card';
+import { Row, Stack } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { useBreakpoint } from '../../ui/theme';
+import { SPACE } from '../../ui/tokens';
+import { useReorderNotice } from '../../state/reorder-notice';
+import { Amounts } from './amounts';
+import { CartLines } from './cart-lines';
+import { ConfirmingPayment, PendingPayment } from './confirming-payment';
+import { GuestFields } from './guest-fields';
+import { PaymentMethods } from './payment-methods';
+import { canPlace, usePhase } from './phase';
+import { PickupCard } from './pickup-card';
+import { PlaceOrderButton } from './place-order-button';
+import { PrivacyNotice } from './privacy-notice';
+import { RewardSelector } from './reward-selector';
+import { useCheckout } from './use-checkout';
+
+interface CheckoutFormProps {
+  cafe: Cafe;
+  cart: Cart;
+  site: Site;
+}
+
+/** Stays mounted while a payment is in doubt, so that nothing typed is lost if it fails. */
+export function CheckoutForm({ cafe, cart, site }: CheckoutFormProps): ReactElement {
+  const checkout = useCheckout(cafe, cart, site);
+  const { bill, cardForm, guestForm } = checkout;
+  const phase = usePhase();
+  const computer = useBreakpoint() === 'computer';
+  const leftOut = useReorderNotice();
+  const frame = { title: 'Checkout', onBack: () => goBackOr('Menu', { cafeId: cafe.id }) };
+
+  if (!canPlace(phase) && phase.name !== 'sending') {
+    return (
+      <Screen {...frame}>
+        {phase.name === 'pending' ? (
+          <PendingPayment attemptKey={phase.key} order={phase.order} />
+        ) : (
+          <ConfirmingPayment />
+        )}
+      </Screen>
+    );
+  }
+
+  const frozen = phase.name === 'sending' && styles.frozen;
+  const order = (
+    <Stack style={frozen}>
+      {leftOut && <Notice tone="warning" title="Left out of this order" message={leftOut} announced />}
+      {cart.pickup && <PickupCard cafe={cafe} pickup={cart.pickup} />}
+      <CartLines cafeId={cafe.id} entries={cart.entries} />
+      <RewardSelector bill={bill} />
+    </Stack>
+  );
+  const payment = (
+    <Stack style={frozen}>
+      {guestForm && <GuestFields form={guestForm} />}
+      <PaymentMethods bill={bill} cardForm={cardForm} site={site} />
+    </Stack>
+  );
+  const button = <PlaceOrderButton cart={cart} checkout={checkout} />;
+  const privacy = <PrivacyNotice notice={site.privacyNotice} />;
+
+  if (computer) {
+    return (
+      <Screen {...frame} width="page">
+        <Row gap="xxl" align="flex-start">
+          <Stack grow>{order}</Stack>
+          <Stack grow>
+            {payment}
+            <Card>
+              <Amounts price={bill.price} />
+              {button}
+            </Card>
+            {privacy}
+          </Stack>
+        </Row>
+      </Screen>
+    );
+  }
+  return (
+    <Screen {...frame} footer={button}>
+      {order}
+      {payment}
+      <Stack style={styles.amounts}>
+        <Amounts price={bill.price} />
+      </Stack>
+      {privacy}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  frozen: { pointerEvents: 'none' },
+  amounts: { paddingHorizontal: SPACE.xs },
+});

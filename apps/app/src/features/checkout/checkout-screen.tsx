@@ -1,0 +1,42 @@
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import type { ReactElement } from 'react';
+import { goBack, replace } from '../../navigation/go';
+import { useCafes } from '../../state/cafes';
+import { useCart } from '../../state/cart';
+import { useCartStore } from '../../state/cart-store';
+import { useMenu } from '../../state/menu';
+import { useSite } from '../../state/site';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { EmptyState, QueryState } from '../../ui/states';
+import { CheckoutForm } from './checkout-form';
+import { canPlace, usePhase } from './phase';
+
+export function CheckoutScreen(): ReactElement {
+  const cart = useCart();
+  const cafeId = useCartStore((stored) => stored.cafeId);
+  const site = useSite();
+  const awaited = [site, useCafes(), useMenu(cafeId)].find(({ data }) => data === undefined);
+  const empty = usePhase(canPlace) && cart.entries.length === 0;
+
+  if (!empty && cart.loaded && cart.cafe && site.data) {
+    return <CheckoutForm cafe={cart.cafe} cart={cart} site={site.data} />;
+  }
+  const browse = (): void =>
+    cart.cafe ? replace('Menu', { cafeId: cart.cafe.id }) : replace('PickupTime');
+  return (
+    <Screen title="Checkout" onBack={goBack}>
+      {!empty && awaited ? (
+        <QueryState<unknown> query={awaited}>{() => null}</QueryState>
+      ) : (
+        <EmptyState
+          icon={ShoppingBag}
+          title={empty ? 'Your cart is empty' : 'That cafe is no longer taking orders'}
+          message={empty ? 'Choose something from the menu.' : 'Choose another cafe.'}
+        >
+          <Button label={cart.cafe ? 'See the menu' : 'Choose a cafe'} onPress={browse} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Site } from '@cafe/contract/site';
+import { formatMoney } from '@cafe/domain/money';
+import type { ReactElement } from 'react';
+import { useUser } from '../../state/session';
+import { Card, Divided, RowsCard } from '../../ui/card';
+import { CardFields, type CardForm } from '../../ui/card-fields';
+import { ChoiceRow } from '../../ui/choice';
+import { Stack } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Heading } from '../../ui/text';
+import { TestCards } from './test-cards';
+import type { Bill, Method } from './use-bill';
+
+interface PaymentMethodsProps {
+  bill: Bill;
+  cardForm: CardForm;
+  site: Site;
+}
+
+export function PaymentMethods({ bill, cardForm, site }: PaymentMethodsProps): ReactElement {
+  const { balanceCents, usesCredit, creditCents, restCents, methods, method, choose } = bill;
+  const signedIn = useUser() !== null;
+  if (bill.price.totalCents === 0) return <Notice tone="primary" message="Nothing to pay." />;
+  // Choosing a card when credit would cover everything means paying by card instead.
+  const pick = ({ id }: Method): void =>
+    choose({ methodId: id, ...(restCents === 0 && { credit: false }) });
+  return (
+    <Stack>
+      <Heading>Pay with</Heading>
+      <RowsCard>
+        {balanceCents > 0 && (
+          <ChoiceRow
+            kind="checkbox"
+            label="Credit balance"
+            detail={`${formatMoney(balanceCents)} available`}
+            trailing={usesCredit ? formatMoney(creditCents) : undefined}
+            checked={usesCredit}
+            onPress={() => choose({ credit: !usesCredit })}
+          />
+        )}
+        <Divided role="radiogroup" aria-label="Pay with">
+          {methods.map((each) => (
+            <ChoiceRow
+              key={each.id}
+              kind="radio"
+              label={each.label}
+              trailing={each === method ? formatMoney(restCents) : undefined}
+              checked={each === method}
+              onPress={() => pick(each)}
+            />
+          ))}
+        </Divided>
+      </RowsCard>
+      {method?.kind === 'card' && (
+        <Card>
+          <CardFields form={cardForm} />
+          {signedIn && (
+            <ChoiceRow
+              kind="checkbox"
+              label="Save this card for next time"
+              checked={bill.saveCard}
+              onPress={() => choose({ saveCard: !bill.saveCard })}
+            />
+          )}
+          <TestCards cards={site.testCards} form={cardForm} />
+        </Card>
+      )}
+      {method?.kind === 'paypal' && (
+        <Notice message="Place order takes you to PayPal to approve it, then brings you back." />
+      )}
+    </Stack>
+  );
+}

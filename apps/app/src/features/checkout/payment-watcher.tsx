@@ -1,0 +1,35 @@
+import { SECOND } from '@cafe/domain/duration';
+import { useEffect } from 'react';
+import { useAttempt } from './attempt';
+import { followUp } from './follow-up';
+import { awaitedKey, enter, usePhase } from './phase';
+
+const ASK_EVERY = 2 * SECOND;
+
+/** Finds the end of any payment left in doubt by a lost reply, a restart or another tab. */
+export function PaymentWatcher(): null {
+  const { key, sentAt } = useAttempt();
+  useEffect(() => {
+    if (key && sentAt !== null && usePhase.getState().name === 'editing') {
+      enter({ name: 'confirming', key });
+    }
+  }, [key, sentAt]);
+
+  // Signing out wipes the key, and the next person must see nothing of that payment.
+  useEffect(() => useAttempt.subscribe((now) => now.key === null && enter({ name: 'editing' })), []);
+
+  const awaited = usePhase(awaitedKey);
+  useEffect(() => {
+    if (awaited === null) return;
+    let stopped = false;
+    let timer = setTimeout(async function ask(): Promise<void> {
+      await followUp(awaited);
+      if (!stopped) timer = setTimeout(ask, ASK_EVERY);
+    });
+    return () => {
+      stopped = true;
+      clearTimeout(timer);
+    };
+  }, [awaited]);
+  return null;
+}

@@ -1,0 +1,90 @@
+import type { PlacedOrder } from '@cafe/contract/checkout';
+import { type RefusalCode, Refused } from '@cafe/contract/refusals';
+import { SECOND } from '@cafe/domain/duration';
+import { api } from '../../state/api';
+import { useCartStore } from '../../state/cart-store';
+import { askAboutChange, type Draft } from './ask-about-change';
+import { currentKey, isCurrent, retireKey, useAttempt } from './attempt';
+import { approveAtPayPal, PAYMENT_TIMEOUT } from './follow-up';
+import { canPlace, enter, usePhase } from './phase';
+import { keepToken, settle } from './settle';
+
+/** Each of these means that the key made an order, which is now closed. */
+const TURNED_DOWN: readonly RefusalCode[] = [
+  'payment_declined',
+  'authentication_required',
+  'payment_unavailable',
+  'paypal_not_completed',
+];
+const RESEND_FOR = 30 * SECOND;
+const RESEND_PAUSE = 2 * SECOND;
+const CANNOT_STORE =
+  'This device has no room to keep your order, so it was not sent. Free some space, then try again.';
+
+interface Customer {
+  /** Whether they are still looking at Checkout. Nothing is sent again once they have left. */
+  isWaiting: () => boolean;
+  onRefused: (refused: Refused) => void;
+}
+
+/** The draft may hold a card, so it stays in this call's memory and goes when the call ends. */
+export async function placeOrder(draft: Draft, customer: Customer): Promise<void> {
+  if (!canPlace(usePhase.getState())) return;
+  enter({ name: 'sending' });
+  const cart = JSON.stringify(useCartStore.getState().lines);
+  const key = await currentKey().catch(() => null);
+  await useCartStore.persist.rehydrate();
+  if (cart !== JSON.stringify(useCartStore.getState().lines)) {
+    return enter({ name: 'editing', problem: 'Your cart changed in another tab. Check it first.' });
+  }
+  if (key === null) return enter({ name: 'editing', problem: CANNOT_STORE });
+  await submit(key, draft, customer);
+}
+
+async function submit(key: string, draft: Draft, customer: Customer): Promise<void> {
+  const { sentAt } = useAttempt.getState();
+  try {
+    if (isCurrent(key)) await useAttempt.setState({ sentAt: Date.now() });
+  } catch {
+    return enter({ name: 'editing', problem: CANNOT_STORE });
+  }
+  const reply = await send(key, draft, customer);
+  if (reply === null) return enter({ name: 'confirming', key });
+  if (!(reply instanceof Refused)) return accept(key, reply);
+
+  const { refusal } = reply;
+  if (refusal.code === 'key_reused') return enter({ name: 'confirming', key });
+  if (TURNED_DOWN.includes(refusal.code)) await retireKey(key);
+  else if (isCurrent(key)) await useAttempt.setState({ sentAt });
+  customer.onRefused(reply);
+  const agreed = customer.isWaiting() && (await askAboutChange(refusal, draft));
+  if (agreed) await submit(key, agreed, customer);
+  else enter({ name: 'editing', problem: refusal.message });
+}
+
+/** `null` when no answer came, so that the order may or may not exist. */
+async function send(
+  idempotencyKey: string,
+  draft: Draft,
+  { isWaiting }: Customer,
+): Promise<PlacedOrder | Refused | null> {
+  const lastTry = Date.now() + RESEND_FOR;
+  do {
+    try {
+      const body = { ...draft, idempotencyKey };
+      return await api('POST /api/orders', { body, timeoutMs: PAYMENT_TIMEOUT });
+    } catch (error) {
+      if (error instanceof Refused) return error;
+    }
+    enter({ name: 'resending' });
+    await new Promise((resolve) => setTimeout(resolve, RESEND_PAUSE));
+  } while (isWaiting() && Date.now() < lastTry);
+  return null;
+}
+
+async function accept(key: string, placed: PlacedOrder): Promise<void> {
+  const { order } = placed;
+  await keepToken(placed);
+  await settle(key, order);
+  if (order.approvalUrl) await approveAtPayPal(order.id, order.approvalUrl);
+}

@@ -1,0 +1,62 @@
+import type { Order } from '@cafe/contract/orders';
+import { formatMoney } from '@cafe/domain/money';
+import { isFinished } from '@cafe/domain/order-status';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { go } from '../../navigation/go';
+import { useUser } from '../../state/session';
+import { Badge } from '../../ui/badge';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Row, Stack } from '../../ui/layout';
+import { Tappable } from '../../ui/tappable';
+import { Text } from '../../ui/text';
+import { outlook, statusLabel, summarise } from './describe-order';
+import { useReorder } from './reorder';
+import { ReorderProblem } from './reorder-problem';
+
+export function OrderCard({ order }: { order: Order }): ReactElement {
+  const { number, cafe, placedAt } = order;
+  const reordering = useReorder(order);
+  const signedIn = useUser() !== null;
+  const open = !isFinished(order.status);
+  const name = number === null ? 'Order' : `Order ${number}`;
+  return (
+    <Card role="listitem">
+      <Tappable role="link" onPress={() => go('OrderStatus', { orderId: order.id })}>
+        <Stack gap="xs">
+          <Row gap="sm">
+            <Row gap="sm" grow wrap>
+              <Text variant="heading">{name}</Text>
+              <Badge label={statusLabel(order)} tone={open ? 'primary' : 'muted'} />
+            </Row>
+            <Text variant="strong" figures>
+              {formatMoney(order.totalCents)}
+            </Text>
+            <Icon icon={ChevronRight} color="muted" />
+          </Row>
+          <Text numberOfLines={2}>{summarise(order.lines)}</Text>
+          <Text variant="small" color="muted">
+            {cafe.name} · {open ? outlook(order) : `${placedAt.date}, ${placedAt.time}`}
+          </Text>
+        </Stack>
+      </Tappable>
+      {number !== null && signedIn && (
+        <Row spread wrap>
+          <Button
+            label="Reorder"
+            aria-label={`Reorder ${summarise(order.lines)}`}
+            icon={RefreshCw}
+            variant="secondary"
+            size="small"
+            busy={reordering.isPending}
+            onPress={reordering.mutate}
+          />
+        </Row>
+      )}
+      <ReorderProblem reordering={reordering} />
+    </Card>
+  );
+}

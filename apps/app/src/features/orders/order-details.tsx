@@ -1,0 +1,88 @@
+import type { Order } from '@cafe/contract/orders';
+import type { Payment } from '@cafe/contract/payments';
+import { describeMoment } from '@cafe/domain/moment';
+import { formatMoney } from '@cafe/domain/money';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAvoidedAllergens } from '../../state/preferences';
+import { AllergenNote } from '../../ui/allergens';
+import { AllergyAlertNote } from '../../ui/allergy-alert-note';
+import { Badge } from '../../ui/badge';
+import { RowsCard } from '../../ui/card';
+import { Row, Stack } from '../../ui/layout';
+import { LineRow, ListRow } from '../../ui/list-row';
+import { Amount } from '../../ui/amount';
+import { SPACE } from '../../ui/tokens';
+
+export function PickupDetails({ order }: { order: Order }): ReactElement {
+  const when = order.pickupMode === 'asap' ? 'As soon as possible' : 'At the time you chose';
+  return (
+    <RowsCard>
+      <ListRow icon={MapPin} title={order.cafe.name} detail={order.cafe.locationHint} />
+      <ListRow
+        icon={Clock}
+        title={`${describeMoment(order.pickupAt, order.asOf)} for ${order.customerName}`}
+        detail={when}
+      />
+    </RowsCard>
+  );
+}
+
+export function Receipt({ order }: { order: Order }): ReactElement {
+  const avoided = useAvoidedAllergens();
+  return (
+    <RowsCard role="region" aria-label="Items and payment">
+      {order.lines.map((line) => (
+        <LineRow
+          key={line.id}
+          quantity={line.quantity}
+          name={line.name}
+          options={line.optionNames}
+          note={line.note}
+          price={formatMoney(line.unitPriceCents * line.quantity)}
+        >
+          <AllergenNote warning={line.allergens} avoided={avoided} />
+          <AllergyAlertNote alert={line.allergyAlert} />
+          {line.refunded && order.status !== 'cancelled' && (
+            <Row>
+              <Badge label="Refunded" tone="warning" />
+            </Row>
+          )}
+        </LineRow>
+      ))}
+      <Stack gap="xs" style={styles.money}>
+        {order.discountCents > 0 && <Amount label="Discount" cents={-order.discountCents} />}
+        <Amount label="Total" cents={order.totalCents} variant="strong" />
+        {order.payments.map((payment) => (
+          <PaymentLine key={payment.id} payment={payment} />
+        ))}
+      </Stack>
+    </RowsCard>
+  );
+}
+
+function PaymentLine({ payment }: { payment: Payment }): ReactElement {
+  const { label, status, amountCents, refundedCents, refundPendingCents } = payment;
+  const paid = status === 'succeeded' || status === 'refunded';
+  return (
+    <Stack gap="xs">
+      <Amount label={paid ? `Paid with ${label}` : label} cents={amountCents} />
+      {(!paid || refundedCents + refundPendingCents > 0) && (
+        <Row gap="sm" wrap>
+          {status === 'pending' && <Badge label="Not confirmed yet" tone="warning" />}
+          {status === 'failed' && <Badge label="Not charged" />}
+          {refundedCents > 0 && (
+            <Badge label={`Refunded ${formatMoney(refundedCents)}`} tone="primary" />
+          )}
+          {refundPendingCents > 0 && (
+            <Badge label={`Refund pending ${formatMoney(refundPendingCents)}`} tone="warning" />
+          )}
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ money: { paddingVertical: SPACE.md } });

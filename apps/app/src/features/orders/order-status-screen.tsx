@@ -1,0 +1,84 @@
+import type { Order } from '@cafe/contract/orders';
+import { Refused } from '@cafe/contract/refusals';
+import { isFinished } from '@cafe/domain/order-status';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { go } from '../../navigation/go';
+import type { ScreenProps } from '../../navigation/routes';
+import { useOnline } from '../../state/online';
+import { useOrder } from '../../state/orders';
+import { Button } from '../../ui/button';
+import { describeCancellation } from '../../ui/cancellation';
+import { Row, Stack } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { EmptyState, OfflineNotice, QueryState } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { useBreakpoint } from '../../ui/theme';
+import { CancelButton } from './cancel-button';
+import { NotifyMe } from './notify-me';
+import { PickupDetails, Receipt } from './order-details';
+import { StatusHero } from './status-hero';
+
+export function OrderStatusScreen({ params }: ScreenProps<'OrderStatus'>): ReactElement {
+  const query = useOrder(params.orderId);
+  if (query.data) return <OrderStatus key={query.data.id} order={query.data} />;
+  return (
+    <Screen title="Your order" onBack={() => go('Orders')}>
+      {query.error instanceof Refused ? (
+        <EmptyState
+          icon={SearchX}
+          title="We cannot show that order"
+          message="Open it on the device that you ordered from, or sign in to the account that placed it."
+        >
+          <Button label="Go to Orders" variant="secondary" onPress={() => go('Orders')} />
+        </EmptyState>
+      ) : (
+        <QueryState query={query}>{() => null}</QueryState>
+      )}
+    </Screen>
+  );
+}
+
+function OrderStatus({ order }: { order: Order }): ReactElement {
+  const online = useOnline();
+  const computer = useBreakpoint() === 'computer';
+  const { asOf, cancellation } = order;
+  const pickup = (
+    <>
+      {!online && <OfflineNotice message={`Last known status, from ${asOf.time} on ${asOf.date}.`} />}
+      {cancellation && <Notice tone="warning" message={describeCancellation(cancellation)} />}
+      {!isFinished(order.status) && order.status !== 'ready' && <NotifyMe />}
+      <PickupDetails order={order} />
+    </>
+  );
+  const actions = (
+    <>
+      <CancelButton order={order} />
+      <Text variant="small" color="muted" centred>
+        Updated {asOf.time}
+      </Text>
+    </>
+  );
+  return (
+    <Screen hero={<StatusHero order={order} />} width={computer ? 'page' : 'column'}>
+      {computer ? (
+        <Row gap="lg" align="flex-start">
+          <Stack grow>
+            {pickup}
+            {actions}
+          </Stack>
+          <Stack grow>
+            <Receipt order={order} />
+          </Stack>
+        </Row>
+      ) : (
+        <>
+          {pickup}
+          <Receipt order={order} />
+          {actions}
+        </>
+      )}
+    </Screen>
+  );
+}

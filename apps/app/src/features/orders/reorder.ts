@@ -1,0 +1,57 @@
+import type { Order } from '@cafe/contract/orders';
+import type { MenuIndex } from '@cafe/domain/menu';
+import { type Reorder, reorder } from '@cafe/domain/reorder';
+import { type UseMutationResult, useMutation } from '@tanstack/react-query';
+import { go } from '../../navigation/go';
+import { cafeName } from '../../state/cafes';
+import { type NamedLine, replaceCart, useCartStore } from '../../state/cart-store';
+import { fetchMenu } from '../../state/menu';
+import { noteLeftOut } from '../../state/reorder-notice';
+import { confirm } from '../../ui/confirm';
+
+/** Resolves with why nothing could be reordered, or else `null`. */
+export function useReorder(order: Order): UseMutationResult<string | null, Error, void> {
+  return useMutation({ mutationFn: () => startReorder(order) });
+}
+
+export function rebuild(order: Order, menu: MenuIndex): Omit<Reorder, 'lines'> & { lines: NamedLine[] } {
+  const { lines, dropped } = reorder(menu, order.lines);
+  const named = lines.map((line) => ({ ...line, name: menu.get(line.itemId)?.item.name ?? '' }));
+  return { lines: named, dropped };
+}
+
+async function startReorder(order: Order): Promise<string | null> {
+  const { lines, dropped } = rebuild(order, (await fetchMenu(order.cafe.id)).index);
+  const leftOut = dropped
+    .map(({ name, reason }) => (reason.includes(name) ? reason : `${name}: ${reason}`))
+    .join(' ');
+  if (lines.length === 0) return leftOut;
+  if (!(await acceptsErasedAlerts(order)) || !(await acceptsLosingCart())) return null;
+  replaceCart(order.cafe.id, lines);
+  noteLeftOut(leftOut);
+  go('Checkout');
+  return null;
+}
+
+async function acceptsErasedAlerts({ lines }: Order): Promise<boolean> {
+  const names = lines.filter((line) => line.allergyAlertErased).map(({ name }) => name);
+  if (names.length === 0) return true;
+  return await confirm({
+    title: 'An allergy alert was erased',
+    message: `For your privacy we erased the allergy alert on ${names.join(', ')}. The cafe will not see one unless you add it again, with Edit at checkout.`,
+    confirmLabel: 'I understand',
+    cancelLabel: 'Not now',
+  });
+}
+
+async function acceptsLosingCart(): Promise<boolean> {
+  const { cafeId, lines } = useCartStore.getState();
+  if (lines.length === 0) return true;
+  return await confirm({
+    title: 'Replace your cart?',
+    message: `Your cart has items from ${cafeName(cafeId)}. Repeating this order replaces them.`,
+    confirmLabel: 'Replace cart',
+    cancelLabel: 'Keep my cart',
+    destructive: true,
+  });
+}

@@ -1,0 +1,53 @@
+import type { Order } from '@cafe/contract/orders';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { announce } from '../../platform/accessibility';
+import { Stack } from '../../ui/layout';
+import { ScreenTitle } from '../../ui/screen';
+import { Ink, Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme';
+import { SPACE } from '../../ui/tokens';
+import { outlook, statusLabel } from './describe-order';
+import { Tracker } from './tracker';
+
+export function StatusHero({ order }: { order: Order }): ReactElement {
+  const styles = useStyles();
+  const paddingTop = useSafeAreaInsets().top + SPACE.xxl;
+  const focused = useIsFocused();
+  const label = statusLabel(order);
+  const tracked = order.number !== null && order.status !== 'cancelled';
+
+  const spoken = useRef(label);
+  useEffect(() => {
+    if (spoken.current !== label) announce(`Your order: ${label}`);
+    spoken.current = label;
+  }, [label]);
+
+  return (
+    <Stack gap="none" align="center" style={[styles.hero, !tracked && styles.quiet, { paddingTop }]}>
+      {focused && tracked && <StatusBar style="light" />}
+      <Ink value={tracked ? 'onHero' : 'text'}>
+        {order.number !== null && (
+          <>
+            <Text centred>Your order number</Text>
+            <Text variant="display" figures maxFontSizeMultiplier={1.3} testID="order-number">
+              {order.number}
+            </Text>
+          </>
+        )}
+        <ScreenTitle variant="heading" centred>
+          {label}
+        </ScreenTitle>
+        <Text centred>{outlook(order)}</Text>
+        {tracked && <Tracker status={order.status} />}
+      </Ink>
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  hero: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xl, backgroundColor: colors.hero },
+  quiet: { backgroundColor: colors.mutedTint },
+}));
