@@ -23,3 +23,5 @@ jest.mock('expo-secure-store', () => {
 });
 jest.mock('expo-linking', () => ({ createURL: (path) => `hospitalcafe:/${path}` }));
 jest.mock('expo/fetch', () => ({ fetch: (url, init) => globalThis.fetch(url, init) }));
+jest.mock('expo-notifications', () => require('./fake-notifications').expoNotifications);
+afterEach(() => require('./fake-notifications').resetPhone());

@@ -1,4 +1,7 @@
 import type { ComponentType } from 'react';
+import { RepeatBanner } from '../features/orders/repeat-banner';
 
 /** What other features show at the top of a cafe's menu. Each draws nothing when it has no offer. */
-export const MENU_BANNERS: Record<string, ComponentType<{ cafeId: string }>> = {};
+export const MENU_BANNERS: Record<string, ComponentType<{ cafeId: string }>> = {
+  repeat: RepeatBanner,
+};

@@ -16,6 +16,12 @@ export const SCREENS: Screens = {
   NotFound: async () => (await import('../features/welcome/not-found-screen')).NotFoundScreen,
 
   // Paying and tracking
+  Checkout: async () => (await import('../features/checkout/checkout-screen')).CheckoutScreen,
+  PayPalOrder: async () =>
+    (await import('../features/checkout/paypal-order-screen')).PayPalOrderScreen,
+  Orders: async () => (await import('../features/orders/orders-screen')).OrdersScreen,
+  OrderStatus: async () =>
+    (await import('../features/orders/order-status-screen')).OrderStatusScreen,
 
   // Account, wallet and rewards
   Wallet: async () => (await import('../features/wallet/wallet-screen')).WalletScreen,

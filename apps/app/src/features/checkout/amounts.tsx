@@ -1,7 +1,7 @@
 import type { PricedCart } from '@cafe/domain/pricing';
 import type { ReactElement } from 'react';
-import { Stack } from '../../ui/layout';
 import { Amount } from '../../ui/amount';
+import { Stack } from '../../ui/layout';
 
 export function Amounts({ price }: { price: PricedCart }): ReactElement {
   return (

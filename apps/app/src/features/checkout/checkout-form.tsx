@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { goBackOr } from '../../navigation/go';
 import type { Cart } from '../../state/cart';
+import { useReorderNotice } from '../../state/reorder-notice';
 import { Card } from '../../ui/card';
 import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { useBreakpoint } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
-import { useReorderNotice } from '../../state/reorder-notice';
 import { Amounts } from './amounts';
 import { CartLines } from './cart-lines';
 import { ConfirmingPayment, PendingPayment } from './confirming-payment';
@@ -53,7 +53,9 @@ export function CheckoutForm({ cafe, cart, site }: CheckoutFormProps): ReactElem
   const frozen = phase.name === 'sending' && styles.frozen;
   const order = (
     <Stack style={frozen}>
-      {leftOut && <Notice tone="warning" title="Left out of this order" message={leftOut} announced />}
+      {leftOut && (
+        <Notice tone="warning" title="Left out of this order" message={leftOut} announced />
+      )}
       {cart.pickup && <PickupCard cafe={cafe} pickup={cart.pickup} />}
       <CartLines cafeId={cafe.id} entries={cart.entries} />
       <RewardSelector bill={bill} />

@@ -70,10 +70,10 @@ function isAwaited(key: string): boolean {
 
 function noteNoOrder(key: string): void {
   const { sentAt } = useAttempt.getState();
+  const waited = Math.abs(Date.now() - (sentAt ?? 0));
   // Another tab heard a refusal, or the person signed out.
-  if (!isCurrent(key) || sentAt === null) return enter({ name: 'editing' });
-  const waited = Math.abs(Date.now() - sentAt);
-  if (waited >= KEEP_LOOKING_FOR) {
+  if (!isCurrent(key) || sentAt === null) enter({ name: 'editing' });
+  else if (waited >= KEEP_LOOKING_FOR) {
     enter({ name: 'editing', problem: NOT_ARRIVED });
     useAttempt.setState({ sentAt: null });
   } else if (waited >= ON_ITS_WAY_FOR) enter({ name: 'missing', key });

@@ -16,7 +16,10 @@ export function PaymentWatcher(): null {
   }, [key, sentAt]);
 
   // Signing out wipes the key, and the next person must see nothing of that payment.
-  useEffect(() => useAttempt.subscribe((now) => now.key === null && enter({ name: 'editing' })), []);
+  useEffect(
+    () => useAttempt.subscribe((now) => now.key === null && enter({ name: 'editing' })),
+    [],
+  );
 
   const awaited = usePhase(awaitedKey);
   useEffect(() => {

@@ -65,7 +65,8 @@ function takeFromCart(order: Order): void {
           each.optionIds.length === optionIds.length &&
           each.optionIds.every((id) => optionIds.includes(id)),
       );
-    if (line && line.quantity > quantity) updateLine(line.id, { quantity: line.quantity - quantity });
+    if (line && line.quantity > quantity)
+      updateLine(line.id, { quantity: line.quantity - quantity });
     else if (line) removeLine(line.id);
   }
   if (useCartStore.getState().lines.length === 0) emptyCart();

@@ -1,6 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
-import { askForNotifications, useNotificationPermission } from '../../state/notification-permission';
+import {
+  askForNotifications,
+  useNotificationPermission,
+} from '../../state/notification-permission';
 import { Notice } from '../../ui/notice';
 
 /** Permission is asked for here, where the reason is plain, and only from a tap. */

@@ -9,11 +9,11 @@ import { StyleSheet } from 'react-native';
 import { useAvoidedAllergens } from '../../state/preferences';
 import { AllergenNote } from '../../ui/allergens';
 import { AllergyAlertNote } from '../../ui/allergy-alert-note';
+import { Amount } from '../../ui/amount';
 import { Badge } from '../../ui/badge';
 import { RowsCard } from '../../ui/card';
 import { Row, Stack } from '../../ui/layout';
 import { LineRow, ListRow } from '../../ui/list-row';
-import { Amount } from '../../ui/amount';
 import { SPACE } from '../../ui/tokens';
 
 export function PickupDetails({ order }: { order: Order }): ReactElement {

@@ -46,7 +46,9 @@ function OrderStatus({ order }: { order: Order }): ReactElement {
   const { asOf, cancellation } = order;
   const pickup = (
     <>
-      {!online && <OfflineNotice message={`Last known status, from ${asOf.time} on ${asOf.date}.`} />}
+      {!online && (
+        <OfflineNotice message={`Last known status, from ${asOf.time} on ${asOf.date}.`} />
+      )}
       {cancellation && <Notice tone="warning" message={describeCancellation(cancellation)} />}
       {!isFinished(order.status) && order.status !== 'ready' && <NotifyMe />}
       <PickupDetails order={order} />

@@ -1,5 +1,5 @@
-import type { Order } from '@cafe/contract/orders';
 import type { User } from '@cafe/contract/identity';
+import type { Order } from '@cafe/contract/orders';
 import { useInfiniteQuery, useQueries } from '@tanstack/react-query';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';

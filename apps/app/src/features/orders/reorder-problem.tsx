@@ -10,5 +10,7 @@ interface ReorderProblemProps {
 export function ReorderProblem({ reordering }: ReorderProblemProps): ReactElement | null {
   const message = reordering.error ? describeError(reordering.error) : reordering.data;
   if (!message) return null;
-  return <Notice tone="warning" title="That order cannot be repeated now" message={message} announced />;
+  return (
+    <Notice tone="warning" title="That order cannot be repeated now" message={message} announced />
+  );
 }

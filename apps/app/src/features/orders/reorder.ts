@@ -14,7 +14,10 @@ export function useReorder(order: Order): UseMutationResult<string | null, Error
   return useMutation({ mutationFn: () => startReorder(order) });
 }
 
-export function rebuild(order: Order, menu: MenuIndex): Omit<Reorder, 'lines'> & { lines: NamedLine[] } {
+export function rebuild(
+  order: Order,
+  menu: MenuIndex,
+): Omit<Reorder, 'lines'> & { lines: NamedLine[] } {
   const { lines, dropped } = reorder(menu, order.lines);
   const named = lines.map((line) => ({ ...line, name: menu.get(line.itemId)?.item.name ?? '' }));
   return { lines: named, dropped };

@@ -21,7 +21,9 @@ export function RepeatBanner({ cafeId }: { cafeId: string }): ReactElement | nul
     enabled: user !== null,
   });
   useLive(user?.topic, refetch);
-  return user && data?.order ? <Repeat key={data.order.id} order={data.order} cafeId={cafeId} /> : null;
+  return user && data?.order ? (
+    <Repeat key={data.order.id} order={data.order} cafeId={cafeId} />
+  ) : null;
 }
 
 function Repeat({ order, cafeId }: { order: Order; cafeId: string }): ReactElement {

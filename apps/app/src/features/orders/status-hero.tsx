@@ -26,7 +26,11 @@ export function StatusHero({ order }: { order: Order }): ReactElement {
   }, [label]);
 
   return (
-    <Stack gap="none" align="center" style={[styles.hero, !tracked && styles.quiet, { paddingTop }]}>
+    <Stack
+      gap="none"
+      align="center"
+      style={[styles.hero, !tracked && styles.quiet, { paddingTop }]}
+    >
       {focused && tracked && <StatusBar style="light" />}
       <Ink value={tracked ? 'onHero' : 'text'}>
         {order.number !== null && (

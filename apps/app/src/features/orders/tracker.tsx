@@ -29,11 +29,20 @@ export function Tracker({ status }: { status: OrderStatus }): ReactElement {
         const label = STATUS_LABELS[step.status];
         const state = at < reached ? 'done' : at === reached ? 'now' : 'to come';
         return (
-          <Stack key={label} grow gap="xs" role="listitem" accessible aria-label={`${label}, ${state}`}>
+          <Stack
+            key={label}
+            grow
+            gap="xs"
+            role="listitem"
+            accessible
+            aria-label={`${label}, ${state}`}
+          >
             <Row gap="none">
               <View style={[styles.rail, at > reached && styles.ahead, at === 0 && styles.none]} />
               <View style={[styles.disc, at > reached ? styles.ahead : styles.filled]}>
-                {at <= reached && <Icon icon={at < reached ? Check : step.icon} color="hero" size={20} />}
+                {at <= reached && (
+                  <Icon icon={at < reached ? Check : step.icon} color="hero" size={20} />
+                )}
               </View>
               <View
                 style={[
