@@ -1,5 +1,8 @@
 import { payOutClosedAccounts } from './features/account-closure/pay-out';
 import { expireUnpaidOrders, followUpOrderPayments } from './features/checkout/sweeps';
+import { mailAboutUnattendedCafes } from './features/counter/attendance';
+import { closeNoShows } from './features/counter/no-shows';
+import { bringBackSoldOut } from './features/counter/sold-out';
 import { forgetExpiredCredentials } from './features/identity/sessions';
 import { checkPushReceipts, retryPushes } from './features/notifications/push';
 import { retryRefunds } from './features/payments/refunds';
@@ -19,6 +22,9 @@ export const JOBS: Record<string, Job> = {
   retryPushes: { everySeconds: 10, run: retryPushes },
   retryCardRemovals: { everySeconds: 30, run: retryCardRemovals },
   reloadSettings: { everySeconds: 30, run: (services) => services.site.reload() },
+  mailAboutUnattendedCafes: { everySeconds: 30, run: mailAboutUnattendedCafes },
+  bringBackSoldOut: { everySeconds: 30, run: bringBackSoldOut },
+  closeNoShows: { everySeconds: 60, run: closeNoShows },
   expireRewards: { everySeconds: 60, run: expireRewards },
   payOutClosedAccounts: { everySeconds: 60, run: payOutClosedAccounts },
   checkPushReceipts: { everySeconds: 300, run: checkPushReceipts },

@@ -1,38 +1,115 @@
 import { ORDER_STATUSES } from '@cafe/domain/order-status';
 import { z } from 'zod';
 import type { EndpointTable } from './endpoint';
-import { moment, text, topic } from './fields';
+import { done, id, moment, text, topic } from './fields';
 import { orderLine } from './orders';
 
-const ticket = z.object({
-  id: z.string(),
-  number: z.string(),
-  version: z.int(),
-  status: z.enum(ORDER_STATUSES),
-  customerName: z.string(),
-  customerPhone: z.string().nullable(),
-  pickupMode: z.enum(['asap', 'scheduled']),
-  pickupAt: moment,
-  lines: z.array(orderLine),
+const MAX_PAUSE_MINUTES = 240;
+const MAX_DELAY_MINUTES = 60;
+
+const ticketLine = orderLine.omit({ allergyAlertErased: true }).extend({
+  discountCents: z.int(),
+  /** The menu's allergens changed after it was ordered, and `allergens` has the correction. */
+  allergensCorrected: z.boolean(),
 });
+export type TicketLine = z.infer<typeof ticketLine>;
+
+const ticket = z
+  .object({
+    id: z.string(),
+    number: z.string(),
+    /** The numbers that it had before its pickup moved to another day. */
+    formerNumbers: z.array(z.string()),
+    version: z.int(),
+    status: z.enum(ORDER_STATUSES),
+    noShow: z.boolean(),
+    everStarted: z.boolean(),
+    customerName: z.string(),
+    /** A ward run's name, shown instead of the customer's. */
+    groupName: z.string().nullable(),
+    customerPhone: z.string().nullable(),
+    pickupMode: z.enum(['asap', 'scheduled']),
+    pickupAt: moment,
+    readyAt: moment.nullable(),
+    /** When the cafe was asked to hold it for a customer who is running late. */
+    heldAt: moment.nullable(),
+    /** The cafe's reason, if it was the cafe that cancelled. */
+    cancelNote: z.string(),
+    lines: z.array(ticketLine),
+  })
+  .meta({ id: 'Ticket' });
 export type Ticket = z.infer<typeof ticket>;
 
-const queue = z.object({ cafeName: z.string(), tickets: z.array(ticket), topic, asOf: moment });
+const soldOutKind = z.enum(['item', 'option']);
+
+const soldOut = z.object({
+  kind: soldOutKind,
+  id: z.string(),
+  name: z.string(),
+  /** `null` until someone turns it back on. */
+  until: moment.nullable(),
+});
+export type SoldOut = z.infer<typeof soldOut>;
+
+const queue = z.object({
+  cafeName: z.string(),
+  tickets: z.array(ticket),
+  /** Paid orders that were cancelled in the last half hour. */
+  cancelled: z.array(ticket),
+  soldOut: z.array(soldOut),
+  pace: z.object({ prepMinutesBase: z.int(), minutesPerOrder: z.int() }),
+  pausedUntil: moment.nullable(),
+  delay: z.object({ minutes: z.int(), until: moment }).nullable(),
+  topic,
+  asOf: moment,
+});
 export type Queue = z.infer<typeof queue>;
+
+const boardCafe = z.object({
+  id: z.string(),
+  name: z.string(),
+  preparing: z.array(z.string()),
+  /** The latest first. */
+  ready: z.array(z.string()),
+  topic,
+});
+export type BoardCafe = z.infer<typeof boardCafe>;
 
 /** The version that the staff member saw, so that two taps or two tablets act once. */
 const seen = z.object({ version: z.int32() });
+const seenWithReason = seen.extend({ reason: text(140).min(1, 'Give a reason.') });
 
 const orderState = z.object({ version: z.int(), status: z.enum(ORDER_STATUSES) });
 
+const forMinutes = z.int().min(0).max(MAX_PAUSE_MINUTES);
+
 export const counterEndpoints = {
   'GET /api/cafes/:cafeId/queue': {
-    summary: "A cafe's paid, unfinished orders, in due order",
+    summary: "A cafe's paid, unfinished orders, in due order. Asking counts as being attended",
     access: 'staff',
     response: queue,
   },
+  'POST /api/cafes/:cafeId/order-search': {
+    summary: 'Orders since yesterday by number, name or mobile. No text finds the latest finished',
+    access: 'staff',
+    body: z.object({ text: text(80) }),
+    response: z.object({ tickets: z.array(ticket), more: z.boolean() }),
+  },
   'POST /api/cafes/:cafeId/orders/:orderId/advance': {
-    summary: 'Move an order to its next stage',
+    summary:
+      'Move an order to its next stage. One with an allergy alert starts only if acknowledged',
+    access: 'staff',
+    body: seen.extend({ allergyAcknowledged: z.boolean().default(false) }),
+    response: orderState,
+  },
+  'POST /api/cafes/:cafeId/orders/:orderId/undo': {
+    summary: 'Move an order back one stage',
+    access: 'staff',
+    body: seen,
+    response: orderState,
+  },
+  'POST /api/cafes/:cafeId/orders/:orderId/no-show': {
+    summary: 'Close a ready order that nobody collected. There is no refund',
     access: 'staff',
     body: seen,
     response: orderState,
@@ -40,7 +117,41 @@ export const counterEndpoints = {
   'POST /api/cafes/:cafeId/orders/:orderId/cancel': {
     summary: 'Cancel an order that is not yet ready, and refund it in full',
     access: 'staff',
-    body: seen.extend({ reason: text(140).min(1, 'Give a reason.') }),
+    body: seenWithReason,
     response: orderState,
+  },
+  'POST /api/cafes/:cafeId/orders/:orderId/lines/:lineId/refund': {
+    summary: 'Refund what was paid for one line, and keep the rest of the order',
+    access: 'staff',
+    body: seenWithReason,
+    response: orderState.extend({ refundedCents: z.int(), rewardReturned: z.boolean() }),
+  },
+  'PUT /api/cafes/:cafeId/sold-out': {
+    summary: 'Take an item or an option off sale, or put it back',
+    access: 'staff',
+    body: z.object({
+      kind: soldOutKind,
+      id,
+      soldOut: z.enum(['no', 'today', 'until_turned_on']),
+    }),
+    response: done,
+  },
+  'PUT /api/cafes/:cafeId/pause': {
+    summary: 'Pause new orders for a time. Zero minutes resumes',
+    access: 'staff',
+    body: z.object({ forMinutes }),
+    response: done,
+  },
+  'PUT /api/cafes/:cafeId/delay': {
+    summary: 'Add minutes to the quoted wait for a time. Zero for either removes the delay',
+    access: 'staff',
+    body: z.object({ extraMinutes: z.int().min(0).max(MAX_DELAY_MINUTES), forMinutes }),
+    response: done,
+  },
+  'GET /api/board': {
+    summary: 'The numbers being prepared and ready, at every cafe or at one',
+    access: 'anyone',
+    query: z.object({ cafeId: id.optional() }),
+    response: z.object({ cafes: z.array(boardCafe), asOf: moment }),
   },
 } as const satisfies EndpointTable;

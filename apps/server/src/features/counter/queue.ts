@@ -1,37 +1,68 @@
-import type { Queue, Ticket } from '@cafe/contract/counter';
+import type { Queue, SoldOut } from '@cafe/contract/counter';
 import { Refused } from '@cafe/contract/refusals';
-import { formatOrderNumber } from '@cafe/domain/order-status';
+import { later, MINUTE } from '@cafe/domain/duration';
+import type { Moment } from '@cafe/domain/moment';
 import { toMoment } from '@cafe/domain/site-time';
 import { sql } from 'kysely';
+import type { Row } from '../../platform/database/schema';
 import type { Services } from '../../platform/services';
 import { signTopic, topics } from '../../platform/topics';
-import { linesOfOrder } from '../orders/order-view';
+import { noteScreenSeen } from './attendance';
+import { describeTicket, type TicketRow, ticketOfOrder } from './tickets';
 
-type TicketRow = Omit<Ticket, 'number' | 'pickupAt'> & { number: number; pickupAt: string };
+const CANCELLED_SHOWN_FOR = 30 * MINUTE;
+
+interface QueueRow
+  extends Pick<
+    Row<'cafes'>,
+    'name' | 'prepMinutesBase' | 'minutesPerOrder' | 'pausedUntil' | 'delayMinutes' | 'delayUntil'
+  > {
+  tickets: TicketRow[];
+  cancelled: TicketRow[];
+  soldOut: (Omit<SoldOut, 'until'> & { until: string | null })[];
+}
 
 /** Every staff screen reloads this at each change, so it is one hand-written statement. */
 export async function viewQueue(
   { db, clock, site, signer }: Services,
   cafeId: string,
 ): Promise<Queue> {
-  const { rows } = await sql<{ cafeName: string; tickets: TicketRow[] }>`
-    select name as cafe_name,
-      (select coalesce(json_agg(json_build_object(
-          'id', id, 'number', number, 'version', version, 'status', status, 'customerName', customer_name,
-          'customerPhone', guest_phone, 'pickupMode', pickup_mode, 'pickupAt', pickup_at,
-          'lines', ${linesOfOrder}) order by pickup_at, number), '[]')
-        from orders where cafe_id = cafes.id and status in ('received', 'preparing', 'ready')) as tickets
+  const now = clock.now();
+  const { rows } = await sql<QueueRow>`
+    with seen as (${noteScreenSeen(cafeId, now)})
+    select name, prep_minutes_base, minutes_per_order, paused_until, delay_minutes, delay_until,
+      (select coalesce(json_agg(${ticketOfOrder} order by pickup_at, number), '[]') from orders
+        where cafe_id = cafes.id and status in ('received', 'preparing', 'ready')) as tickets,
+      (select coalesce(json_agg(${ticketOfOrder} order by pickup_at, number), '[]') from orders
+        where cafe_id = cafes.id and paid_at is not null and id = any (array(
+          select order_id from order_events
+          where status = 'cancelled' and at > ${later(now, -CANCELLED_SHOWN_FOR)}))) as cancelled,
+      (select coalesce(json_agg(gone order by name), '[]') from (
+        select 'item' as kind, id, name, sold_out_until as until from menu_items
+        where cafe_id = cafes.id and sold_out and not archived
+        union all
+        select 'option', o.id, o.name, sold_out_until from options o join option_groups g on g.id = group_id
+        where cafe_id = cafes.id and sold_out and not o.archived and not g.archived) gone) as sold_out
     from cafes where id = ${cafeId}`.execute(db);
-  if (!rows[0]) throw new Refused('not_found');
+  const [cafe] = rows;
+  if (!cafe) throw new Refused('not_found', { message: 'We could not find that cafe.' });
+
   const zone = site.current().timeZone;
+  const ifComing = (instant: Date | null): Moment | null =>
+    instant && instant > now ? toMoment(zone, instant) : null;
+  const delayUntil = ifComing(cafe.delayUntil);
   return {
-    cafeName: rows[0].cafeName,
-    tickets: rows[0].tickets.map((ticket) => ({
-      ...ticket,
-      number: formatOrderNumber(ticket.number),
-      pickupAt: toMoment(zone, new Date(ticket.pickupAt)),
+    cafeName: cafe.name,
+    tickets: cafe.tickets.map((ticket) => describeTicket(zone, ticket)),
+    cancelled: cafe.cancelled.map((ticket) => describeTicket(zone, ticket)),
+    soldOut: cafe.soldOut.map(({ until, ...gone }) => ({
+      ...gone,
+      until: until === null ? null : toMoment(zone, new Date(until)),
     })),
+    pace: { prepMinutesBase: cafe.prepMinutesBase, minutesPerOrder: cafe.minutesPerOrder },
+    pausedUntil: ifComing(cafe.pausedUntil),
+    delay: delayUntil && { minutes: cafe.delayMinutes, until: delayUntil },
     topic: signTopic(signer, topics.queue(cafeId)),
-    asOf: toMoment(zone, clock.now()),
+    asOf: toMoment(zone, now),
   };
 }

@@ -2,6 +2,7 @@ import type { Insertable, Kysely, Selectable, Updateable } from 'kysely';
 import type { AccountTables } from './tables/accounts';
 import type { BackOfficeTables } from './tables/back-office';
 import type { CatalogueTables } from './tables/catalogue';
+import type { CounterTables } from './tables/counter';
 import type { MoneyTables } from './tables/money';
 import type { OrderTables } from './tables/orders';
 
@@ -11,6 +12,7 @@ export interface Tables
     AccountTables,
     BackOfficeTables,
     OrderTables,
+    CounterTables,
     MoneyTables {}
 
 export type Db = Kysely<Tables>;

@@ -13,6 +13,8 @@ export interface OrderTables {
     cafeId: string;
     userId: string | null;
     customerName: string;
+    /** A ward run's name, which staff see instead of the customer's. */
+    groupName: string | null;
     guestPhone: string | null;
     pickupMode: 'asap' | 'scheduled';
     pickupAt: Date;
@@ -20,6 +22,8 @@ export interface OrderTables {
     pickupDate: string;
     estimatedReadyAt: Date;
     number: number | null;
+    /** The numbers that it had before its pickup moved to another day. */
+    formerNumbers: Generated<number[]>;
     subtotalCents: number;
     discountCents: number;
     totalCents: number;
@@ -34,6 +38,8 @@ export interface OrderTables {
     paidAt: Date | null;
     firstStartedAt: Date | null;
     readyAt: Date | null;
+    /** When the cafe was asked to hold it. It is not a no-show until two hours after this. */
+    heldAt: Date | null;
   };
   orderLines: {
     id: string;
@@ -52,6 +58,8 @@ export interface OrderTables {
     note: string;
     cupName: string | null;
     allergens: Json<AllergenWarning>;
+    /** `allergens` was changed after ordering, to follow a correction to the menu. */
+    allergensCorrected: Generated<boolean>;
     allergyAlert: Allergen[];
     allergyAlertErased: Generated<boolean>;
     refundedAt: Date | null;

@@ -1,0 +1,45 @@
+import { Refused } from '@cafe/contract/refusals';
+import { later } from '@cafe/domain/duration';
+import { ABANDONED_AFTER } from '@cafe/domain/estimate';
+import type { Services } from '../../platform/services';
+import { type Tx, transact } from '../../platform/transaction';
+import { notifyAboutOrder } from '../notifications/notify';
+import { changeOrder } from '../orders/change-order';
+import { type LockedOrder, lockOrder } from '../orders/lock-order';
+
+/** The order was made, so the cafe keeps the money and the customer keeps the stamp. */
+export async function closeNoShow(
+  tx: Tx,
+  order: LockedOrder,
+  actorId: string | null,
+): Promise<LockedOrder> {
+  if (order.status !== 'ready') throw new Refused('action_not_possible');
+  const note = 'Not collected';
+  const set = { noShow: true };
+  const closed = await changeOrder(tx, order, { action: 'advance', set, actorId, note });
+  await notifyAboutOrder(tx, closed, note);
+  return closed;
+}
+
+/** The two hours run from the pickup time, or from a later request to hold it. */
+export function hasWaitedTooLong(
+  { pickupAt, heldAt }: Pick<LockedOrder, 'pickupAt' | 'heldAt'>,
+  now: Date,
+): boolean {
+  return now >= later(heldAt && heldAt > pickupAt ? heldAt : pickupAt, ABANDONED_AFTER);
+}
+
+export async function closeNoShows(services: Services): Promise<void> {
+  const ready = await services.db
+    .selectFrom('orders')
+    .select(['id', 'pickupAt', 'heldAt'])
+    .where('status', '=', 'ready')
+    .execute();
+  for (const { id } of ready.filter((order) => hasWaitedTooLong(order, services.clock.now()))) {
+    await transact(services, async (tx) => {
+      const order = await lockOrder(tx, id);
+      if (order.status === 'ready' && hasWaitedTooLong(order, tx.now))
+        await closeNoShow(tx, order, null);
+    });
+  }
+}
