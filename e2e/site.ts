@@ -52,10 +52,7 @@ async function startDemo(pglite: PGlite) {
       for (const job of Object.values(JOBS)) await job.run(services);
     },
     /** The money that the gateways have really moved. */
-    statement: async () => [
-      ...(await demo.practice.gateways.card.statement()),
-      ...(await demo.practice.payPalStandIn.statement()),
-    ],
+    statement: demo.practice.statement,
     async stop() {
       http.server.closeAllConnections();
       await http.close();

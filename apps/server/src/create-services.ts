@@ -9,7 +9,7 @@ import { createSigner } from './platform/signer';
 import { topics } from './platform/topics';
 
 export interface Adapters extends Pick<Services, 'clock' | 'ids' | 'log' | 'gateways'> {
-  database: Database;
+  database: Pick<Database, 'db' | 'bus'>;
   mode: SiteSettings['mode'];
 }
 

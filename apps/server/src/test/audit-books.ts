@@ -11,6 +11,18 @@ const BREACHES: Record<string, string> = {
     select id from users where balance_cents <> (
       select coalesce(sum((amount_cents - refunded_cents) * case when purpose = 'order' then -1 else 1 end), 0)
       from payments where user_id = users.id and status = 'succeeded' and (purpose <> 'order' or method = 'credit'))`,
+  'a running balance is wrong or negative': `
+    select id from (
+      select id, balance_after_cents, sum(delta_cents) over (partition by user_id order by id) as running
+      from ledger_entries) entries
+    where running < 0 or running <> balance_after_cents`,
+  'auto top-ups overlapped': `
+    select later.id from payments earlier join payments later using (user_id, purpose)
+    where purpose = 'auto_topup' and earlier.created_at < later.created_at and earlier.settled_at > later.created_at`,
+  'a reward was used twice': `
+    select orders.id from orders join rewards on rewards.id = reward_id
+    where status <> 'cancelled' and used_order_id is distinct from orders.id and discount_cents > (
+      select coalesce(sum(discount_cents), 0) from order_lines where order_id = orders.id and refunded_at is not null)`,
   'a payment is still pending': `select id from payments where status = 'pending'`,
   'a refund is still pending': `select id from refunds where status = 'pending'`,
   'an order is still unpaid': `select id from orders where status = 'pending_payment'`,

@@ -51,10 +51,7 @@ export async function startSite(startsAt: Date = perth('10:00')) {
   });
   const baseUrl = await http.listen({ port: 0, host: '127.0.0.1' });
   const payPal = practice.payPalStandIn;
-  const statement = async () => [
-    ...(await localGateway.statement()),
-    ...(await payPal.statement()),
-  ];
+  const { statement } = practice;
 
   /** Moves the clock on, then runs every scheduled job once. */
   async function pass(milliseconds: number) {

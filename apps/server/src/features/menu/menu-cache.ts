@@ -1,5 +1,4 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzipSync } from 'node:zlib';
 import type { CafeMenu } from '@cafe/contract/menu';
 import { Refused } from '@cafe/contract/refusals';
 import { indexMenu, type MenuIndex } from '@cafe/domain/menu';
@@ -41,7 +40,7 @@ async function buildMenu({ db, signer }: Services, cafeId: string): Promise<Cach
   return {
     index: indexMenu(menu),
     json,
-    gzipped: await promisify(gzip)(json),
+    gzipped: gzipSync(json),
     etag: `W/"${digest(json)}"`,
   };
 }

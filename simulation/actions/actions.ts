@@ -1,0 +1,26 @@
+import type { Account } from '@cafe/server/platform/http/handlers';
+import type { World } from '../world';
+import { cancelAsStaff, makeOrder } from './counter';
+import { cancelAsCustomer, order } from './ordering';
+import { deleteAccount, removeCard, switchOnAutoTopUp, topUp } from './wallet';
+
+type Act = (world: World) => Promise<void>;
+
+function bySomeCustomer(act: (world: World, account: Account) => Promise<void>): Act {
+  return async (world) => {
+    const account = world.dice.pick(world.customers);
+    if (account) await act(world, account);
+  };
+}
+
+/** What people do, and how often. */
+export const ACTIONS: readonly [weight: number, act: Act][] = [
+  [20, order],
+  [4, cancelAsCustomer],
+  [5, bySomeCustomer(topUp)],
+  [3, bySomeCustomer(switchOnAutoTopUp)],
+  [1, bySomeCustomer(removeCard)],
+  [2, bySomeCustomer(deleteAccount)],
+  [10, makeOrder],
+  [3, cancelAsStaff],
+];

@@ -1,0 +1,70 @@
+import { auditBooks } from '@cafe/server/test/audit-books';
+import { sql } from 'kysely';
+import type { Scene } from './set-the-scene';
+
+/** Each tells whether a run went down one of the ways of recovering. */
+const PATHS: Record<string, string> = {
+  'declined order gave back credit': `orders where cancel_reason = 'payment_declined' and credit_cents > 0`,
+  'failed order gave back its reward': `orders where status = 'cancelled' and reward_id is not null`,
+  'unpaid order expired': `orders where cancel_reason = 'payment_expired'`,
+  'customer gave up': `orders where cancel_reason = 'payment_abandoned'`,
+  'payer backed out of PayPal': `orders where cancel_reason = 'paypal_not_completed'`,
+  'slow payment still made its order': `orders where paid_at > created_at + interval '1 minute'`,
+  'slow payment missed closing time': `orders where cancel_reason = 'cannot_be_made'`,
+  'late payment refunded': `refunds where reason = 'late_payment'`,
+  'charge sent again': `payments where charges_sent > 1 and status = 'succeeded'`,
+  'charge written off after hours of asking': `payments where status = 'failed' and settled_at >= last_sent_at + interval '2 hours'`,
+  'split order refunded': `orders where status = 'cancelled' and paid_at is not null and credit_cents between 1 and total_cents - 1`,
+  'refund retried': `refunds where status = 'succeeded' and attempts > 0`,
+  'refund left for a person': `refunds where status in ('needs_payout', 'paid_out')`,
+  'auto top-up retried': `payments where purpose = 'auto_topup' and charges_sent = 2`,
+  'auto top-up switched off': `payments where purpose = 'auto_topup' and status = 'failed'`,
+  'late top-up credited': `payments where purpose <> 'order' and status = 'succeeded' and settled_at > created_at + interval '15 minutes'`,
+  'reward revoked with its stamp': `rewards where state = 'revoked'`,
+  'stamps below zero': 'users where stamps < 0',
+  'balance paid out': `refunds where reason = 'balance'`,
+};
+
+const WIRE_FAULTS = ['prepare', 'charge', 'look-up', 'refund', 'card save', 'card removal'].flatMap(
+  (operation) =>
+    ['request lost', 'reply lost', 'request late'].map((fate) => `${operation} ${fate}`),
+);
+const OTHER_FAULTS = [
+  'server stopped dead',
+  'reply to client lost',
+  'order sent twice at once',
+  'PayPal pending capture',
+  'PayPal declined capture',
+  'PayPal instrument declined',
+];
+
+/** A large batch that misses one of these has stopped testing something. */
+export const EXPECTED_EVENTS: readonly string[] = [
+  ...[...WIRE_FAULTS, ...OTHER_FAULTS].map((fault) => `fault: ${fault}`),
+  ...['client repeated a request', ...Object.keys(PATHS)].map((path) => `recovery: ${path}`),
+];
+
+/** Counts the paths that a settled run took, and lists every promise that it broke. */
+export async function audit({ world, statement }: Scene): Promise<string[]> {
+  const { db } = world.services;
+  const taken = Object.values(PATHS).map((rows) => `(select count(*) from ${rows})::int`);
+  const { rows } = await sql
+    .raw<{ counts: number[] }>(`select array[${taken.join()}] as counts`)
+    .execute(db);
+  for (const [at, path] of Object.keys(PATHS).entries())
+    world.count(`recovery: ${path}`, rows[0]?.counts[at]);
+
+  const faults = await auditBooks(db, await statement());
+  const orders = await db
+    .selectFrom('orders')
+    .select(['idempotencyKey', 'totalCents', 'paidAt'])
+    .execute();
+  for (const [key, { totalCents, toldPaid }] of world.promises) {
+    const made = orders.filter(({ idempotencyKey }) => idempotencyKey === key);
+    if (made.length > 1) faults.push(`one key made several orders: ${key}`);
+    if (toldPaid && !made[0]?.paidAt) faults.push(`an acknowledged order was lost: ${key}`);
+    if (made[0] && made[0].totalCents !== totalCents)
+      faults.push(`an order's total was never agreed to: ${key}`);
+  }
+  return faults;
+}

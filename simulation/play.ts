@@ -1,0 +1,78 @@
+import { NoAnswer } from '@cafe/contract/client';
+import { later, MINUTE, SECOND } from '@cafe/domain/duration';
+import { JOBS } from '@cafe/server/jobs';
+import { ACTIONS } from './actions/actions';
+import { becomeRegular } from './actions/wallet';
+import { bootServer } from './server';
+import type { World } from './world';
+
+const ACTIONS_A_RUN = 50;
+const EVENTS = {
+  step: 400,
+  action: 24,
+  sweep: 5,
+  'seconds pass': 8,
+  'minutes pass': 1,
+  'late request': 3,
+  'PayPal decides': 1,
+  crash: 1,
+};
+
+/** The server trusts "not charged" two hours after a request, so none may be delayed for that long. */
+const LONGEST_PLAY = 100 * MINUTE;
+const SETTLING_WAITS = [1, 31, 45, 45, 1].map((minutes) => minutes * MINUTE);
+
+const BY_WEIGHT = ACTIONS.flatMap(([weight, act]) => Array<typeof act>(weight).fill(act));
+const FREQUENT_JOBS = Object.values(JOBS).filter(({ everySeconds }) => everySeconds <= 60);
+
+/** Plays one run through its faults, then heals everything and lets the sweeps finish. Returns what was thrown. */
+export async function play(world: World): Promise<unknown[]> {
+  const { dice, network, payPal } = world;
+  const thrown: unknown[] = [];
+  const start = (work: Promise<unknown>): void =>
+    void work.catch((error: unknown) => error instanceof NoAnswer || thrown.push(error));
+  const sweep = (jobs: typeof FREQUENT_JOBS): void => {
+    for (const job of jobs) start(world.server.run(job.run));
+  };
+  const finishSteps = async (): Promise<void> => {
+    while (await world.server.turnstile.step());
+  };
+  const endsAt = later(world.now, LONGEST_PLAY);
+  const pass = (milliseconds: number): void => {
+    if (later(world.now, milliseconds) < endsAt) world.now = later(world.now, milliseconds);
+  };
+
+  for (const account of world.customers) start(becomeRegular(world, account));
+  await finishSteps();
+  for (let actions = 0; actions < ACTIONS_A_RUN; ) {
+    const event = dice.weighted(EVENTS);
+    if (event === 'step') await world.server.turnstile.step();
+    else if (event === 'action') {
+      actions += 1;
+      start(dice.pick(BY_WEIGHT)?.(world) ?? Promise.resolve());
+    } else if (event === 'sweep') sweep(FREQUENT_JOBS.filter(() => dice.chance(0.3)));
+    else if (event === 'seconds pass') pass(dice.between(1, 70) * SECOND);
+    else if (event === 'minutes pass') pass(dice.between(5, 16) * MINUTE);
+    else if (event === 'late request')
+      await network.delayed.splice(dice.between(0, network.delayed.length), 1)[0]?.();
+    else if (event === 'PayPal decides')
+      await payPal.finishPending(dice.pick(['completed', 'failed']));
+    else {
+      world.count('fault: server stopped dead');
+      world.server.crash();
+      world.server = bootServer(world.services, network);
+    }
+  }
+  await finishSteps();
+
+  network.healthy = true;
+  payPal.faults.clear();
+  for (const request of network.delayed.splice(0)) await request();
+  await payPal.finishPending('completed');
+  for (const wait of SETTLING_WAITS) {
+    world.now = later(world.now, wait);
+    sweep(FREQUENT_JOBS);
+    await finishSteps();
+  }
+  return thrown;
+}

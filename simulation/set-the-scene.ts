@@ -1,0 +1,156 @@
+import type { Role } from '@cafe/domain/account';
+import { later, MINUTE } from '@cafe/domain/duration';
+import { indexMenu } from '@cafe/domain/menu';
+import { createServices } from '@cafe/server/create-services';
+import { createPracticeGateways } from '@cafe/server/demo/practice-gateways';
+import { insertAccount } from '@cafe/server/features/identity/accounts';
+import { startSession } from '@cafe/server/features/identity/sessions';
+import { loadMenu } from '@cafe/server/features/menu/queries';
+import { createMemoryBooks } from '@cafe/server/gateways/payment/memory-books';
+import type { StatementLine } from '@cafe/server/gateways/paypal/stand-in/statement';
+import { json } from '@cafe/server/platform/database/columns';
+import type { Db } from '@cafe/server/platform/database/schema';
+import type { Account } from '@cafe/server/platform/http/handlers';
+import type { Ids } from '@cafe/server/platform/ids';
+import type { Log } from '@cafe/server/platform/log';
+import type { Services } from '@cafe/server/platform/services';
+import { type Tx, transact } from '@cafe/server/platform/transaction';
+import { createDice, type Dice } from './dice';
+import { bootServer } from './server';
+import type { World } from './world';
+
+/** Runs start up to an hour before midnight at the end of a month, so that many cross into the next. */
+const MONTH_END = new Date('2027-02-01T00:00:00+08:00');
+const PRICES_CENTS = [180, 350, 399, 445, 500, 730, 1250];
+const CUSTOMERS = 3;
+
+export interface Scene {
+  world: World;
+  /** The money that the gateways have really moved. */
+  statement(): Promise<StatementLine[]>;
+}
+
+/** A small site on an empty database. Short stamp cards and small top-ups bring the rare rules into play. */
+export async function setTheScene(
+  db: Db,
+  seed: number,
+  log: Log,
+  count: World['count'],
+): Promise<Scene> {
+  const dice = createDice(seed);
+  const time = { now: later(MONTH_END, -dice.between(1, 60) * MINUTE) };
+  const clock = { now: (): Date => time.now };
+  const practice = await createPracticeGateways(createMemoryBooks(), clock, log, 0);
+  const cardsThroughPayPal = dice.chance(0.25);
+  const gateways = {
+    ...practice.gateways,
+    card: cardsThroughPayPal ? practice.payPalCards : practice.gateways.card,
+  };
+  const services = await createServices({
+    database: { db, bus: null },
+    mode: 'demo',
+    clock,
+    ids: countingIds(),
+    log,
+    gateways,
+  });
+
+  const rewardRules = {
+    stampMinimumCents: 400,
+    stampsPerReward: 2,
+    validDays: 30,
+    prize: dice.chance(0.5) ? FREE_ITEM : PERCENT_OFF,
+  };
+  await db
+    .updateTable('site')
+    .set({ topUpAmountsCents: [600, 1000], balanceCapCents: 3000, rewardRules: json(rewardRules) })
+    .execute();
+  await services.site.reload();
+  const cast = await transact(services, (tx) => insertCast(tx, dice));
+  const network = { dice, count, healthy: false, delayed: [], refusesRefund: new Map() };
+  const world: World = Object.assign(time, {
+    ...cast,
+    dice,
+    network,
+    services,
+    count,
+    server: bootServer(services, network),
+    payPal: practice.payPalStandIn,
+    menu: await menuOf(services, cast.cafeId),
+    orders: [],
+    promises: new Map(),
+  });
+  return { world, statement: practice.statement };
+}
+
+const FREE_ITEM = { kind: 'free_item', value: 0 } as const;
+const PERCENT_OFF = { kind: 'percent_off', value: 15 } as const;
+
+async function insertCast(
+  tx: Tx,
+  dice: Dice,
+): Promise<Pick<World, 'cafeId' | 'customers' | 'barista' | 'administrator'>> {
+  const [cafeId, categoryId] = [tx.ids.next('caf'), tx.ids.next('cat')];
+  const close = dice.pick(['24:00', '24:00', '23:45']);
+  const hours = json([1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, open: '00:00', close })));
+  await tx.db
+    .insertInto('cafes')
+    .values({
+      id: cafeId,
+      sortOrder: 0,
+      name: 'Cafe',
+      locationHint: '',
+      hours,
+      prepMinutesBase: 3,
+      minutesPerOrder: 1,
+      slotCap: dice.pick([null, 2]),
+    })
+    .execute();
+  await tx.db
+    .insertInto('categories')
+    .values({ id: categoryId, cafeId, sortOrder: 0, name: 'Everything' })
+    .execute();
+  const items = PRICES_CENTS.map((priceCents, sortOrder) => ({
+    id: tx.ids.next('itm'),
+    cafeId,
+    categoryId,
+    sortOrder,
+    name: `Item ${sortOrder}`,
+    priceCents,
+    gstFree: sortOrder === 0,
+  }));
+  await tx.db.insertInto('menuItems').values(items).execute();
+
+  const person = async (role: Role): Promise<Account> => {
+    const details = {
+      email: `${tx.ids.next(role)}@example.com`,
+      displayName: role,
+      passwordHash: '',
+      role,
+    };
+    return startSession(
+      tx,
+      await insertAccount(tx, { ...details, staffCafeId: role === 'staff' ? cafeId : null }),
+    );
+  };
+  const customers: Account[] = [];
+  while (customers.length < CUSTOMERS) customers.push(await person('customer'));
+  return {
+    cafeId,
+    customers,
+    barista: await person('staff'),
+    administrator: await person('admin'),
+  };
+}
+
+async function menuOf({ db }: Services, cafeId: string): Promise<World['menu']> {
+  const menu = await loadMenu(db, cafeId);
+  if (!menu) throw new Error('The cafe was not made');
+  return indexMenu(menu);
+}
+
+function countingIds(): Ids {
+  let issued = 0;
+  const serial = (length: number): string => String(++issued).padStart(length, '0');
+  return { next: (prefix) => `${prefix}_${serial(6)}`, secret: () => serial(32) };
+}
