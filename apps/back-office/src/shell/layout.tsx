@@ -50,7 +50,7 @@ export function Layout({ user }: { user: User }): ReactNode {
         <AppShell.Section grow>
           {PAGES.map(({ path, nav }) => {
             if (!nav) return null;
-            const [label, Icon] = nav;
+            const [label, Icon, Count] = nav;
             return (
               <NavLink
                 key={path}
@@ -58,6 +58,7 @@ export function Layout({ user }: { user: User }): ReactNode {
                 to={path}
                 label={label}
                 leftSection={<Icon size={20} />}
+                rightSection={Count && <Count />}
                 onClick={enterPage}
               />
             );

@@ -46,6 +46,11 @@ const reportTable = z.object({
 export type ReportTable = z.infer<typeof reportTable>;
 
 export const reportEndpoints = {
+  'GET /api/admin/today': {
+    summary: "Today's date in the site's zone, which a device's own clock cannot be trusted for",
+    access: 'admin',
+    response: z.object({ today: calendarDate, timeZone: z.string() }),
+  },
   'GET /api/admin/report': {
     summary: "A report's tables. Credit and gateways cover the whole site, whatever the cafe",
     access: 'admin',

@@ -6,6 +6,7 @@ import { type OrderStatus, PAYMENT_WINDOW, STATUS_LABELS } from '@cafe/domain/or
 import { type RawBuilder, sql } from 'kysely';
 import type { Db, Row } from '../../platform/database/schema';
 import type { Services } from '../../platform/services';
+import { unattendedCafes } from '../counter/attendance';
 import { describeDateTime } from './date-time';
 import { nameOrder } from './name-order';
 
@@ -32,7 +33,9 @@ interface Context {
 type Described = Basics & Context & { kind: AttentionKind; detail: string; subject?: string };
 type Charge = Pick<Row<'payments'>, 'method' | 'providerRef'>;
 
-export async function listMatters({ db, clock, site }: Services): Promise<Matter[]> {
+export async function listMatters(services: Services): Promise<Matter[]> {
+  const { db, clock, site } = services;
+  const when = (instant: Date): string => describeDateTime(site.current().timeZone, instant);
   const now = clock.now();
   const matters = [
     ...(await overdueOrders(db, now)),
@@ -41,12 +44,25 @@ export async function listMatters({ db, clock, site }: Services): Promise<Matter
     ...(await stuckPayments(db, now)),
     ...(await failingCardRemovals(db)),
   ];
-  return matters.map((matter) => ({
+  const cafes = (await unattendedCafes(services)).map(
+    ({ id, name, ordersWaiting, screenSeenAt }): Matter => ({
+      id,
+      kind: 'unattended_cafe',
+      subject: name,
+      detail: `${ordersWaiting} paid ${ordersWaiting === 1 ? 'order' : 'orders'} waiting`,
+      person: '',
+      amountCents: null,
+      since: screenSeenAt ? when(screenSeenAt) : 'never',
+      order: null,
+    }),
+  );
+  const others = matters.map((matter) => ({
     ...matter,
     subject: matter.subject ?? (matter.orderId ? nameOrder(matter) : 'Credit top-up'),
-    since: describeDateTime(site.current().timeZone, matter.since),
+    since: when(matter.since),
     order: matter.orderId === null ? null : { id: matter.orderId, version: matter.version },
   }));
+  return [...cafes, ...others];
 }
 
 /** Adds the order and the person to rows that have `order_id` and `user_id`. */

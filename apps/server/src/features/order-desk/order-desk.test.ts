@@ -169,6 +169,17 @@ describe('needs attention', () => {
     expect(await matters()).toEqual([]);
   });
 
+  test('a cafe with orders waiting is listed until a staff screen connects', async () => {
+    const { site, cafe, staff, matters } = await startOffice();
+    await guest(site).order(cafe, 500);
+    await site.pass(3 * MINUTE);
+    expect(await matters()).toMatchObject([
+      { subject: 'Test Cafe', detail: '1 paid order waiting' },
+    ]);
+    await staff.queue();
+    expect(await matters()).toEqual([]);
+  });
+
   test('an order two hours overdue is cancelled and refunded, or marked collected', async () => {
     const { site, cafe, admin, matters } = await startOffice();
     const [lost, taken] = [await guest(site).order(cafe, 500), await guest(site).order(cafe, 700)];

@@ -68,7 +68,10 @@ async function conditionsOf(db: Db, search: OrderSearch): Promise<Condition[]> {
 
 /** Works out from its shape what was typed. */
 function matching(typed: string): Condition {
-  if (/^#?\s*\d{1,4}$/.test(typed)) return sql`number = ${Number(typed.replace('#', ''))}`;
+  if (/^#?\s*\d{1,4}$/.test(typed)) {
+    const number = Number(typed.replace('#', ''));
+    return sql`(number = ${number} or ${number} = any (former_numbers))`;
+  }
   if (/^ord_\w+$/.test(typed)) return sql`id = ${typed}`;
   if (/^[\d\s()+.-]+$/.test(typed) && /[1-9]/.test(typed)) {
     const digits = mobileNumber.safeParse(typed).data ?? typed.replace(/^[\s(]*0|\D/g, '');

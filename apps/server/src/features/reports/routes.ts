@@ -1,10 +1,16 @@
 import type { reportEndpoints } from '@cafe/contract/admin/reports';
 import { Refused } from '@cafe/contract/refusals';
+import { wallClock } from '@cafe/domain/site-time';
 import { type Handlers, RawReply } from '../../platform/http/handlers';
 import { runReport } from './run-report';
 import { tableToCsv } from './table';
 
 export const reportRoutes: Handlers<typeof reportEndpoints> = {
+  'GET /api/admin/today': async ({ site, clock }) => {
+    const { timeZone } = site.current();
+    return { today: wallClock(timeZone, clock.now()).isoDate, timeZone };
+  },
+
   'GET /api/admin/report': async (services, { query }) => ({
     tables: await runReport(services, query),
   }),

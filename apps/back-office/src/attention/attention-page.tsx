@@ -1,0 +1,138 @@
+import type { Matter } from '@cafe/contract/admin/orders';
+import { ATTENTION_KINDS, type AttentionKind } from '@cafe/domain/books';
+import { formatMoney } from '@cafe/domain/money';
+import { Anchor, Card, Group, Stack, Text } from '@mantine/core';
+import { CircleCheck } from 'lucide-react';
+import type { ComponentType, ReactNode } from 'react';
+import { Link } from 'react-router';
+import { PageHeader, Section } from '../ui/page';
+import { EmptyState, ErrorNotice, QueryState } from '../ui/states';
+import { CloseOrder, PayOut } from './matter-actions';
+import { useMatters } from './use-matters';
+
+interface Kind {
+  title: string;
+  advice: string;
+  /** What its time is the time of. */
+  since: string;
+  Action?: ComponentType<{ matter: Matter }>;
+}
+
+const KINDS: Record<AttentionKind, Kind> = {
+  unattended_cafe: {
+    title: 'Unattended cafes',
+    advice:
+      'Paid orders are waiting and no staff screen is connected. Ring the cafe, or switch it off.',
+    since: 'Staff screen last seen',
+  },
+  overdue_order: {
+    title: 'Overdue orders',
+    advice:
+      'Two hours past pickup and never marked ready. Ask the cafe what happened, then close each one.',
+    since: 'Pickup',
+    Action: CloseOrder,
+  },
+  refund_payout: {
+    title: 'Refunds to pay by hand',
+    advice:
+      'The gateway refused these. Contact the customer, pay them another way, then record it here.',
+    since: 'Owed since',
+    Action: PayOut,
+  },
+  balance_payout: {
+    title: 'Balances to pay by hand',
+    advice:
+      'Credit of deleted accounts that the gateway would not refund. The contact is erased once it is paid.',
+    since: 'Owed since',
+    Action: PayOut,
+  },
+  failing_refund: {
+    title: 'Refunds that keep failing',
+    advice:
+      'These are still being retried and may yet go through, so do not pay them by hand. If it lasts, ask the gateway.',
+    since: 'Owed since',
+  },
+  stuck_payment: {
+    title: 'Stuck payments',
+    advice:
+      'The gateway has not said whether it charged these. If it did, an order is refunded and a top-up is credited automatically.',
+    since: 'Started',
+  },
+  card_removal: {
+    title: 'Cards not yet removed',
+    advice:
+      'Nobody can use these here, but the gateway has not confirmed removing them. They are still being retried.',
+    since: 'Card saved',
+  },
+};
+
+export default function AttentionPage(): ReactNode {
+  const query = useMatters();
+  return (
+    <>
+      <PageHeader
+        title="Needs attention"
+        description="Money and orders that did not finish by themselves."
+      />
+      <QueryState query={query}>
+        {(matters) => (
+          <Stack>
+            <ErrorNotice error={query.error} />
+            {matters.length === 0 && (
+              <Card>
+                <EmptyState icon={CircleCheck} title="Nothing needs attention">
+                  Stuck payments, refunds to pay by hand, overdue orders and unattended cafes appear
+                  here.
+                </EmptyState>
+              </Card>
+            )}
+            {ATTENTION_KINDS.map((kind) => {
+              const own = matters.filter((matter) => matter.kind === kind);
+              if (own.length === 0) return null;
+              return (
+                <Section key={kind} title={KINDS[kind].title} description={KINDS[kind].advice}>
+                  {own.map((matter) => (
+                    <MatterRow key={matter.id} matter={matter} />
+                  ))}
+                </Section>
+              );
+            })}
+          </Stack>
+        )}
+      </QueryState>
+    </>
+  );
+}
+
+function MatterRow({ matter }: { matter: Matter }): ReactNode {
+  const { Action, since } = KINDS[matter.kind];
+  return (
+    <Group
+      role="group"
+      aria-label={matter.subject}
+      pt="md"
+      style={{ borderTop: '1px solid var(--line)' }}
+    >
+      <Stack gap={0} flex="1 1 280px" style={{ overflowWrap: 'anywhere' }}>
+        <Text fw={700}>
+          {matter.order ? (
+            <Anchor component={Link} to={`/orders/${matter.order.id}`} inherit>
+              {matter.subject}
+            </Anchor>
+          ) : (
+            matter.subject
+          )}
+          {matter.amountCents !== null && ` · ${formatMoney(matter.amountCents)}`}
+        </Text>
+        <Text>{matter.person}</Text>
+        <Text size="sm" c="dimmed">
+          {matter.detail}
+        </Text>
+        <Text size="sm" c="dimmed">
+          {since}: {matter.since}
+        </Text>
+      </Stack>
+      {Action && <Action matter={matter} />}
+    </Group>
+  );
+}

@@ -1,0 +1,92 @@
+import type { OrderRecord } from '@cafe/contract/admin/orders';
+import { REFUND_REASON_LABELS, REFUND_STATUS_LABELS } from '@cafe/domain/books';
+import { formatMoney } from '@cafe/domain/money';
+import { Table, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { Section } from '../ui/page';
+
+const PAYMENT_STATUSES = { pending: 'Not yet confirmed', succeeded: 'Paid', failed: 'Not charged' };
+
+export function OrderItems({ order }: { order: OrderRecord }): ReactNode {
+  return (
+    <Section title="Items" description={`Reference ${order.id}`}>
+      <Amounts>
+        {order.lines.map(
+          ({ id, name, quantity, unitPriceCents, optionNames, gstFree, refunded }) => (
+            <Amount
+              key={id}
+              label={`${quantity} × ${name}`}
+              details={[optionNames.join(', '), gstFree && 'GST-free', refunded && 'Refunded']}
+              cents={quantity * unitPriceCents}
+            />
+          ),
+        )}
+        {order.discountCents > 0 && <Amount label="Reward" cents={-order.discountCents} />}
+        <Amount
+          strong
+          label="Total"
+          details={[`Includes ${formatMoney(order.gstCents)} GST`]}
+          cents={order.totalCents}
+        />
+      </Amounts>
+    </Section>
+  );
+}
+
+export function OrderPayments({ order }: { order: OrderRecord }): ReactNode {
+  return (
+    <Section title="Payments and refunds">
+      <Amounts>
+        {order.payments.map(({ id, label, status, at, reference, amountCents }) => (
+          <Amount
+            key={id}
+            label={`${PAYMENT_STATUSES[status]}: ${label}`}
+            details={[at, reference]}
+            cents={amountCents}
+          />
+        ))}
+        {order.refunds.map(({ id, label, status, reason, note, at, reference, amountCents }) => (
+          <Amount
+            key={id}
+            label={`${REFUND_STATUS_LABELS[status]}: ${label}`}
+            details={[REFUND_REASON_LABELS[reason], note, at, reference]}
+            cents={-amountCents}
+          />
+        ))}
+        <Amount strong label="Kept by the cafe" cents={order.keptCents} />
+      </Amounts>
+    </Section>
+  );
+}
+
+function Amounts({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Table horizontalSpacing={0} verticalSpacing="xs">
+      <Table.Tbody>{children}</Table.Tbody>
+    </Table>
+  );
+}
+
+interface AmountProps {
+  label: string;
+  details?: (string | false | null)[];
+  cents: number;
+  strong?: boolean;
+}
+
+function Amount({ label, details = [], cents, strong }: AmountProps): ReactNode {
+  const weight = strong ? 700 : 400;
+  return (
+    <Table.Tr style={{ verticalAlign: 'top' }}>
+      <Table.Th scope="row" fw={weight} style={{ overflowWrap: 'anywhere' }}>
+        {label}
+        <Text size="sm" c="dimmed">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </Table.Th>
+      <Table.Td ta="right" pl="md" fw={weight} style={{ whiteSpace: 'nowrap' }}>
+        {formatMoney(cents)}
+      </Table.Td>
+    </Table.Tr>
+  );
+}

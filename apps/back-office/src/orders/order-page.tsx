@@ -1,0 +1,110 @@
+import type { OrderRecord } from '@cafe/contract/admin/orders';
+import type { CancelReason } from '@cafe/domain/order-status';
+import { Button, Grid, Stack, Text, Timeline } from '@mantine/core';
+import { type ReactNode, useState } from 'react';
+import { useParams } from 'react-router';
+import { api, useApi } from '../api/api';
+import { DownloadButton } from '../ui/download-button';
+import { PageHeader, Section } from '../ui/page';
+import { QueryState } from '../ui/states';
+import { ORDER_STATUS_NAMES, OrderBadge } from './order-badge';
+import { OrderItems, OrderPayments } from './order-money';
+import { RefundDialog } from './refund-dialog';
+
+const CANCELLATIONS: Record<CancelReason, string> = {
+  payment_declined: 'The card was declined',
+  authentication_required: 'The bank wanted an extra check',
+  payment_unavailable: 'The gateway was not working',
+  paypal_not_completed: 'The PayPal payment was not completed',
+  payment_expired: 'Not paid within 15 minutes',
+  payment_abandoned: 'The customer gave up on paying',
+  cannot_be_made: 'Paid too late for the cafe to make it',
+  by_customer: 'Cancelled by the customer',
+  by_cafe: 'Cancelled by the cafe',
+};
+
+export default function OrderPage(): ReactNode {
+  const { orderId = '' } = useParams();
+  const order = useApi('GET /api/admin/orders/:orderId', { params: { orderId } });
+  return <QueryState query={order}>{(record) => <Order order={record} />}</QueryState>;
+}
+
+function Order({ order }: { order: OrderRecord }): ReactNode {
+  // The order as it stood when the dialog opened, so that sending it again cannot refund twice.
+  const [refunding, setRefunding] = useState<OrderRecord | null>(null);
+  const params = { orderId: order.id };
+  const actions = (
+    <>
+      {order.paidAt && (
+        <DownloadButton
+          fileName={`tax-invoice-${order.id}.html`}
+          fetchFile={() => api('GET /api/admin/orders/:orderId/invoice', { params, raw: true })}
+        >
+          Tax invoice
+        </DownloadButton>
+      )}
+      {order.status === 'collected' && order.keptCents > 0 && (
+        <Button onClick={() => setRefunding(order)}>Refund</Button>
+      )}
+    </>
+  );
+  return (
+    <>
+      <PageHeader
+        title={order.number ? `Order ${order.number}` : 'Unpaid order'}
+        description={`${order.cafeName} · pickup ${order.pickupAt}`}
+        back={{ to: '/orders', label: 'Orders' }}
+        actions={actions}
+      />
+      <Grid>
+        <Grid.Col span={{ base: 12, md: 7 }}>
+          <Stack>
+            <OrderItems order={order} />
+            <OrderPayments order={order} />
+          </Stack>
+        </Grid.Col>
+        <Grid.Col span={{ base: 12, md: 5 }}>
+          <Stack>
+            <Section title={order.userId ? 'Customer' : 'Guest'}>
+              <div>
+                <Text fw={600}>{order.customerName}</Text>
+                <Text c="dimmed">{order.email ?? order.phone ?? 'Details erased'}</Text>
+              </div>
+            </Section>
+            <History order={order} />
+          </Stack>
+        </Grid.Col>
+      </Grid>
+      {refunding && <RefundDialog order={refunding} onClose={() => setRefunding(null)} />}
+    </>
+  );
+}
+
+function History({ order }: { order: OrderRecord }): ReactNode {
+  return (
+    <Section
+      title="History"
+      description={order.cancelReason && CANCELLATIONS[order.cancelReason]}
+      actions={<OrderBadge {...order} />}
+    >
+      <Timeline active={order.events.length} bulletSize={12} lineWidth={2}>
+        {order.events.map(({ version, status, note, actorName, at }, index) => {
+          const moved = status !== order.events[index - 1]?.status;
+          const name = index === 0 ? 'Placed' : ORDER_STATUS_NAMES[status];
+          return (
+            <Timeline.Item
+              key={version}
+              mt={index === 0 ? 0 : 'md'}
+              title={moved ? name : note || 'Updated'}
+            >
+              {moved && note && <Text size="sm">{note}</Text>}
+              <Text size="sm" c="dimmed">
+                {actorName ? `${at} · ${actorName}` : at}
+              </Text>
+            </Timeline.Item>
+          );
+        })}
+      </Timeline>
+    </Section>
+  );
+}

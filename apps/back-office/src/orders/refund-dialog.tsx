@@ -1,0 +1,67 @@
+import type { OrderRecord } from '@cafe/contract/admin/orders';
+import { Refused, refusedField } from '@cafe/contract/refusals';
+import { formatMoney } from '@cafe/domain/money';
+import { spreadRefund } from '@cafe/domain/tender';
+import { Modal, TextInput } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { api } from '../api/api';
+import { refusalOf } from '../api/errors';
+import { DollarsInput } from '../ui/dollars-input';
+import { Form } from '../ui/form';
+import { useSaveForm } from '../ui/use-save-form';
+
+interface RefundDialogProps {
+  order: OrderRecord;
+  onClose(): void;
+}
+
+export function RefundDialog({ order, onClose }: RefundDialogProps): ReactNode {
+  const refund = useSaveForm({
+    values: { amountCents: order.keptCents as number | null, reason: '' },
+    save: ({ amountCents, reason }) =>
+      api('POST /api/admin/orders/:orderId/refund', {
+        params: { orderId: order.id },
+        body: { version: order.version, amountCents: amountCents ?? 0, reason },
+      }).catch(explain),
+    doneMessage: 'Refund recorded',
+    onSaved: onClose,
+  });
+  const cents = refund.form.values.amountCents ?? 0;
+  const paid = order.payments.filter(({ status }) => status === 'succeeded');
+  const parts = spreadRefund(paid, cents).map(
+    (part) => `${formatMoney(part.cents)} to ${part.payment.label}`,
+  );
+  const possible = cents > 0 && cents <= order.keptCents;
+  return (
+    <Modal opened title={`Refund order ${order.number}`} onClose={onClose}>
+      <Form
+        of={refund}
+        submitLabel={possible ? `Refund ${formatMoney(cents)}` : 'Refund'}
+        guarded={false}
+      >
+        <DollarsInput
+          label="Amount"
+          data-autofocus
+          description={possible ? parts.join(', and ') : `Up to ${formatMoney(order.keptCents)}`}
+          {...refund.form.getInputProps('amountCents')}
+        />
+        <TextInput
+          label="Reason"
+          description="Kept in the audit log. A refund cannot be undone."
+          maxLength={140}
+          {...refund.form.getInputProps('reason')}
+        />
+      </Form>
+    </Modal>
+  );
+}
+
+function explain(error: unknown): never {
+  const code = refusalOf(error)?.code;
+  if (code === 'refund_too_large') throw refusedField(code, 'amountCents');
+  if (code !== 'order_changed') throw error;
+  throw new Refused(code, {
+    message:
+      'This order has changed, and the refund may already have been made. Close this and check its payments and refunds.',
+  });
+}

@@ -1,0 +1,132 @@
+import type { ReportQuery } from '@cafe/contract/admin/reports';
+import { isSiteWide, REPORT_NAMES, type ReportName } from '@cafe/domain/books';
+import { MINUTE } from '@cafe/domain/duration';
+import { Alert, Group, NativeSelect, Stack, Tabs, Text } from '@mantine/core';
+import { CircleAlert } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useApi } from '../api/api';
+import { refusalOf } from '../api/errors';
+import { CafeFilter, DateFilter } from '../ui/filter-inputs';
+import { PageHeader } from '../ui/page';
+import { ErrorNotice, QueryState } from '../ui/states';
+import { useFilters } from '../ui/use-filters';
+import { formatDay } from './format-cell';
+import { Headlines } from './headlines';
+import { usualPeriods } from './periods';
+import { ReportSection } from './report-section';
+
+const TITLES: Record<ReportName, string> = {
+  sales: 'Sales',
+  items: 'Items',
+  gst: 'GST',
+  service: 'Busy hours and waits',
+  credit: 'Credit',
+  gateways: 'Reconciliation',
+};
+
+/** Years of a busy site take longer than the usual limit. */
+const TIMEOUT_MS = 2 * MINUTE;
+
+export default function ReportsPage(): ReactNode {
+  return (
+    <>
+      <PageHeader title="Reports" />
+      <QueryState query={useApi('GET /api/admin/today')}>
+        {(site) => <Reports {...site} />}
+      </QueryState>
+    </>
+  );
+}
+
+function Reports({ today, timeZone }: { today: string; timeZone: string }): ReactNode {
+  const [filters, setFilters] = useFilters();
+  const periods = usualPeriods(today);
+  const { from = periods[0].from, to = periods[0].to, cafeId } = filters;
+  const report = REPORT_NAMES.find((name) => name === filters.report) ?? 'sales';
+  const period = periods.find((usual) => usual.from === from && usual.to === to);
+  return (
+    <>
+      <Group mb="md" align="flex-end">
+        <NativeSelect
+          label="Period"
+          flex="1 1 160px"
+          value={period?.label ?? ''}
+          data={[
+            ...periods.map(({ label }) => label),
+            { value: '', label: 'Chosen dates', disabled: true },
+          ]}
+          onChange={({ currentTarget }) => {
+            const chosen = periods.find(({ label }) => label === currentTarget.value);
+            setFilters({ from: chosen?.from, to: chosen?.to });
+          }}
+        />
+        <CafeFilter
+          value={cafeId}
+          disabled={isSiteWide(report)}
+          onChange={(id) => setFilters({ cafeId: id })}
+        />
+        <DateFilter
+          label="First day"
+          value={from}
+          onChange={(day) => day && setFilters({ from: day })}
+        />
+        <DateFilter
+          label="Last day"
+          value={to}
+          onChange={(day) => day && setFilters({ to: day })}
+        />
+      </Group>
+      <Tabs
+        value={report}
+        onChange={(name) => setFilters({ report: name ?? '' })}
+        activateTabWithKeyboard={false}
+      >
+        <Tabs.List aria-label="Reports" mb="md">
+          {REPORT_NAMES.map((name) => (
+            <Tabs.Tab key={name} value={name} fz="md" fw={600} mih={44}>
+              {TITLES[name]}
+            </Tabs.Tab>
+          ))}
+        </Tabs.List>
+        <Tabs.Panel value={report}>
+          <Report query={{ report, from, to, cafeId }} today={today} timeZone={timeZone} />
+        </Tabs.Panel>
+      </Tabs>
+    </>
+  );
+}
+
+interface ReportProps {
+  query: ReportQuery;
+  today: string;
+  timeZone: string;
+}
+
+function Report({ query, today, timeZone }: ReportProps): ReactNode {
+  const report = useApi('GET /api/admin/report', { query, timeoutMs: TIMEOUT_MS });
+  const [problem] = refusalOf(report.error)?.problems ?? [];
+  if (problem) {
+    return (
+      <Alert color="red" icon={<CircleAlert />}>
+        {problem.message}
+      </Alert>
+    );
+  }
+  return (
+    <QueryState query={report}>
+      {({ tables }) => (
+        <Stack>
+          <ErrorNotice error={report.error} />
+          <Text size="sm" c="dimmed">
+            {formatDay(query.from)} to {formatDay(query.to)}, {timeZone} time.
+            {query.to >= today && ' Today is not over, so these figures may still change.'}
+          </Text>
+          <Headlines tables={tables} />
+          {tables.map((table) => (
+            <ReportSection key={table.id} table={table} query={query} timeoutMs={TIMEOUT_MS} />
+          ))}
+        </Stack>
+      )}
+    </QueryState>
+  );
+}
