@@ -1,4 +1,5 @@
 import { adminCafeEndpoints } from './admin/cafes';
+import { adminMenuEndpoints } from './admin/menus';
 import { orderDeskEndpoints } from './admin/orders';
 import { reportEndpoints } from './admin/reports';
 import { cafeEndpoints } from './cafes';
@@ -32,6 +33,7 @@ export const endpoints = {
   ...topUpEndpoints,
   ...rewardEndpoints,
   ...adminCafeEndpoints,
+  ...adminMenuEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

@@ -37,7 +37,7 @@ const menuItem = z.object({
   kilojoules: z.int().nullable(),
 });
 
-const cafeMenu = z.object({
+export const cafeMenu = z.object({
   cafeId: z.string(),
   version: z.int(),
   topic,

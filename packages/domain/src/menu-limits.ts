@@ -8,3 +8,36 @@ export const MAX_KILOJOULES = 50_000;
 
 export const MAX_GROUPS_PER_ITEM = 20;
 export const MAX_OPTIONS_PER_GROUP = 50;
+
+export const MEGABYTE = 1024 * 1024;
+export const MAX_SHEET_BYTES = 5 * MEGABYTE;
+export const MAX_PHOTO_BYTES = 15 * MEGABYTE;
+export const MAX_PHOTO_MEGAPIXELS = 52;
+
+interface Choice {
+  minSelect: number;
+  maxSelect: number;
+  options: readonly { preselected?: boolean }[];
+}
+
+/** Why no customer could make a valid choice from an option group, or start from one. */
+export function choiceFault({
+  minSelect,
+  maxSelect,
+  options,
+}: Choice): { field: keyof Choice; cause: string } | undefined {
+  const leastMax = Math.max(minSelect, 1);
+  if (maxSelect < leastMax) {
+    return { field: 'maxSelect', cause: `"Choose at most" must be ${leastMax} or more.` };
+  }
+  if (options.length < minSelect) {
+    return { field: 'minSelect', cause: 'it has fewer options than must be chosen.' };
+  }
+  if (options.length > MAX_OPTIONS_PER_GROUP) {
+    return { field: 'options', cause: `it has over ${MAX_OPTIONS_PER_GROUP} options.` };
+  }
+  if (options.filter(({ preselected }) => preselected).length > maxSelect) {
+    return { field: 'maxSelect', cause: 'more of its options are preselected than may be chosen.' };
+  }
+  return undefined;
+}

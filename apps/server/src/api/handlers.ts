@@ -7,6 +7,7 @@ import { counterRoutes } from '../features/counter/routes';
 import { identityRoutes } from '../features/identity/routes';
 import { invoiceRoutes } from '../features/invoices/routes';
 import { menuRoutes } from '../features/menu/routes';
+import { menuEditingRoutes } from '../features/menu-editing/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { orderDeskRoutes } from '../features/order-desk/routes';
 import { orderRoutes } from '../features/orders/routes';
@@ -36,4 +37,5 @@ export const handlers: Handlers<Endpoints> = {
   ...topUpRoutes,
   ...rewardRoutes,
   ...adminCafeRoutes,
+  ...menuEditingRoutes,
 };

@@ -1,4 +1,5 @@
 import { ALLERGENS } from '@cafe/domain/allergens';
+import { HEALTH_RATINGS } from '@cafe/domain/healthy-options';
 import { DIETARY_TAGS } from '@cafe/domain/menu';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
@@ -6,7 +7,7 @@ import { readSheet } from 'read-excel-file/node';
 import { expect, test } from 'vitest';
 import { planImport } from './plan-import';
 import { readMenuSheet } from './read-menu-sheet';
-import { HEALTH_RATINGS, nameKey, type RatedMenu } from './sheet';
+import { nameKey, type RatedMenu } from './sheet';
 import { asShown, CAFE, EMPTY_MENU, item, newId, read } from './test/menus';
 import { writeMenuSheet } from './write-menu-sheet';
 

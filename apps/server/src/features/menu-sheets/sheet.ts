@@ -1,9 +1,7 @@
 import type { Allergen } from '@cafe/domain/allergens';
+import type { HealthRating } from '@cafe/domain/healthy-options';
 import type { Period } from '@cafe/domain/hours';
 import type { DietaryTag, Menu, MenuItem } from '@cafe/domain/menu';
-
-export const HEALTH_RATINGS = ['green', 'amber', 'red'] as const;
-export type HealthRating = (typeof HEALTH_RATINGS)[number];
 
 export interface RatedItem extends MenuItem {
   /** Its Healthy Options WA colour. */
@@ -46,6 +44,8 @@ export interface SheetItem {
   /** Only our own export lists all of an item's groups, and sets the menu's order. */
   fromOwnExport: boolean;
   description?: string;
+  /** No file has photos, but a copy from another cafe does. */
+  imageUrl?: string;
   allergens?: SheetDeclaration;
   dietaryTags?: DietaryTag[];
   kilojoules?: number | null;

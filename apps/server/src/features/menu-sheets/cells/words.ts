@@ -1,4 +1,4 @@
-import { HEALTH_RATINGS, type HealthRating } from '../sheet';
+import { HEALTH_RATINGS, type HealthRating } from '@cafe/domain/healthy-options';
 import { BadRow, quote } from './bad-row';
 
 const YES = ['yes', 'y', 'true', '1'];

@@ -1,7 +1,6 @@
 import { Refused } from '@cafe/contract/refusals';
+import { MAX_SHEET_BYTES, MEGABYTE } from '@cafe/domain/menu-limits';
 
-export const MEGABYTE = 1024 * 1024;
-export const MAX_SHEET_BYTES = 5 * MEGABYTE;
 export const MAX_UNPACKED_BYTES = 30 * MEGABYTE;
 
 /** Filled rows under the headings. */

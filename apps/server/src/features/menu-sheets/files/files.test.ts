@@ -1,10 +1,11 @@
+import { MAX_SHEET_BYTES } from '@cafe/domain/menu-limits';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import writeExcelFile, { type SheetData } from 'write-excel-file/node';
 import { readMenuSheet } from '../read-menu-sheet';
 import { read } from '../test/menus';
-import { MAX_SHEET_BYTES, MAX_UNPACKED_BYTES } from './file-limits';
+import { MAX_UNPACKED_BYTES } from './file-limits';
 
 const CLEAN = 'Name,Description,Price\nCafé latte,,5.50\nS’mores,"Hot, sweet",6\n';
 const ROWS = [

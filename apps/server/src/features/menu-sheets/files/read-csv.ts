@@ -1,3 +1,4 @@
+import { MAX_SHEET_BYTES } from '@cafe/domain/menu-limits';
 import { CsvError, type Options, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
@@ -6,7 +7,6 @@ import {
   LAST_COLUMN,
   LAST_ROW,
   MAX_ROWS,
-  MAX_SHEET_BYTES,
   tooLarge,
   tooManyRows,
   unreadable,

@@ -1,14 +1,8 @@
 import { Refused } from '@cafe/contract/refusals';
+import { MEGABYTE } from '@cafe/domain/menu-limits';
 import { strFromU8, unzipSync } from 'fflate';
 import readExcelFile, { type Sheet } from 'read-excel-file/universal';
-import {
-  LAST_COLUMN,
-  LAST_ROW,
-  MAX_UNPACKED_BYTES,
-  MEGABYTE,
-  tooLarge,
-  unreadable,
-} from './file-limits';
+import { LAST_COLUMN, LAST_ROW, MAX_UNPACKED_BYTES, tooLarge, unreadable } from './file-limits';
 import { type Cell, findTable, isFilled, type Table } from './table';
 
 const ZIP_SIGNATURE = '504b0304';

@@ -1,4 +1,4 @@
-import { MAX_GROUPS_PER_ITEM, MAX_OPTIONS_PER_GROUP } from '@cafe/domain/menu-limits';
+import { choiceFault, MAX_GROUPS_PER_ITEM } from '@cafe/domain/menu-limits';
 import { unescapeFormula } from '../../../platform/csv';
 import { BadRow, quote } from '../cells/bad-row';
 import { parseChoiceCount, parsePrice, parsePriceDelta } from '../cells/numbers';
@@ -115,15 +115,7 @@ function readGroupRow(row: Row, options: SheetOption[]): SheetGroup {
   if (minSelect === undefined || maxSelect === undefined) {
     throw new BadRow('it needs both "Choose at least" and "Choose at most".');
   }
-  if (maxSelect < Math.max(minSelect, 1)) {
-    throw new BadRow(`"Choose at most" must be ${Math.max(minSelect, 1)} or more.`);
-  }
-  if (options.length < minSelect) throw new BadRow('it has fewer options than must be chosen.');
-  if (options.length > MAX_OPTIONS_PER_GROUP) {
-    throw new BadRow(`it has over ${MAX_OPTIONS_PER_GROUP} options.`);
-  }
-  if (options.filter(({ preselected }) => preselected).length > maxSelect) {
-    throw new BadRow('more of its options are preselected than may be chosen.');
-  }
+  const fault = choiceFault({ minSelect, maxSelect, options });
+  if (fault) throw new BadRow(fault.cause);
   return { name: readName(row), minSelect, maxSelect, options };
 }

@@ -30,7 +30,10 @@ export function isReordered(before: RatedMenu, after: RatedMenu): boolean {
   );
 }
 
-function inOrder<Thing extends { id: string }>(things: readonly Thing[], ids: string[]): Thing[] {
+export function inOrder<Thing extends { id: string }>(
+  things: readonly Thing[],
+  ids: string[],
+): Thing[] {
   const byId = new Map(things.map((thing) => [thing.id, thing]));
   const moving = new Set(ids);
   const queue = ids.flatMap((id) => byId.get(id) ?? []).reverse();

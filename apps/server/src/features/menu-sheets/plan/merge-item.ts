@@ -27,6 +27,7 @@ export function mergeItem(
     name: said.name,
     priceCents: said.priceCents,
     description: said.description ?? before.description,
+    imageUrl: said.imageUrl ?? before.imageUrl,
     soldOut: said.soldOut ?? before.soldOut,
     gstFree: said.gstFree ?? before.gstFree,
     rewardEligible: said.rewardEligible ?? before.rewardEligible,

@@ -1,0 +1,226 @@
+import { HEALTH_RATINGS } from '@cafe/domain/healthy-options';
+import { DIETARY_TAGS } from '@cafe/domain/menu';
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_GROUPS_PER_ITEM,
+  MAX_KILOJOULES,
+  MAX_MENU_NAME_LENGTH,
+  MAX_OPTIONS_PER_GROUP,
+  MAX_PHOTO_BYTES,
+  MAX_PRICE_CENTS,
+  MAX_SHEET_BYTES,
+} from '@cafe/domain/menu-limits';
+import { formatMoney } from '@cafe/domain/money';
+import { z } from 'zod';
+import type { EndpointTable } from '../endpoint';
+import { done, id, text } from '../fields';
+import { cafeMenu, declaration, period } from '../menu';
+
+const kept = { version: z.int(), archived: z.boolean() };
+const healthRating = z.enum(HEALTH_RATINGS).nullable();
+
+const adminMenu = z.object({
+  cafeName: z.string(),
+  version: z.int(),
+  categories: z.array(cafeMenu.shape.categories.element.extend(kept)),
+  items: z.array(cafeMenu.shape.items.element.extend({ ...kept, healthRating })),
+  optionGroups: z.array(cafeMenu.shape.optionGroups.element.extend(kept)),
+});
+export type AdminMenu = z.infer<typeof adminMenu>;
+export type AdminCategory = AdminMenu['categories'][number];
+export type AdminItem = AdminMenu['items'][number];
+export type AdminGroup = AdminMenu['optionGroups'][number];
+
+function between(least: number, most: number, show: (n: number) => string = String): z.ZodInt {
+  const hint = `Enter ${show(least)} to ${show(most)}.`;
+  return z.int(hint).min(least, hint).max(most, hint);
+}
+
+function setOf<Member extends z.ZodType>(member: Member, most: number): z.ZodArray<Member> {
+  return z
+    .array(member)
+    .max(most, `Choose at most ${most}.`)
+    .refine((members) => new Set(members).size === members.length, 'Choose each one only once.');
+}
+
+const name = text(MAX_MENU_NAME_LENGTH)
+  .min(1, 'Enter a name.')
+  .overwrite((typed) => typed.replace(/\s+/g, ' '));
+
+const allergens = declaration.overwrite(
+  (lists) =>
+    lists && {
+      contains: [...new Set(lists.contains)],
+      mayContain: [...new Set(lists.mayContain)].filter((one) => !lists.contains.includes(one)),
+    },
+);
+
+const categoryInput = z.object({ name, servingHours: period.nullable() });
+export type CategoryInput = z.infer<typeof categoryInput>;
+
+/** Sold out is not here, nor on options, so that a save cannot undo what the counter did meanwhile. */
+const itemInput = z.object({
+  categoryId: id,
+  name,
+  description: text(MAX_DESCRIPTION_LENGTH),
+  priceCents: between(0, MAX_PRICE_CENTS, formatMoney),
+  imageUrl: z
+    .string()
+    .regex(/^\/api\/images\/[\w-]{1,64}$/, 'Upload the photo first.')
+    .nullable(),
+  optionGroupIds: setOf(id, MAX_GROUPS_PER_ITEM),
+  gstFree: z.boolean(),
+  rewardEligible: z.boolean(),
+  allergens,
+  dietaryTags: setOf(z.enum(DIETARY_TAGS), DIETARY_TAGS.length),
+  kilojoules: between(0, MAX_KILOJOULES).nullable(),
+  healthRating,
+});
+export type ItemInput = z.infer<typeof itemInput>;
+
+const groupInput = z.object({
+  name,
+  minSelect: between(0, MAX_OPTIONS_PER_GROUP),
+  maxSelect: between(1, MAX_OPTIONS_PER_GROUP),
+  options: z
+    .array(
+      z.object({
+        /** `null` for a new option. */
+        id: id.nullable(),
+        name,
+        priceDeltaCents: between(-MAX_PRICE_CENTS, MAX_PRICE_CENTS, formatMoney),
+        preselected: z.boolean(),
+        allergens,
+      }),
+    )
+    .min(1, 'Add an option.')
+    .max(MAX_OPTIONS_PER_GROUP, `Use at most ${MAX_OPTIONS_PER_GROUP} options.`),
+});
+export type GroupInput = z.infer<typeof groupInput>;
+
+const seen = { version: z.int32() };
+const created = z.object({ id: z.string() });
+const copy = z.object({
+  fromCafeId: id,
+  fromVersion: z.int32(),
+  itemIds: z.array(id).min(1, 'Choose what to copy.'),
+});
+export type CopyInput = z.infer<typeof copy>;
+
+const change = z.object({
+  kind: z.enum(['item', 'category', 'option group']),
+  id: z.string(),
+  name: z.string(),
+  added: z.boolean(),
+  details: z.array(z.string()),
+});
+export type MenuChange = z.infer<typeof change>;
+
+const preview = z.object({
+  /** Of the menu that this was worked out against. */
+  version: z.int(),
+  changes: z.array(change.extend({ row: z.int().nullable() })),
+  unchangedItems: z.int(),
+  reordered: z.boolean(),
+  problems: z.array(z.object({ row: z.int(), message: z.string(), leftOut: z.boolean() })),
+});
+export type MenuPreview = z.infer<typeof preview>;
+
+export const adminMenuEndpoints = {
+  'GET /api/admin/cafes/:cafeId/menu': {
+    summary: "A cafe's menu in display order, archived parts included",
+    access: 'admin',
+    response: adminMenu,
+  },
+  'POST /api/admin/cafes/:cafeId/menu/categories': {
+    summary: 'Add a category',
+    access: 'admin',
+    body: categoryInput,
+    response: created,
+  },
+  'PUT /api/admin/cafes/:cafeId/menu/categories/:id': {
+    summary: 'Change a category',
+    access: 'admin',
+    body: categoryInput.extend(seen),
+    response: done,
+  },
+  'POST /api/admin/cafes/:cafeId/menu/items': {
+    summary: 'Add an item',
+    access: 'admin',
+    body: itemInput,
+    response: created,
+  },
+  'PUT /api/admin/cafes/:cafeId/menu/items/:id': {
+    summary: 'Change an item',
+    access: 'admin',
+    body: itemInput.extend(seen),
+    response: done,
+  },
+  'POST /api/admin/cafes/:cafeId/menu/option-groups': {
+    summary: 'Add an option group',
+    access: 'admin',
+    body: groupInput,
+    response: created,
+  },
+  'PUT /api/admin/cafes/:cafeId/menu/option-groups/:id': {
+    summary: 'Change an option group. Options that are not sent come off the menu',
+    access: 'admin',
+    body: groupInput.extend(seen),
+    response: done,
+  },
+  'PUT /api/admin/cafes/:cafeId/menu/archive/:id': {
+    summary: 'Archive or restore a category, an item or an option group',
+    access: 'admin',
+    body: z.object({ ...seen, archived: z.boolean() }),
+    response: done,
+  },
+  'PUT /api/admin/cafes/:cafeId/menu/sold-out/:id': {
+    summary: 'Mark an item or an option sold out until further notice, or back on sale',
+    access: 'admin',
+    body: z.object({ soldOut: z.boolean() }),
+    response: done,
+  },
+  'PUT /api/admin/cafes/:cafeId/menu/order': {
+    summary: "Reorder one category's items or, with no category, the categories",
+    access: 'admin',
+    body: z.object({ categoryId: id.nullable(), seenIds: z.array(id), ids: z.array(id) }),
+    response: done,
+  },
+  'POST /api/admin/photos': {
+    summary: 'Store a JPEG, PNG or WebP photo, resized and without its metadata',
+    access: 'admin',
+    upload: { maxBytes: MAX_PHOTO_BYTES },
+    response: z.object({ imageUrl: z.string() }),
+  },
+  'POST /api/admin/cafes/:cafeId/menu/import-preview': {
+    summary: 'What importing a CSV or xlsx file would do',
+    access: 'admin',
+    upload: { maxBytes: MAX_SHEET_BYTES },
+    response: preview,
+  },
+  'POST /api/admin/cafes/:cafeId/menu/import': {
+    summary: "Import a file, all or nothing, if the menu is still at its preview's version",
+    access: 'admin',
+    query: z.object({ version: z.coerce.number().int() }),
+    upload: { maxBytes: MAX_SHEET_BYTES },
+    response: done,
+  },
+  'POST /api/admin/cafes/:cafeId/menu/copy-preview': {
+    summary: "What copying another cafe's items into this menu would do",
+    access: 'admin',
+    body: copy,
+    response: preview,
+  },
+  'POST /api/admin/cafes/:cafeId/menu/copy': {
+    summary: "Copy another cafe's items into this menu, if neither has changed since the preview",
+    access: 'admin',
+    body: copy.extend(seen),
+    response: done,
+  },
+  'GET /api/admin/cafes/:cafeId/menu/export': {
+    summary: 'The menu as a file that can be edited and imported again',
+    access: 'admin',
+    query: z.object({ format: z.enum(['csv', 'xlsx']) }),
+    response: { contentType: 'application/octet-stream' },
+  },
+} as const satisfies EndpointTable;
