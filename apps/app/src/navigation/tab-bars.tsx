@@ -38,7 +38,7 @@ export function BottomBar({ current }: { current: string | undefined }): ReactEl
               <View style={[styles.pill, selected && styles.selectedPill]}>
                 <Icon icon={ICONS[tab]} color={color} />
               </View>
-              <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              <Text variant="tab" color={color}>
                 {tab}
               </Text>
             </Tappable>

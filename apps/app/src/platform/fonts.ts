@@ -20,6 +20,7 @@ export function typeface(weight: Weight): TextStyle {
   return { fontFamily: `Figtree${weight}` };
 }
 
-export function textSize(fontSize: number, lineHeight: number): TextStyle {
+/** Phones take the limit on growth as a prop of the text instead. */
+export function textSize(fontSize: number, lineHeight: number, _mostGrowth?: number): TextStyle {
   return { fontSize, lineHeight };
 }

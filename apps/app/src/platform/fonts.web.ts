@@ -11,6 +11,10 @@ export function typeface(weight: Weight): TextStyle {
 }
 
 /** In rem, so that text follows the size chosen in the browser's settings. */
-export function textSize(size: number, lineHeight: number): object {
-  return { fontSize: `${size / PIXELS_A_REM}rem`, lineHeight: `${lineHeight / PIXELS_A_REM}rem` };
+export function textSize(size: number, lineHeight: number, mostGrowth?: number): object {
+  const length = (pixels: number): string => {
+    const rem = `${pixels / PIXELS_A_REM}rem`;
+    return mostGrowth ? `min(${rem}, ${pixels * mostGrowth}px)` : rem;
+  };
+  return { fontSize: length(size), lineHeight: length(lineHeight) };
 }

@@ -32,26 +32,28 @@ export function ChoiceRow(props: ChoiceRowProps): ReactElement {
   return (
     <Tappable role={kind} aria-checked={checked} {...rest} style={styles.row}>
       {kind !== 'switch' && mark}
-      <Stack gap="none" grow>
-        <Text>{label}</Text>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
+      <Row spread wrap grow gap="xs">
+        <Stack gap="none" style={styles.words}>
+          <Text>{label}</Text>
+          {detail ? (
+            <Text variant="small" color="muted">
+              {detail}
+            </Text>
+          ) : null}
+          {warning ? (
+            <Text variant="smallStrong" color="danger">
+              {warning}
+            </Text>
+          ) : null}
+        </Stack>
+        {typeof trailing === 'string' ? (
+          <Text variant={checked ? 'strong' : 'body'} color={checked ? 'text' : 'muted'} figures>
+            {trailing}
           </Text>
-        ) : null}
-        {warning ? (
-          <Text variant="smallStrong" color="danger">
-            {warning}
-          </Text>
-        ) : null}
-      </Stack>
-      {typeof trailing === 'string' ? (
-        <Text variant={checked ? 'strong' : 'body'} color={checked ? 'text' : 'muted'} figures>
-          {trailing}
-        </Text>
-      ) : (
-        trailing
-      )}
+        ) : (
+          trailing
+        )}
+      </Row>
       {kind === 'switch' && mark}
     </Tappable>
   );
@@ -99,6 +101,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: SPACE.xs,
   },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  words: { flexShrink: 1 },
   mark: {
     width: 24,
     height: 24,

@@ -1,6 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { announce } from '../platform/accessibility';
 import { IconButton } from './button';
 import { Row } from './layout';
@@ -15,9 +16,10 @@ interface StepperProps {
   min: number;
   max: number;
   onChange: (value: number) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Stepper({ label, value, min, max, onChange }: StepperProps): ReactElement {
+export function Stepper({ label, value, min, max, onChange, style }: StepperProps): ReactElement {
   const styles = useStyles();
   // The buttons stay enabled at the limits, since disabling one would drop the keyboard's focus.
   const step = (by: number): void => {
@@ -26,7 +28,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
     announce(`${label} ${next}`);
   };
   return (
-    <Row role="group" aria-label={label} gap="none" style={styles.stepper}>
+    <Row role="group" aria-label={label} gap="none" spread style={[styles.stepper, style]}>
       <IconButton
         label={`Decrease ${label}`}
         icon={Minus}

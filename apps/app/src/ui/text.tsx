@@ -4,9 +4,12 @@ import { textSize, typeface } from '../platform/fonts';
 import { useColors } from './theme';
 import type { ColorName } from './tokens';
 
+/** With large text turned on, these would otherwise break words or be cut short. */
+const MOST_GROWTH: Record<string, number> = { display: 1.2, title: 1.5, tab: 1.15 };
+
 const variants = StyleSheet.create({
-  display: { ...typeface(800), ...textSize(80, 88) },
-  title: { ...typeface(800), ...textSize(28, 34), letterSpacing: -0.4 },
+  display: { ...typeface(800), ...textSize(80, 88, MOST_GROWTH.display) },
+  title: { ...typeface(800), ...textSize(28, 34, MOST_GROWTH.title), letterSpacing: -0.4 },
   heading: { ...typeface(700), ...textSize(19, 25) },
   button: { ...typeface(700), ...textSize(17, 22) },
   strong: { ...typeface(700), ...textSize(16, 22) },
@@ -15,6 +18,7 @@ const variants = StyleSheet.create({
   smallStrong: { ...typeface(700), ...textSize(14, 19) },
   small: { ...typeface(400), ...textSize(14, 19) },
   caption: { ...typeface(700), ...textSize(13, 17) },
+  tab: { ...typeface(700), ...textSize(12, 16, MOST_GROWTH.tab) },
 });
 
 const styles = StyleSheet.create({
@@ -43,6 +47,7 @@ export function Text(props: TextProps): ReactElement {
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...rest}
       style={[
         styles.base,

@@ -93,6 +93,7 @@ export function ItemForm({ cafeId, entry, editing, onDone }: ItemFormProps): Rea
           min={1}
           max={MAX_QUANTITY}
           onChange={(quantity) => change({ quantity })}
+          style={styles.stepper}
         />
         <Button
           label={editing ? 'Update cart' : 'Add to cart'}
@@ -181,5 +182,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: SPACE.xxl, paddingTop: SPACE.sm },
   column: { flex: 1 },
   half: { marginLeft: '50%', paddingLeft: SPACE.lg },
-  add: { flexGrow: 1 },
+  // Side by side, the button takes the spare room. On a line of its own, each fills it.
+  stepper: { flexGrow: 1 },
+  add: { flexGrow: 100 },
 });
