@@ -17,6 +17,9 @@ import { ItemPicture } from './item-picture';
 
 const PICTURE = 76;
 const PADDING = 10;
+const CARD_HEIGHT = PICTURE + 2 * (PADDING + 1);
+/** A card with its gap, unless long words or a warning make it taller. */
+export const CARD_ROW_HEIGHT = CARD_HEIGHT + SPACE.md;
 
 interface ItemCardProps {
   cafeId: string;
@@ -65,7 +68,7 @@ export const ItemCard = memo(function ItemCard(props: ItemCardProps): ReactEleme
 });
 
 const useStyles = makeStyles((colors) => ({
-  cell: { width: '100%', padding: SPACE.md / 2, ...skipWhenOffscreen(PICTURE + 2 * (PADDING + 1)) },
+  cell: { width: '100%', padding: SPACE.md / 2, ...skipWhenOffscreen(CARD_HEIGHT) },
   half: { width: '50%' },
   card: {
     flexGrow: 1,

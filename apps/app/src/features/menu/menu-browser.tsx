@@ -20,12 +20,12 @@ import { CategoryChips } from './category-chips';
 import { FiltersDialog } from './filters-dialog';
 import { MenuHeader } from './menu-header';
 import { MenuSection } from './menu-section';
-import { firstItems, menuSections } from './sections';
+import { firstItems, menuSections, nearbyCategories } from './sections';
 import type { CafeVisit } from './use-cafe-visit';
 import { useSectionScroll } from './use-section-scroll';
 
 /** Enough to fill a window. The rest of a long menu follows without holding up the first paint. */
-const ITEMS_AT_FIRST = 14;
+const ITEMS_AT_FIRST = 10;
 const CHIPS_PLACE = [1];
 
 interface MenuBrowserProps {
@@ -42,7 +42,8 @@ export function MenuBrowser({ menu, visit, banners }: MenuBrowserProps): ReactEl
   const matching = useMemo(() => menuSections(menu, search, diets), [menu, search, diets]);
   const opening = useMemo(() => firstItems(matching, ITEMS_AT_FIRST), [matching]);
   const sections = useDeferredValue(matching, opening);
-  const scroll = useSectionScroll(sections.map(({ category }) => category.id));
+  const scroll = useSectionScroll(matching.map(({ category }) => category.id));
+  const drawn = nearbyCategories(matching, useDeferredValue(scroll.current));
 
   const narrowed = search.trim() !== '' || diets.length > 0;
   const found = matching.flatMap(({ items }) => items).length;
@@ -85,6 +86,7 @@ export function MenuBrowser({ menu, visit, banners }: MenuBrowserProps): ReactEl
             <MenuSection
               cafeId={menu.cafeId}
               section={section}
+              drawn={drawn.has(section.category.id)}
               pickupMinute={visit.pickup?.minuteOfDay ?? null}
             />
           </View>

@@ -1,6 +1,6 @@
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { renderApp } from '../../../test/render-app';
-import { FLAT_WHITE, MENU, moment } from '../../../test/samples';
+import { FLAT_WHITE, item, MENU, moment } from '../../../test/samples';
 import { choosePickup } from '../../state/cart-store';
 import { checkConnection } from '../../state/online';
 
@@ -12,7 +12,7 @@ test('items show their price, and a sell-out arrives live', async () => {
   expect(await find('button', /Mocha/)).toHaveTextContent(/\$5\.60Sold out/);
   expect(await find('button', /Long black/)).not.toHaveTextContent(/Sold out/);
 
-  const items = MENU.items.map((item) => ({ ...item, soldOut: item.id === 'long-black' }));
+  const items = MENU.items.map((each) => ({ ...each, soldOut: each.id === 'long-black' }));
   network.handlers['GET /api/cafes/:cafeId/menu'] = { ...MENU, items };
   act(() => network.publish(MENU.topic));
   await waitFor(() =>
@@ -81,4 +81,23 @@ test('a computer lists the order beside the menu', async () => {
   expect(panel.getByRole('button', { name: 'Checkout $6.30' })).toBeOnTheScreen();
   await press('button', 'Remove Flat white');
   expect(panel.getByText('Nothing here yet')).toBeOnTheScreen();
+});
+
+test('a 500-item menu draws only the categories near the chosen one', async () => {
+  const categories = Array.from({ length: 20 }, (_, at) => ({
+    id: `c${at}`,
+    name: `Shelf ${at}`,
+    servingHours: null,
+  }));
+  const items = Array.from({ length: 500 }, (_, at) =>
+    item(`i${at}`, `Dish ${at}`, { categoryId: `c${Math.floor(at / 25)}` }),
+  );
+  await renderApp('/cafes/atrium', {
+    api: { 'GET /api/cafes/:cafeId/menu': { ...MENU, categories, items } },
+  });
+  expect(await screen.findByText('Dish 49')).toBeOnTheScreen();
+  expect(screen.queryByText('Dish 499')).toBeNull();
+  await press('tab', 'Shelf 19');
+  expect(await screen.findByText('Dish 499')).toBeOnTheScreen();
+  expect(screen.queryByText('Dish 49')).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { describePeriod, includesMinute } from '@cafe/domain/hours';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAvoidedAllergens } from '../../state/preferences';
 import { Badge } from '../../ui/badge';
@@ -7,20 +7,26 @@ import { Row, Stack } from '../../ui/layout';
 import { Heading } from '../../ui/text';
 import { useBreakpoint } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
-import { ItemCard } from './item-card';
+import { CARD_ROW_HEIGHT, ItemCard } from './item-card';
 import type { Section } from './sections';
 
 interface MenuSectionProps {
   cafeId: string;
   section: Section;
+  /** Otherwise it only holds the room that its cards will take. */
+  drawn: boolean;
   pickupMinute: number | null;
 }
 
 export const MenuSection = memo(function MenuSection(props: MenuSectionProps): ReactElement {
-  const { cafeId, section, pickupMinute } = props;
+  const { cafeId, section, drawn, pickupMinute } = props;
   const { name, servingHours } = section.category;
   const avoided = useAvoidedAllergens();
   const paired = useBreakpoint() !== 'phone';
+  const rows = Math.ceil(section.items.length / (paired ? 2 : 1));
+  // Giving back exactly the room that the cards took keeps the list from moving.
+  const measured = useRef({ rows: 0, height: 0 });
+  const height = measured.current.rows === rows ? measured.current.height : rows * CARD_ROW_HEIGHT;
   const served =
     !servingHours || pickupMinute === null || includesMinute(servingHours, pickupMinute);
   return (
@@ -34,17 +40,23 @@ export const MenuSection = memo(function MenuSection(props: MenuSectionProps): R
           />
         )}
       </Row>
-      <View style={styles.grid}>
-        {section.items.map((item) => (
-          <ItemCard
-            key={item.id}
-            cafeId={cafeId}
-            item={item}
-            avoided={avoided}
-            served={served}
-            paired={paired}
-          />
-        ))}
+      <View
+        style={[styles.grid, !drawn && { height }]}
+        onLayout={({ nativeEvent: { layout } }) => {
+          if (drawn && layout.height > 0) measured.current = { rows, height: layout.height };
+        }}
+      >
+        {drawn &&
+          section.items.map((item) => (
+            <ItemCard
+              key={item.id}
+              cafeId={cafeId}
+              item={item}
+              avoided={avoided}
+              served={served}
+              paired={paired}
+            />
+          ))}
       </View>
     </Stack>
   );

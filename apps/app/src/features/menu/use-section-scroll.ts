@@ -27,12 +27,18 @@ export function useSectionScroll(ids: readonly string[]): SectionScroll {
       .slice(0, ids.indexOf(id))
       .reduce((offset, each) => offset + (heights.current.get(each) ?? 0), top.current);
 
+  const scrollToJump = (): void => {
+    const id = ids.find((each) => each === jumpedTo.current);
+    if (id) ref.current?.scrollTo({ y: offsetOf(id), animated: false });
+  };
+
   const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const { y } = contentOffset;
     // The last sections may be too short to reach the top, so at the end the chosen one stands.
     const atEnd = y > 0 && y + layoutMeasurement.height >= contentSize.height - 1;
-    if (!atEnd) jumpedTo.current = undefined;
+    const strayed = jumpedTo.current && Math.abs(y - offsetOf(jumpedTo.current)) > 1;
+    if (strayed && !atEnd) jumpedTo.current = undefined;
     const reached = ids.filter((id) => atEnd || offsetOf(id) <= y + LEAD);
     setSeen(jumpedTo.current ?? reached.at(-1));
   };
@@ -45,13 +51,17 @@ export function useSectionScroll(ids: readonly string[]): SectionScroll {
     measureSection:
       (id) =>
       ({ nativeEvent }) => {
+        // A browser reports no height while another screen covers this one.
+        if (nativeEvent.layout.height === 0) return;
         heights.current.set(id, nativeEvent.layout.height);
+        // Sections drawn after a jump move its target.
+        scrollToJump();
       },
     current: ids.find((id) => id === seen) ?? ids[0],
     jumpTo: (id) => {
       jumpedTo.current = id;
       setSeen(id);
-      ref.current?.scrollTo({ y: offsetOf(id), animated: false });
+      scrollToJump();
     },
   };
 }
