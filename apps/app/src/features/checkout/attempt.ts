@@ -8,14 +8,14 @@ interface Attempt {
   sentAt: number | null;
   /** The order that the key made, while it waits for payment. */
   orderId: string | null;
+  /** The account that sent the key, which alone can find its order. */
+  userId: string | null;
 }
 
+const UNSENT: Attempt = { key: null, sentAt: null, orderId: null, userId: null };
+
 /** All that is stored about a payment. It outlasts a restart, and every tab shares it. */
-export const useAttempt = createDeviceStore<Attempt>('person', 'attempt', {
-  key: null,
-  sentAt: null,
-  orderId: null,
-});
+export const useAttempt = createDeviceStore<Attempt>('person', 'attempt', UNSENT);
 
 /** Called as Checkout opens too, so that two tabs have agreed on a key before either is pressed. */
 export async function currentKey(): Promise<string> {
@@ -32,5 +32,5 @@ export function isCurrent(key: string): boolean {
 }
 
 export async function retireKey(key: string): Promise<void> {
-  if (isCurrent(key)) await useAttempt.setState({ key: randomId(), sentAt: null, orderId: null });
+  if (isCurrent(key)) await useAttempt.setState({ ...UNSENT, key: randomId() });
 }

@@ -9,6 +9,7 @@ import { Card } from '../../ui/card';
 import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { Heading } from '../../ui/text';
 import { useBreakpoint } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
 import { Amounts } from './amounts';
@@ -68,20 +69,20 @@ export function CheckoutForm({ cafe, cart, site }: CheckoutFormProps): ReactElem
     </Stack>
   );
   const button = <PlaceOrderButton cart={cart} checkout={checkout} />;
-  const privacy = <PrivacyNotice notice={site.privacyNotice} />;
 
   if (computer) {
     return (
       <Screen {...frame} width="page">
         <Row gap="xxl" align="flex-start">
-          <Stack grow>{order}</Stack>
+          <Stack grow>{payment}</Stack>
           <Stack grow>
-            {payment}
+            <Heading>Your order</Heading>
+            {order}
             <Card>
               <Amounts price={bill.price} />
               {button}
             </Card>
-            {privacy}
+            <PrivacyNotice />
           </Stack>
         </Row>
       </Screen>
@@ -94,7 +95,7 @@ export function CheckoutForm({ cafe, cart, site }: CheckoutFormProps): ReactElem
       <Stack style={styles.amounts}>
         <Amounts price={bill.price} />
       </Stack>
-      {privacy}
+      <PrivacyNotice />
     </Screen>
   );
 }

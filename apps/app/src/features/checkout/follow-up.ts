@@ -1,12 +1,13 @@
 import type { Order } from '@cafe/contract/orders';
-import { Refused } from '@cafe/contract/refusals';
+import { type RefusalCode, Refused } from '@cafe/contract/refusals';
 import { MINUTE, SECOND } from '@cafe/domain/duration';
 import { go } from '../../navigation/go';
 import { openPayPal } from '../../platform/paypal';
 import { api } from '../../state/api';
 import { aboutOrder, cancelOrder } from '../../state/orders';
-import { isCurrent, useAttempt } from './attempt';
-import { awaitedKey, enter, NOT_ARRIVED, usePhase } from './phase';
+import { useSession } from '../../state/session';
+import { isCurrent, retireKey, useAttempt } from './attempt';
+import { awaitedKey, enter, usePhase } from './phase';
 import { keepToken, settle } from './settle';
 
 /** A request from another tab, or from just before a reload, may be this far behind our question. */
@@ -14,6 +15,11 @@ const ON_ITS_WAY_FOR = 8 * SECOND;
 const KEEP_LOOKING_FOR = 2 * MINUTE;
 /** The server may be waiting on the gateway, which it gives up on first. */
 export const PAYMENT_TIMEOUT = 20 * SECOND;
+const NO_ORDER_FOR_US: readonly RefusalCode[] = ['not_found', 'sign_in_required', 'forbidden'];
+const NOT_ARRIVED =
+  'Your order has not reached the cafe, and you have not been charged. It is safe to place it again.';
+const SIGNED_OUT =
+  'You were signed out while paying. Sign in and look in Orders before you order again.';
 
 /** Asks what became of a key. It carries no cart or card, so it can never make an order. */
 export async function followUp(key: string): Promise<void> {
@@ -23,8 +29,8 @@ export async function followUp(key: string): Promise<void> {
       phase.name === 'pending' ? await askGateway(phase.order.id, false) : await recover(key);
     await settleIfAwaited(key, order);
   } catch (error) {
-    const unknown = error instanceof Refused && error.refusal.code === 'not_found';
-    if (unknown && isAwaited(key)) noteNoOrder(key);
+    const unknown = error instanceof Refused && NO_ORDER_FOR_US.includes(error.refusal.code);
+    if (unknown && isAwaited(key)) await noteNoOrder(key);
   }
 }
 
@@ -68,13 +74,20 @@ function isAwaited(key: string): boolean {
   return awaitedKey(usePhase.getState()) === key;
 }
 
-function noteNoOrder(key: string): void {
-  const { sentAt } = useAttempt.getState();
-  const waited = Math.abs(Date.now() - (sentAt ?? 0));
-  // Another tab heard a refusal, or the person signed out.
-  if (!isCurrent(key) || sentAt === null) enter({ name: 'editing' });
-  else if (waited >= KEEP_LOOKING_FOR) {
-    enter({ name: 'editing', problem: NOT_ARRIVED });
-    useAttempt.setState({ sentAt: null });
-  } else if (waited >= ON_ITS_WAY_FOR) enter({ name: 'missing', key });
+async function noteNoOrder(key: string): Promise<void> {
+  const { sentAt, userId } = useAttempt.getState();
+  // Another tab heard a refusal.
+  if (!isCurrent(key) || sentAt === null) return enter({ name: 'editing' });
+  if (userId !== null && userId !== useSession.getState().session?.user.id) {
+    enter({ name: 'editing', problem: SIGNED_OUT });
+    return retireKey(key);
+  }
+  const phase = usePhase.getState();
+  if (phase.name === 'pending') return;
+  const problem = phase.name === 'missing' ? phase.problem : NOT_ARRIVED;
+  const waited = Math.abs(Date.now() - sentAt);
+  if (waited >= KEEP_LOOKING_FOR) {
+    enter({ name: 'editing', problem });
+    await useAttempt.setState({ sentAt: null });
+  } else if (waited >= ON_ITS_WAY_FOR) enter({ name: 'missing', key, problem });
 }

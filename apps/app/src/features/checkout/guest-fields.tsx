@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from '@cafe/domain/account';
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { go } from '../../navigation/go';
 import type { GuestDetails } from '../../state/guest';
 import { TextButton } from '../../ui/button';
@@ -8,36 +9,46 @@ import { Card } from '../../ui/card';
 import { FormField } from '../../ui/form-field';
 import { Row, Stack } from '../../ui/layout';
 import { Heading } from '../../ui/text';
+import { useBreakpoint } from '../../ui/theme';
 
 export function GuestFields({ form }: { form: UseFormReturn<GuestDetails> }): ReactElement {
+  const phone = useBreakpoint() === 'phone';
+  const Fields = phone ? Stack : Row;
   return (
-    <Stack gap="xs">
+    <Stack>
       <Row spread>
         <Heading>Who is collecting?</Heading>
-        <TextButton label="Sign in" role="link" onPress={() => go('SignIn')} />
+        <TextButton label="Sign in" role="link" onPress={() => go('SignIn')} style={styles.link} />
       </Row>
       <Card>
-        <FormField
-          control={form.control}
-          name="name"
-          label="Name"
-          autoComplete="name"
-          autoCapitalize="words"
-          maxLength={MAX_NAME_LENGTH}
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus('phone')}
-          rules={{ validate: (typed) => typed.trim() !== '' || 'Enter a name for the order.' }}
-        />
-        <FormField
-          control={form.control}
-          name="phone"
-          label="Mobile number"
-          autoComplete="tel"
-          inputMode="tel"
-          hint="So that the cafe can reach you about this order."
-          rules={{ validate: (typed) => typed.trim() !== '' || 'Enter your mobile number.' }}
-        />
+        <Fields align={phone ? 'stretch' : 'flex-start'}>
+          <FormField
+            control={form.control}
+            name="name"
+            grow={!phone}
+            label="Name"
+            autoComplete="name"
+            autoCapitalize="words"
+            maxLength={MAX_NAME_LENGTH}
+            returnKeyType="next"
+            onSubmitEditing={() => form.setFocus('phone')}
+            rules={{ validate: (typed) => typed.trim() !== '' || 'Enter a name for the order.' }}
+          />
+          <FormField
+            control={form.control}
+            name="phone"
+            grow={!phone}
+            label="Mobile number"
+            autoComplete="tel"
+            inputMode="tel"
+            hint="In case the cafe needs to call."
+            rules={{ validate: (typed) => typed.trim() !== '' || 'Enter your mobile number.' }}
+          />
+        </Fields>
       </Card>
     </Stack>
   );
 }
+
+// The link keeps its full target without making its heading taller than the others.
+const styles = StyleSheet.create({ link: { marginVertical: -10 } });

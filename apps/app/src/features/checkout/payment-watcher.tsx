@@ -4,7 +4,7 @@ import { useAttempt } from './attempt';
 import { followUp } from './follow-up';
 import { awaitedKey, enter, usePhase } from './phase';
 
-const ASK_EVERY = 2 * SECOND;
+const LONGEST_PAUSE = 5 * SECOND;
 
 /** Finds the end of any payment left in doubt by a lost reply, a restart or another tab. */
 export function PaymentWatcher(): null {
@@ -15,19 +15,14 @@ export function PaymentWatcher(): null {
     }
   }, [key, sentAt]);
 
-  // Signing out wipes the key, and the next person must see nothing of that payment.
-  useEffect(
-    () => useAttempt.subscribe((now) => now.key === null && enter({ name: 'editing' })),
-    [],
-  );
-
   const awaited = usePhase(awaitedKey);
   useEffect(() => {
     if (awaited === null) return;
     let stopped = false;
+    let asked = 0;
     let timer = setTimeout(async function ask(): Promise<void> {
       await followUp(awaited);
-      if (!stopped) timer = setTimeout(ask, ASK_EVERY);
+      if (!stopped) timer = setTimeout(ask, Math.min(LONGEST_PAUSE, ++asked * SECOND));
     });
     return () => {
       stopped = true;

@@ -1,5 +1,6 @@
 import type { Order } from '@cafe/contract/orders';
 import { create } from 'zustand';
+import { useAttempt } from './attempt';
 
 /** Where this tab's checkout stands. Only `editing` and `missing` can place an order. */
 export type Phase =
@@ -11,14 +12,16 @@ export type Phase =
   /** Nothing is being sent. The server is being asked whether the key made an order. */
   | { name: 'confirming'; key: string }
   /** It has made none so far, though a slow request could still arrive. */
-  | { name: 'missing'; key: string }
+  | { name: 'missing'; key: string; problem?: string }
   /** It made one, which waits for the bank or for approval at PayPal. */
   | { name: 'pending'; key: string; order: Order };
 
-export const NOT_ARRIVED =
-  'Your order has not reached the cafe, and you have not been charged. It is safe to place it again.';
-
 export const usePhase = create<Phase>(() => ({ name: 'editing' }));
+
+// Signing out wipes the key, and the next person must see nothing of that payment.
+useAttempt.subscribe((now, before) => {
+  if (now.key === null && before.key !== null) enter({ name: 'editing' });
+});
 
 export function enter(phase: Phase): void {
   usePhase.setState(phase, true);
@@ -34,6 +37,9 @@ export function awaitedKey(phase: Phase): string | null {
 }
 
 export function problemOf(phase: Phase): string | undefined {
-  if (phase.name === 'missing') return NOT_ARRIVED;
-  return phase.name === 'editing' ? phase.problem : undefined;
+  return 'problem' in phase ? phase.problem : undefined;
+}
+
+export function forgetProblem(): void {
+  if (problemOf(usePhase.getState())) usePhase.setState({ problem: undefined });
 }

@@ -1,8 +1,9 @@
 import type { PlacedOrder } from '@cafe/contract/checkout';
-import { type RefusalCode, Refused } from '@cafe/contract/refusals';
+import { type Refusal, type RefusalCode, Refused } from '@cafe/contract/refusals';
 import { SECOND } from '@cafe/domain/duration';
 import { api } from '../../state/api';
 import { useCartStore } from '../../state/cart-store';
+import { useSession } from '../../state/session';
 import { askAboutChange, type Draft } from './ask-about-change';
 import { currentKey, isCurrent, retireKey, useAttempt } from './attempt';
 import { approveAtPayPal, PAYMENT_TIMEOUT } from './follow-up';
@@ -42,9 +43,10 @@ export async function placeOrder(draft: Draft, customer: Customer): Promise<void
 }
 
 async function submit(key: string, draft: Draft, customer: Customer): Promise<void> {
-  const { sentAt } = useAttempt.getState();
+  const before = useAttempt.getState();
+  const userId = before.userId ?? useSession.getState().session?.user.id ?? null;
   try {
-    if (isCurrent(key)) await useAttempt.setState({ sentAt: Date.now() });
+    if (isCurrent(key)) await useAttempt.setState({ sentAt: Date.now(), userId });
   } catch {
     return enter({ name: 'editing', problem: CANNOT_STORE });
   }
@@ -55,11 +57,23 @@ async function submit(key: string, draft: Draft, customer: Customer): Promise<vo
   const { refusal } = reply;
   if (refusal.code === 'key_reused') return enter({ name: 'confirming', key });
   if (TURNED_DOWN.includes(refusal.code)) await retireKey(key);
-  else if (isCurrent(key)) await useAttempt.setState({ sentAt });
+  // After a resend, the first request may yet arrive, so the key still counts as sent.
+  else if (isCurrent(key) && usePhase.getState().name === 'sending') {
+    await useAttempt.setState(before);
+  }
   customer.onRefused(reply);
   const agreed = customer.isWaiting() && (await askAboutChange(refusal, draft));
-  if (agreed) await submit(key, agreed, customer);
-  else enter({ name: 'editing', problem: refusal.message });
+  if (agreed) return submit(key, agreed, customer);
+  const problem = describeRefusal(refusal);
+  const inDoubt = isCurrent(key) && useAttempt.getState().sentAt !== null;
+  enter(inDoubt ? { name: 'missing', key, problem } : { name: 'editing', problem });
+}
+
+/** Adds what is wrong with any part of the request that has no field on the screen. */
+function describeRefusal({ code, message, problems }: Refusal): string {
+  const unplaced = problems.filter(({ field }) => !/^(guest|payment\.card)\./.test(field));
+  const details = code === 'invalid_request' ? unplaced.map((each) => each.message) : [];
+  return [...new Set([message, ...details])].join(' ');
 }
 
 /** `null` when no answer came, so that the order may or may not exist. */

@@ -8,6 +8,7 @@ import { AppState } from 'react-native';
 import { refreshAccountQuery } from '../../state/account-query';
 import { refreshCafes } from '../../state/cafes';
 import type { Cart } from '../../state/cart';
+import { useCartStore } from '../../state/cart-store';
 import { type GuestDetails, keepGuestDetails, useGuest } from '../../state/guest';
 import { fetchMenu } from '../../state/menu';
 import { useUser } from '../../state/session';
@@ -16,6 +17,7 @@ import { type CardForm, showCardProblems, useCardForm } from '../../ui/card-fiel
 import { showProblems } from '../../ui/form-field';
 import { currentKey } from './attempt';
 import { draftOrder } from './draft';
+import { forgetProblem } from './phase';
 import { placeOrder } from './place-order';
 import { type Bill, useBill } from './use-bill';
 
@@ -44,6 +46,14 @@ export function useCheckout(cafe: Cafe, cart: Cart, site: Site): Checkout {
   }, [focused]);
   // If the key cannot be stored, Place order tries again and says so.
   useEffect(() => void currentKey().catch(() => undefined), []);
+  // The last problem is old news once they change the cart or leave.
+  useEffect(() => {
+    const stopListening = useCartStore.subscribe(forgetProblem);
+    return () => {
+      stopListening();
+      forgetProblem();
+    };
+  }, []);
 
   function onRefused(refused: Refused): void {
     showCardProblems(refused, cardForm, 'payment.card');

@@ -14,6 +14,7 @@ import { Row, Stack } from '../../ui/layout';
 import { Tappable } from '../../ui/tappable';
 import { Text } from '../../ui/text';
 import { outlook, statusLabel, summarise } from './describe-order';
+import { InvoiceLink } from './invoice-link';
 import { useReorder } from './reorder';
 import { ReorderProblem } from './reorder-problem';
 
@@ -43,17 +44,20 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
           </Text>
         </Stack>
       </Tappable>
-      {number !== null && signedIn && (
+      {number !== null && (
         <Row spread wrap>
-          <Button
-            label="Reorder"
-            aria-label={`Reorder ${summarise(order.lines)}`}
-            icon={RefreshCw}
-            variant="secondary"
-            size="small"
-            busy={reordering.isPending}
-            onPress={reordering.mutate}
-          />
+          <InvoiceLink order={order} />
+          {signedIn && (
+            <Button
+              label="Reorder"
+              aria-label={`Reorder ${summarise(order.lines)}`}
+              icon={RefreshCw}
+              variant="secondary"
+              size="small"
+              busy={reordering.isPending}
+              onPress={reordering.mutate}
+            />
+          )}
         </Row>
       )}
       <ReorderProblem reordering={reordering} />

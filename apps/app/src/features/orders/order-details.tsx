@@ -15,6 +15,7 @@ import { RowsCard } from '../../ui/card';
 import { Row, Stack } from '../../ui/layout';
 import { LineRow, ListRow } from '../../ui/list-row';
 import { SPACE } from '../../ui/tokens';
+import { InvoiceLink } from './invoice-link';
 
 export function PickupDetails({ order }: { order: Order }): ReactElement {
   const when = order.pickupMode === 'asap' ? 'As soon as possible' : 'At the time you chose';
@@ -58,6 +59,9 @@ export function Receipt({ order }: { order: Order }): ReactElement {
         {order.payments.map((payment) => (
           <PaymentLine key={payment.id} payment={payment} />
         ))}
+        <Row style={styles.invoice}>
+          <InvoiceLink order={order} />
+        </Row>
       </Stack>
     </RowsCard>
   );
@@ -68,7 +72,7 @@ function PaymentLine({ payment }: { payment: Payment }): ReactElement {
   const paid = status === 'succeeded' || status === 'refunded';
   return (
     <Stack gap="xs">
-      <Amount label={paid ? `Paid with ${label}` : label} cents={amountCents} />
+      <Amount label={paid ? `Paid · ${label}` : label} cents={amountCents} />
       {(!paid || refundedCents + refundPendingCents > 0) && (
         <Row gap="sm" wrap>
           {status === 'pending' && <Badge label="Not confirmed yet" tone="warning" />}
@@ -85,4 +89,7 @@ function PaymentLine({ payment }: { payment: Payment }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ money: { paddingVertical: SPACE.md } });
+const styles = StyleSheet.create({
+  money: { paddingVertical: SPACE.md },
+  invoice: { justifyContent: 'flex-end', marginVertical: -SPACE.sm },
+});
