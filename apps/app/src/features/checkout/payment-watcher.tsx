@@ -1,5 +1,6 @@
 import { SECOND } from '@cafe/domain/duration';
 import { useEffect } from 'react';
+import { useSite } from '../../state/site';
 import { useAttempt } from './attempt';
 import { followUp } from './follow-up';
 import { awaitedKey, enter, usePhase } from './phase';
@@ -8,6 +9,9 @@ const LONGEST_PAUSE = 5 * SECOND;
 
 /** Finds the end of any payment left in doubt by a lost reply, a restart or another tab. */
 export function PaymentWatcher(): null {
+  // Fetched ahead, so that Checkout opens at once, and offline too.
+  useSite();
+
   const { key, sentAt } = useAttempt();
   useEffect(() => {
     if (key && sentAt !== null && usePhase.getState().name === 'editing') {

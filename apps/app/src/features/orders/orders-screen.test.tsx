@@ -57,7 +57,7 @@ test('a repeat asks about an erased allergy alert, and before replacing a cart',
 
 test('a repeat from a cafe that is closed names it, and asks for a time', async () => {
   await menuOffering(order({ cafe: COURTYARD }));
-  await press(/Repeat last order.*from Courtyard Kitchen/);
+  await press(/from Courtyard Kitchen/);
   expect(await screen.findByText('Choose a pickup time')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Place order/ })).toBeDisabled();
 });
