@@ -1,7 +1,12 @@
+import { auditEndpoints } from './admin/audit';
 import { adminCafeEndpoints } from './admin/cafes';
+import { customerEndpoints } from './admin/customers';
 import { adminMenuEndpoints } from './admin/menus';
 import { orderDeskEndpoints } from './admin/orders';
 import { reportEndpoints } from './admin/reports';
+import { secondFactorEndpoints } from './admin/second-factor';
+import { adminRewardEndpoints, adminSiteEndpoints } from './admin/site';
+import { teamEndpoints } from './admin/team';
 import { cafeEndpoints } from './cafes';
 import { checkoutEndpoints } from './checkout';
 import { counterEndpoints } from './counter';
@@ -32,6 +37,12 @@ export const endpoints = {
   ...walletEndpoints,
   ...topUpEndpoints,
   ...rewardEndpoints,
+  ...adminSiteEndpoints,
+  ...adminRewardEndpoints,
+  ...teamEndpoints,
+  ...customerEndpoints,
+  ...auditEndpoints,
+  ...secondFactorEndpoints,
   ...adminCafeEndpoints,
   ...adminMenuEndpoints,
 };

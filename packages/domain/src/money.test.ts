@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { SEEDED } from '../test/seeded';
-import { allocate, formatMoney, fractionOf, sum, toDecimal } from './money';
+import { allocate, formatMoney, fractionOf, parseDollars, sum, toDecimal } from './money';
 
 test.each([
   [1334, 133],
@@ -46,4 +46,20 @@ test('shares are whole cents that add up, and none exceeds its weight', () => {
     }),
     SEEDED,
   );
+});
+
+test.each([
+  ['4.5', 450],
+  [' $4.50 ', 450],
+  ['4,50', 450],
+  ['.5', 50],
+  ['19.99', 1999],
+  ['$1,200', 120_000],
+  ['-0.50', -50],
+  ['', null],
+  ['4.505', null],
+  ['1.200,50', null],
+  ['1e3', null],
+])('reads the typed amount "%s" as %s', (typed, cents) => {
+  expect(parseDollars(typed)).toBe(cents);
 });

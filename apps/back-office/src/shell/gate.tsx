@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useApi } from '../api/api';
 import { sessionToken } from '../api/session';
+import { Challenge } from '../second-factor/challenge';
 import { QueryState } from '../ui/states';
 import { Layout } from './layout';
 import { SignIn } from './sign-in';
@@ -11,5 +12,9 @@ export function Gate(): ReactNode {
 }
 
 function SignedIn(): ReactNode {
-  return <QueryState query={useApi('GET /api/me')}>{(user) => <Layout user={user} />}</QueryState>;
+  return (
+    <QueryState query={useApi('GET /api/me/second-factor')}>
+      {({ due, enrolled }) => (due ? <Challenge enrolled={enrolled} /> : <Layout />)}
+    </QueryState>
+  );
 }

@@ -1,15 +1,15 @@
-import type { User } from '@cafe/contract/identity';
 import { Anchor, AppShell, Box, Burger, Group, NavLink, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { ExternalLink, LogOut } from 'lucide-react';
 import { type ReactNode, useRef } from 'react';
 import { Outlet, NavLink as RouterLink, ScrollRestoration } from 'react-router';
-import { api } from '../api/api';
-import { forgetSession } from '../api/query-client';
+import { useApi } from '../api/api';
+import { signOut } from '../api/sign-out';
 import { Brand } from './brand';
 import { PAGES } from './pages';
 
-export function Layout({ user }: { user: User }): ReactNode {
+export function Layout(): ReactNode {
+  const user = useApi('GET /api/me').data;
   const [menuOpen, menu] = useDisclosure();
   const main = useRef<HTMLElement>(null);
   const enterPage = (): void => {
@@ -74,7 +74,7 @@ export function Layout({ user }: { user: User }): ReactNode {
           <NavLink
             component="button"
             label="Sign out"
-            description={user.displayName}
+            description={user?.displayName}
             leftSection={<LogOut size={20} />}
             onClick={signOut}
           />
@@ -88,9 +88,4 @@ export function Layout({ user }: { user: User }): ReactNode {
       <ScrollRestoration />
     </AppShell>
   );
-}
-
-/** This computer forgets the sign-in even if the server cannot be reached. */
-function signOut(): void {
-  api('DELETE /api/sessions/current').then(forgetSession, forgetSession);
 }

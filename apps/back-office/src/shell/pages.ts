@@ -1,9 +1,14 @@
 import {
   ChartColumn,
+  Contact,
+  History,
   LayoutDashboard,
   type LucideIcon,
   ReceiptText,
+  Settings,
+  Store,
   TriangleAlert,
+  Users,
 } from 'lucide-react';
 import type { ComponentType } from 'react';
 import { AttentionCount } from '../attention/attention-count';
@@ -35,4 +40,17 @@ export const PAGES: Page[] = [
     load: () => import('../reports/reports-page'),
     nav: ['Reports', ChartColumn],
   },
+  { path: '/cafes', load: () => import('../cafes/cafes-page'), nav: ['Cafes', Store] },
+  { path: '/cafes/new', load: () => import('../cafes/new-cafe-page') },
+  { path: '/cafes/:cafeId', load: () => import('../cafes/cafe-page') },
+  { path: '/cafes/:cafeId/poster', load: () => import('../cafes/poster-page') },
+  { path: '/team', load: () => import('../team/team-page'), nav: ['Team', Users] },
+  {
+    path: '/customers',
+    load: () => import('../customers/customers-page'),
+    nav: ['Customers', Contact],
+  },
+  { path: '/customers/:userId', load: () => import('../customers/customer-page') },
+  { path: '/site', load: () => import('../site/site-page'), nav: ['Site', Settings] },
+  { path: '/audit', load: () => import('../audit/audit-page'), nav: ['Audit log', History] },
 ];

@@ -30,6 +30,12 @@ const failed = (
 export const router = createBrowserRouter(
   [
     {
+      path: '/join',
+      HydrateFallback: Loading,
+      errorElement: failed,
+      lazy: async () => ({ Component: (await import('../team/join-page')).default }),
+    },
+    {
       Component: Gate,
       HydrateFallback: Loading,
       errorElement: failed,

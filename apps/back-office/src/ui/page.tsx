@@ -38,7 +38,7 @@ export function Section({
 }: HeadingProps & { children: ReactNode }): ReactNode {
   return (
     <Card component="section" aria-label={heading.title}>
-      <Stack>
+      <Stack flex={1}>
         <Heading order={2} {...heading} />
         {children}
       </Stack>

@@ -128,3 +128,14 @@ h1:focus {
     padding: 0;
   }
 }
+
+.rows {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+  font-variant-numeric: tabular-nums;
+}
+
+.rows > li + li {
+  border-top: 1px solid var(--line);
+}

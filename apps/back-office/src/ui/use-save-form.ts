@@ -39,11 +39,13 @@ export function useSaveForm<Values extends Record<string, unknown>, Result>({
     },
     onError(error: Error): void {
       const problems = refusalOf(error)?.problems ?? [];
+      const isBlank = (code: string, field: string): boolean =>
+        code === 'invalid_type' && typeof form.getInputProps(field).value !== 'number';
       form.setErrors(
         Object.fromEntries(
           problems.map(({ field, code, message }) => [
             field,
-            code === 'invalid_type' ? 'Fill this in.' : message,
+            isBlank(code, field) ? 'Fill this in.' : message,
           ]),
         ),
       );
@@ -82,3 +84,6 @@ export function useSaveForm<Values extends Record<string, unknown>, Result>({
     },
   };
 }
+
+/** What a group of fields needs from whichever form holds it. */
+export type Fields = Pick<UseFormReturnType<Record<string, unknown>>, 'getInputProps' | 'errors'>;

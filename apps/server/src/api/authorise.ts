@@ -1,7 +1,10 @@
 import { Refused } from '@cafe/contract/refusals';
 import { authenticate } from '../features/identity/sessions';
 import { isOrderToken, placedBy } from '../features/orders/ownership';
+import { secondFactorOf } from '../features/second-factor/second-factor';
+import type { Account } from '../platform/http/handlers';
 import type { Authorise } from '../platform/http/register-endpoints';
+import type { Services } from '../platform/services';
 
 /** Applies the contract's access rule. It is the only place that decides who may call what. */
 export const authorise: Authorise = async (services, access, { orderId = '', cafeId }, headers) => {
@@ -28,10 +31,14 @@ export const authorise: Authorise = async (services, access, { orderId = '', caf
       if (await placedBy(services.db, orderId, account.id)) return account;
       throw new Refused('not_found');
     case 'staff':
-      if (account.role === 'admin' || account.staffCafeId === cafeId) return account;
-      throw new Refused('forbidden');
+      return account.staffCafeId === cafeId ? account : administrator(services, account);
     case 'admin':
-      if (account.role === 'admin') return account;
-      throw new Refused('forbidden');
+      return administrator(services, account);
   }
 };
+
+async function administrator(services: Services, account: Account): Promise<Account> {
+  if (account.role !== 'admin') throw new Refused('forbidden');
+  if ((await secondFactorOf(services, account)).due) throw new Refused('second_factor_required');
+  return account;
+}

@@ -14,6 +14,19 @@ program
   .addOption(new Option('--behind <address>').hideHelp())
   .action(async (options) => (await import('./demo')).runDemo(options));
 
+const admin = program.command('admin').description('look after administrators');
+admin
+  .command('create')
+  .description('make an administrator, with a password from a prompt or standard input')
+  .requiredOption('--email <address>', 'the email that they sign in with')
+  .requiredOption('--name <name>', 'their name')
+  .action(async (options) => (await import('./admin')).runAdminCreate(options));
+admin
+  .command('reset-second-factor')
+  .description('let an administrator who has lost their authenticator set up another')
+  .requiredOption('--email <address>', 'the email that they sign in with')
+  .action(async (options) => (await import('./admin')).runResetSecondFactor(options));
+
 program
   .command('menu')
   .description('work with menu files')

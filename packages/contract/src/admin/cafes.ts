@@ -1,15 +1,87 @@
+import { describePeriod, type WeeklyPeriod } from '@cafe/domain/hours';
+import { findOverlaps, WEEKDAY_NAMES } from '@cafe/domain/week';
 import { z } from 'zod';
 import type { EndpointTable } from '../endpoint';
+import { id, moment, text } from '../fields';
+import { wholeNumber } from './whole-number';
 
-const period = z.object({ open: z.string(), close: z.string() });
+const period = z.object({
+  open: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter an opening time.'),
+  close: z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Enter a closing time.'),
+});
+
+function refuseOverlaps(
+  periods: WeeklyPeriod[],
+  context: z.RefinementCtx,
+  describe: (other: WeeklyPeriod) => string,
+): void {
+  if (context.issues.length > 0) return;
+  for (const { position, other } of findOverlaps(periods)) {
+    const message = `This overlaps ${describe(other)}.`;
+    context.addIssue({ code: 'custom', path: [position, 'open'], message });
+  }
+}
+
+const hours = z
+  .array(period.extend({ weekday: z.int().min(1).max(7) }))
+  .max(42, 'Use at most 42 periods a week.')
+  .superRefine((periods, context) =>
+    refuseOverlaps(
+      periods,
+      context,
+      (other) => `${WEEKDAY_NAMES[other.weekday - 1]} ${describePeriod(other)}`,
+    ),
+  );
+
+const datedHours = z.object({
+  date: z.iso.date('Enter a date.'),
+  periods: z
+    .array(period)
+    .max(6, 'Use at most 6 periods a day.')
+    .superRefine((periods, context) =>
+      refuseOverlaps(
+        periods.map((each) => ({ ...each, weekday: 1 })),
+        context,
+        describePeriod,
+      ),
+    ),
+});
+
+const exceptions = z
+  .array(datedHours)
+  .max(200, 'Keep at most 200 dates. Remove some that have passed.')
+  .superRefine((days, context) => {
+    for (const [position, { date }] of days.entries()) {
+      if (date === '' || days.findIndex((day) => day.date === date) === position) continue;
+      context.addIssue({
+        code: 'custom',
+        path: [position, 'date'],
+        message: 'This date is listed twice.',
+      });
+    }
+  });
+
+const cafeSettings = z.object({
+  name: text(60).min(1, 'Enter a name.'),
+  locationHint: text(200).min(1, 'Say where to find the cafe.'),
+  hours,
+  exceptions,
+  prepMinutesBase: wholeNumber(0, 120),
+  minutesPerOrder: wholeNumber(0, 30),
+  slotCap: wholeNumber(1, 1000).nullable(),
+  isOpen: z.boolean(),
+});
+export type CafeSettings = z.infer<typeof cafeSettings>;
+
+const shownPeriod = z.object({ open: z.string(), close: z.string() });
 
 const adminCafe = z.object({
   id: z.string(),
   version: z.int(),
   name: z.string(),
   locationHint: z.string(),
-  hours: z.array(period.extend({ weekday: z.int() })),
-  exceptions: z.array(z.object({ date: z.string(), periods: z.array(period) })),
+  hours: z.array(shownPeriod.extend({ weekday: z.int() })),
+  exceptions: z.array(z.object({ date: z.string(), periods: z.array(shownPeriod) })),
   prepMinutesBase: z.int(),
   minutesPerOrder: z.int(),
   slotCap: z.int().nullable(),
@@ -17,10 +89,39 @@ const adminCafe = z.object({
 });
 export type AdminCafe = z.infer<typeof adminCafe>;
 
+const cafeChange = cafeSettings.extend({
+  version: z.int(),
+  /** What to do with the stranded orders that an earlier reply listed. */
+  decision: z.object({ action: z.enum(['cancel', 'keep']), orderIds: z.array(id) }).optional(),
+});
+export type CafeChange = z.infer<typeof cafeChange>;
+
+const strandedOrder = z.object({
+  id: z.string(),
+  number: z.string(),
+  customerName: z.string(),
+  pickupAt: moment,
+  totalCents: z.int(),
+});
+export type StrandedOrder = z.infer<typeof strandedOrder>;
+
 export const adminCafeEndpoints = {
   'GET /api/admin/cafes': {
     summary: 'Every cafe, with its settings',
     access: 'admin',
     response: z.object({ cafes: z.array(adminCafe) }),
+  },
+  'POST /api/admin/cafes': {
+    summary: 'Add a cafe',
+    access: 'admin',
+    body: cafeSettings,
+    response: adminCafe,
+  },
+  'PUT /api/admin/cafes/:cafeId': {
+    summary:
+      'Change a cafe. If paid orders would fall outside its hours, they are listed and nothing is saved until `decision` covers them all',
+    access: 'admin',
+    body: cafeChange,
+    response: z.object({ saved: z.boolean(), stranded: z.array(strandedOrder) }),
   },
 } as const satisfies EndpointTable;

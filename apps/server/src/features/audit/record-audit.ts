@@ -14,7 +14,11 @@ interface AuditEntry {
 }
 
 /** Call it in the transaction that makes the change, so that neither exists without the other. */
-export async function recordAudit(tx: Tx, actor: Actor, entry: AuditEntry): Promise<void> {
+export async function recordAudit(
+  tx: Pick<Tx, 'db' | 'now'>,
+  actor: Actor,
+  entry: AuditEntry,
+): Promise<void> {
   await tx.db
     .insertInto('auditEntries')
     .values({

@@ -1,0 +1,7 @@
+import { api } from './api';
+import { forgetSession } from './query-client';
+
+/** This computer forgets the sign-in even if the server cannot be reached. */
+export function signOut(): void {
+  api('DELETE /api/sessions/current').then(forgetSession, forgetSession);
+}

@@ -1,0 +1,96 @@
+import type { AdminCafe } from '@cafe/contract/admin/cafes';
+import { describeDay, WEEKDAY_NAMES } from '@cafe/domain/week';
+import { Button, Card, Group, SimpleGrid, Stack, Text } from '@mantine/core';
+import { Plus, QrCode, Store } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+import { useApi } from '../api/api';
+import { PageHeader, Section } from '../ui/page';
+import { EmptyState, QueryState } from '../ui/states';
+import { CafeStatus } from './cafe-status';
+
+export default function CafesPage(): ReactNode {
+  const query = useApi('GET /api/admin/cafes');
+  return (
+    <>
+      <PageHeader
+        title="Cafes"
+        actions={
+          <Button component={Link} to="/cafes/new" leftSection={<Plus size={20} />}>
+            Add a cafe
+          </Button>
+        }
+      />
+      <QueryState query={query}>
+        {({ cafes }) =>
+          cafes.length === 0 ? (
+            <Card>
+              <EmptyState icon={Store} title="No cafes yet">
+                Add one with its name, directions and hours.
+              </EmptyState>
+            </Card>
+          ) : (
+            <SimpleGrid cols={{ base: 1, md: 2 }}>
+              {cafes.map((cafe) => (
+                <CafeCard key={cafe.id} cafe={cafe} />
+              ))}
+            </SimpleGrid>
+          )
+        }
+      </QueryState>
+    </>
+  );
+}
+
+function CafeCard({ cafe }: { cafe: AdminCafe }): ReactNode {
+  const now = useApi('GET /api/cafes').data?.cafes.find(({ id }) => id === cafe.id);
+  return (
+    <Section
+      title={cafe.name}
+      description={cafe.locationHint}
+      actions={now && <CafeStatus cafe={now} />}
+    >
+      <Stack gap={4}>
+        {runsOfDays(cafe).map(({ first, last, hours }) => (
+          <Group key={first} wrap="nowrap" align="flex-start">
+            <Text c="dimmed" flex="0 0 88px">
+              {first === last ? first : `${first} to ${last}`}
+            </Text>
+            <Text>{hours}</Text>
+          </Group>
+        ))}
+      </Stack>
+      <Group gap="sm" mt="auto">
+        <Button component={Link} to={`/cafes/${cafe.id}`} variant="light">
+          Edit cafe
+        </Button>
+        <Button
+          component={Link}
+          to={`/cafes/${cafe.id}/poster`}
+          variant="subtle"
+          leftSection={<QrCode size={20} />}
+        >
+          QR poster
+        </Button>
+      </Group>
+    </Section>
+  );
+}
+
+interface Run {
+  first: string;
+  last: string;
+  hours: string;
+}
+
+function runsOfDays(cafe: AdminCafe): Run[] {
+  const runs: Run[] = [];
+  for (const [position, name] of WEEKDAY_NAMES.entries()) {
+    const day = name.slice(0, 3);
+    const hours = describeDay(cafe.hours.filter(({ weekday }) => weekday === position + 1));
+    const run = runs.at(-1);
+    if (run?.hours === hours) run.last = day;
+    else runs.push({ first: day, last: day, hours });
+  }
+  return runs;
+}

@@ -1,0 +1,143 @@
+import type { DatedHours, Period, WeeklyPeriod } from '@cafe/domain/hours';
+import { WEEKDAY_NAMES } from '@cafe/domain/week';
+import { Button, Group, Input, Text, TextInput } from '@mantine/core';
+import type { FormErrors } from '@mantine/form';
+import { CopyCheck, Plus } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { Section } from '../ui/page';
+import { Rows } from '../ui/rows';
+import { DayHours } from './day-hours';
+
+interface ListProps<Item> {
+  value?: Item[];
+  onChange(value: Item[]): void;
+  /** About the list as a whole. */
+  error?: ReactNode;
+  errors: FormErrors;
+}
+
+export function WeeklyHours({
+  value = [],
+  onChange,
+  error,
+  errors,
+}: ListProps<WeeklyPeriod>): ReactNode {
+  const periodsOf = (weekday: number): WeeklyPeriod[] =>
+    value.filter((period) => period.weekday === weekday);
+  const setDays = (weekdays: number[], periods: Period[]): void =>
+    onChange(
+      [1, 2, 3, 4, 5, 6, 7].flatMap((weekday) =>
+        weekdays.includes(weekday)
+          ? periods.map(({ open, close }) => ({ open, close, weekday }))
+          : periodsOf(weekday),
+      ),
+    );
+  const copyMonday = (label: string, weekdays: number[]): ReactNode => (
+    <Button
+      variant="light"
+      size="sm"
+      leftSection={<CopyCheck size={18} />}
+      onClick={() => setDays(weekdays, periodsOf(1))}
+    >
+      {label}
+    </Button>
+  );
+  return (
+    <Section
+      title="Weekly hours"
+      description="Add more hours for a day with a break. Hours may run past midnight."
+    >
+      <Rows>
+        {WEEKDAY_NAMES.map((day, position) => {
+          const periods = periodsOf(position + 1);
+          return (
+            <Group component="li" key={day} py="xs" align="flex-start" gap="sm">
+              <Text fw={600} w={110} lh="42px">
+                {day}
+              </Text>
+              <DayHours
+                day={day}
+                periods={periods}
+                onChange={(changed) => setDays([position + 1], changed)}
+                errorAt={(at, end) =>
+                  errors[`hours.${value.indexOf(periods[at] as WeeklyPeriod)}.${end}`]
+                }
+              />
+            </Group>
+          );
+        })}
+      </Rows>
+      {error && <Input.Error size="md">{error}</Input.Error>}
+      <Group gap="sm">
+        {copyMonday('Copy Monday to weekdays', [2, 3, 4, 5])}
+        {copyMonday('Copy Monday to every day', [2, 3, 4, 5, 6, 7])}
+      </Group>
+    </Section>
+  );
+}
+
+export function Holidays({
+  value = [],
+  onChange,
+  error,
+  errors,
+}: ListProps<DatedHours>): ReactNode {
+  const rows = value.map((holiday, position) => ({
+    ...holiday,
+    position,
+    name: `Holiday ${position + 1}`,
+  }));
+  return (
+    <Section
+      title="Holiday dates"
+      description="A date here replaces that day’s weekly hours. Hours that began the night before still run."
+      actions={
+        <Button
+          variant="light"
+          size="sm"
+          leftSection={<Plus size={18} />}
+          onClick={() => onChange([...value, { date: '', periods: [] }])}
+        >
+          Add a date
+        </Button>
+      }
+    >
+      {rows.length > 0 && (
+        <Rows>
+          {rows.map(({ date, periods, position, name }) => (
+            <Group component="li" key={name} py="xs" align="flex-start" gap="sm">
+              <TextInput
+                type="date"
+                aria-label={`${name} date`}
+                w={170}
+                value={date}
+                error={
+                  errors[`exceptions.${position}.date`] ?? errors[`exceptions.${position}.periods`]
+                }
+                onChange={({ target }) =>
+                  onChange(value.with(position, { date: target.value, periods }))
+                }
+              />
+              <DayHours
+                day={name}
+                periods={periods}
+                onChange={(changed) => onChange(value.with(position, { date, periods: changed }))}
+                errorAt={(at, end) => errors[`exceptions.${position}.periods.${at}.${end}`]}
+              />
+              <Button
+                variant="subtle"
+                color="red"
+                ml="auto"
+                aria-label={`Remove ${name}`}
+                onClick={() => onChange(value.toSpliced(position, 1))}
+              >
+                Remove
+              </Button>
+            </Group>
+          ))}
+        </Rows>
+      )}
+      {error && <Input.Error size="md">{error}</Input.Error>}
+    </Section>
+  );
+}

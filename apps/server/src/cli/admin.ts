@@ -1,0 +1,72 @@
+import { text } from 'node:stream/consumers';
+import { email, personName } from '@cafe/contract/fields';
+import { newPassword } from '@cafe/contract/identity';
+import askHidden from '@inquirer/password';
+import type { z } from 'zod';
+import {
+  type BareServices,
+  createAdministrator,
+  resetSecondFactor,
+} from '../features/team/command-line';
+import { MIGRATIONS } from '../migrations/migrations';
+import { systemClock } from '../platform/clock';
+import { migrate } from '../platform/database/migrate';
+import { randomIds } from '../platform/ids';
+import { createLog } from '../platform/log';
+import { StartupError } from '../platform/startup-error';
+import { openDatabase } from './open-database';
+
+export async function runAdminCreate(options: { email: string; name: string }): Promise<void> {
+  const details = {
+    email: check('--email', email, options.email),
+    displayName: check('--name', personName, options.name),
+  };
+  await withDatabase(async (services) => {
+    const password = check('Password', newPassword, await readPassword());
+    await createAdministrator(services, { ...details, password });
+  });
+  console.log(`${details.email} is now an administrator. Sign in at /admin on the running site.`);
+}
+
+export async function runResetSecondFactor(options: { email: string }): Promise<void> {
+  const address = check('--email', email, options.email);
+  await withDatabase((services) => resetSecondFactor(services, address));
+  console.log(`${address} is signed out, and can set up a new second factor after signing in.`);
+}
+
+function check(label: string, schema: z.ZodType<string>, typed: string): string {
+  const result = schema.safeParse(typed);
+  if (result.success) return result.data;
+  throw new StartupError(`${label}: ${result.error.issues[0]?.message}`);
+}
+
+/** Never from a flag, which would leave it in the shell's history. */
+async function readPassword(): Promise<string> {
+  if (!process.stdin.isTTY) return (await text(process.stdin)).replace(/\r?\n$/, '');
+  const ask = (message: string): Promise<string> =>
+    askHidden({ message, mask: true }).catch(() => {
+      throw new StartupError('Stopped. Nothing was changed.');
+    });
+  const password = await ask('Password');
+  if (password !== (await ask('Password again')))
+    throw new StartupError('The two passwords differ. Nothing was changed.');
+  return password;
+}
+
+/** It leaves a new database unmarked, for `demo` or `serve` to claim. */
+async function withDatabase(work: (services: BareServices) => Promise<void>): Promise<void> {
+  const database = await openDatabase(process.env, createLog('warn')).catch(explainBusyFolder);
+  try {
+    await migrate(database.db, MIGRATIONS);
+    await work({ db: database.db, clock: systemClock, ids: randomIds });
+  } finally {
+    await database.close();
+  }
+}
+
+function explainBusyFolder(error: unknown): never {
+  if (!(error instanceof StartupError && error.message.includes('is in use'))) throw error;
+  throw new StartupError(
+    'A running demo is using the embedded database. Stop the demo with Ctrl+C, run this command again, then start the demo again.',
+  );
+}

@@ -1,0 +1,34 @@
+import type { auditEndpoints } from '@cafe/contract/admin/audit';
+import { MINUTES_A_DAY } from '@cafe/domain/hours';
+import { instantAt, toMoment, wallClock } from '@cafe/domain/site-time';
+import { sql } from 'kysely';
+import { toPage } from '../../platform/database/page';
+import { holdsWords } from '../../platform/database/search';
+import type { Handlers } from '../../platform/http/handlers';
+
+const PAGE_SIZE = 50;
+const SEARCHED = sql<string>`concat_ws(' ', actor_name, actor_email, summary, array_to_string(details, ' '))`;
+
+export const auditRoutes: Handlers<typeof auditEndpoints> = {
+  'GET /api/admin/audit': async ({ db, site }, { query: { area, search, until, before } }) => {
+    const zone = site.current().timeZone;
+    let found = db.selectFrom('auditEntries').selectAll().where(holdsWords(SEARCHED, search));
+    if (area) found = found.where('area', '=', area);
+    if (until) found = found.where('at', '<', instantAt(zone, until, MINUTES_A_DAY));
+    if (before) found = found.where('id', '<', Number(before));
+    const rows = await found
+      .orderBy('id', 'desc')
+      .limit(PAGE_SIZE + 1)
+      .execute();
+    const [entries, next] = toPage(
+      rows.map((row) => ({
+        ...row,
+        id: String(row.id),
+        at: toMoment(zone, row.at),
+        year: wallClock(zone, row.at).isoDate.slice(0, 4),
+      })),
+      PAGE_SIZE,
+    );
+    return { entries, next };
+  },
+};

@@ -1,0 +1,17 @@
+import type { adminCafeEndpoints } from '@cafe/contract/admin/cafes';
+import type { Handlers } from '../../platform/http/handlers';
+import { transact } from '../../platform/transaction';
+import { insertCafe } from '../cafes/save-cafe';
+import { changeCafe } from './change-cafe';
+
+export const adminCafeRoutes: Handlers<typeof adminCafeEndpoints> = {
+  'GET /api/admin/cafes': async ({ db }) => ({
+    cafes: await db.selectFrom('cafes').selectAll().orderBy('sortOrder').orderBy('name').execute(),
+  }),
+
+  'POST /api/admin/cafes': (services, { account, body }) =>
+    transact(services, (tx) => insertCafe(tx, account, body)),
+
+  'PUT /api/admin/cafes/:cafeId': (services, { account, params, body }) =>
+    transact(services, (tx) => changeCafe(tx, account, params.cafeId, body)),
+};

@@ -1,0 +1,1 @@
+export const MAX_TOP_UP_AMOUNTS = 6;
