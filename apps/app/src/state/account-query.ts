@@ -1,4 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useLive } from './live';
 import { refreshQuery } from './query-cache';
 import { useUser } from './session';
@@ -17,4 +19,9 @@ export function useAccountQuery<Data>(
 /** Resolves once whatever shows it is up to date. */
 export function refreshAccountQuery(name: string): Promise<void> {
   return refreshQuery([name]);
+}
+
+/** A tab stays mounted, so without the live stream it would show old figures on coming back. */
+export function useRefreshOnArrival(name: string): void {
+  useFocusEffect(useCallback(() => void refreshAccountQuery(name), [name]));
 }

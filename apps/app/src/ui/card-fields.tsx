@@ -53,7 +53,7 @@ export function CardFields({ form }: { form: CardForm }): ReactElement {
         maxLength={40}
         format={whileTyping(formatCardNumber, number)}
         onBlur={() => form.setValue('number', formatCardNumber(number))}
-        hint={testCard && `This demo takes test cards, such as ${testCard.number}.`}
+        hint={testCard && `In this demo, use ${testCard.number}.`}
         trailing={
           brand && (
             <Text variant="smallStrong" color="muted">

@@ -1,5 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
+import { useRefreshOnArrival } from '../../state/account-query';
 import { useOnline } from '../../state/online';
 import { useRewards } from '../../state/rewards';
 import { useUser } from '../../state/session';
@@ -17,6 +18,7 @@ export function RewardsScreen(): ReactElement {
   const signedIn = useUser() !== null;
   const online = useOnline();
   const query = useRewards();
+  useRefreshOnArrival('rewards');
   return (
     <Screen title="Rewards">
       {signedIn ? (

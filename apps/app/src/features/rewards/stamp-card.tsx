@@ -9,8 +9,12 @@ import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Stack } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
-import { makeStyles } from '../../ui/theme';
+import { makeStyles, useBreakpoint } from '../../ui/theme';
 import { RADIUS, SPACE } from '../../ui/tokens';
+
+/** Stamps to a row. The first that divides the card evenly is used. */
+const NARROW_ROWS = [5, 6, 4] as const;
+const WIDE_ROWS = [10, 8, 6] as const;
 
 export function StampCard({ rewards }: { rewards: Rewards }): ReactElement {
   const styles = useStyles();
@@ -19,7 +23,9 @@ export function StampCard({ rewards }: { rewards: Rewards }): ReactElement {
   const needed = Math.max(1, stampsPerReward - stamps);
   const filled = Math.max(0, stampsPerReward - needed);
   const places = Array.from({ length: stampsPerReward }, (_, at) => at + 1);
-  const width = `${100 / columnsFor(stampsPerReward)}%` as const;
+  const rowLengths = useBreakpoint() === 'phone' ? NARROW_ROWS : WIDE_ROWS;
+  const columns = rowLengths.find((each) => stampsPerReward % each === 0) ?? rowLengths[0];
+  const width = `${100 / columns}%` as const;
   const article = prize.kind === 'free_item' ? 'a ' : '';
   return (
     <Card>
@@ -53,11 +59,6 @@ export function StampCard({ rewards }: { rewards: Rewards }): ReactElement {
       )}
     </Card>
   );
-}
-
-/** Even rows where the card's length allows, at a size that suits a phone. */
-function columnsFor(length: number): number {
-  return [5, 6, 4].find((columns) => length % columns === 0) ?? 5;
 }
 
 const useStyles = makeStyles((colors) => ({

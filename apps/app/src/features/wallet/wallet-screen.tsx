@@ -5,6 +5,7 @@ import WalletIcon from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { textSize } from '../../platform/fonts';
+import { useRefreshOnArrival } from '../../state/account-query';
 import { useOnline } from '../../state/online';
 import { useUser } from '../../state/session';
 import { useSite } from '../../state/site';
@@ -26,6 +27,7 @@ export function WalletScreen(): ReactElement {
   const user = useUser();
   const siteQuery = useSite();
   const walletQuery = useWallet();
+  useRefreshOnArrival('wallet');
   return (
     <Screen title="Wallet" width="page">
       {user ? (
