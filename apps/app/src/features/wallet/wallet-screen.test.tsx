@@ -1,0 +1,163 @@
+import { Refused } from '@cafe/contract/refusals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { fill, press } from '../../../test/actions';
+import { WALLET } from '../../../test/member-samples';
+import { renderApp } from '../../../test/render-app';
+import { CUSTOMER, NOW, SITE } from '../../../test/samples';
+
+jest.mock('expo-web-browser', () => ({
+  openAuthSessionAsync: jest.fn(async () => ({ type: 'dismiss' })),
+}));
+
+const SEND = 'POST /api/wallet/top-ups';
+const CONFIRM = 'POST /api/wallet/top-ups/:topUpId/confirm';
+const PAID = {
+  id: 't1',
+  amountCents: 2000,
+  status: 'succeeded',
+  approvalUrl: null,
+  balanceCents: 2600,
+};
+const ADDED = '$20.00 added to your balance.';
+
+const open = (api = {}, path = '/wallet') =>
+  renderApp(path, {
+    session: CUSTOMER,
+    api: {
+      'GET /api/wallet': WALLET,
+      'GET /api/wallet/ledger': { entries: [], next: null },
+      ...api,
+    },
+  });
+const keysSent = (network) => network.callsTo(SEND).map(({ body }) => body.idempotencyKey);
+
+async function topUp() {
+  await press('button', 'Top up $20.00');
+  await press('button', 'Confirm and pay $20.00');
+}
+
+test('check 8: a guest sees a Register prompt and no balance', async () => {
+  await renderApp('/wallet');
+  expect(await screen.findByRole('button', { name: 'Register' })).toBeOnTheScreen();
+  expect(screen.queryByText(/\$/)).toBeNull();
+});
+
+test('the key is on the device before a top-up is sent, and the card never is', async () => {
+  let stored = '';
+  const network = await open({
+    [SEND]: async () => {
+      stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+      return PAID;
+    },
+  });
+  await press('button', 'Top up $20.00');
+  await press('radio', 'New card');
+  await press('button', 'Confirm and pay $20.00');
+  await screen.findByText('Enter your card number.');
+  await fill({ 'Card number': '5555555555554444', Expiry: '0130', 'Security code': '737' });
+  expect(screen.getByText('Mastercard')).toBeOnTheScreen();
+  await press('button', 'Confirm and pay $20.00');
+  await screen.findByText(ADDED);
+  expect(keysSent(network)).toHaveLength(1);
+  expect(stored).toContain(keysSent(network)[0]);
+  expect(stored).not.toMatch(/5555 ?5555/);
+});
+
+test('an unanswered key outlasts a refusal, but not a decline', async () => {
+  const replies = [
+    new Error('lost'),
+    new Refused('too_many_attempts'),
+    new Refused('payment_declined'),
+  ];
+  const network = await open({
+    [SEND]: () => (replies.length > 0 ? Promise.reject(replies.shift()) : PAID),
+  });
+  await topUp();
+  await screen.findByText('Your $20.00 top-up has not reached us');
+  await topUp();
+  await screen.findByText(/Too many attempts/);
+  await press('button', 'Confirm and pay $20.00');
+  await screen.findByText(/Your card was declined/);
+  await press('button', 'Confirm and pay $20.00');
+  await screen.findByText(ADDED);
+  const [first, ...later] = keysSent(network);
+  expect(later.map((key) => key === first)).toEqual([true, true, false]);
+});
+
+test('a pending top-up blocks another until it is known', async () => {
+  const pending = { ...PAID, status: 'pending' };
+  const network = await open({ [SEND]: pending, [CONFIRM]: pending });
+  await topUp();
+  await screen.findByText('Confirming your $20.00 top-up');
+  expect(screen.getByRole('button', { name: 'Top up $20.00' })).toBeDisabled();
+  network.handlers[CONFIRM] = { ...PAID, status: 'failed' };
+  await screen.findByText('Card payment not completed');
+  expect(screen.getByRole('button', { name: 'Top up $20.00' })).toBeEnabled();
+});
+
+test('a PayPal-only site offers no card, and the server is asked however the sheet closed', async () => {
+  const approvalUrl = 'https://paypal.example/approve';
+  const network = await open({
+    'GET /api/site': { ...SITE, takesCards: false },
+    [SEND]: { ...PAID, status: 'pending', approvalUrl },
+    [CONFIRM]: PAID,
+  });
+  await press('button', 'Top up $20.00');
+  expect(screen.queryByText(/New card|Add a card|Auto top-up/)).toBeNull();
+  await press('button', 'Continue to PayPal $20.00');
+  await screen.findByText(ADDED);
+  expect(openAuthSessionAsync).toHaveBeenCalledWith(approvalUrl, 'hospitalcafe://paypal');
+  expect(network.callsTo(SEND)[0].body.payment).toEqual({ kind: 'paypal', returnTo: 'app' });
+});
+
+test("PayPal's link confirms the top-up and opens Wallet", async () => {
+  const network = await open({ [CONFIRM]: PAID }, '/paypal/top-up/t1');
+  await screen.findByText('Credit balance');
+  expect(network.callsTo(CONFIRM)).toMatchObject([
+    { params: { topUpId: 't1' }, body: { returnedFromPayPal: true } },
+  ]);
+});
+
+test('auto top-up is sent only after consent, with the amount shown', async () => {
+  const network = await open({ 'PUT /api/wallet/auto-top-up': WALLET });
+  const sent = () => network.callsTo('PUT /api/wallet/auto-top-up').map(({ body }) => body);
+  await press('radio', '$50.00');
+  await press('switch', /Auto top-up/);
+  await screen.findByText(/we will charge \$20\.00 to your Visa ending 4242/);
+  expect(sent()).toEqual([]);
+  await press('button', 'Agree and turn on');
+  await waitFor(() =>
+    expect(sent()).toEqual([{ enabled: true, amountCents: 2000, cardId: 'visa', consent: true }]),
+  );
+});
+
+test('history comes a page at a time', async () => {
+  const entry = { balanceAfterCents: 600, refId: 'r', orderNumber: null, createdAt: NOW };
+  await open({
+    'GET /api/wallet/ledger': ({ query }) =>
+      query.before === 'e2'
+        ? { entries: [{ ...entry, id: 'e1', reason: 'topup', deltaCents: 1000 }], next: null }
+        : {
+            entries: [
+              { ...entry, id: 'e2', reason: 'order', deltaCents: -400, orderNumber: '0042' },
+            ],
+            next: 'e2',
+          },
+  });
+  await press('button', 'Show earlier');
+  await screen.findByText('+$10.00');
+  expect(screen.getByText('Order 0042')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Show earlier' })).toBeNull();
+});
+
+test('an unread notice finds the person on another tab', async () => {
+  const notice = { id: 'n', orderId: null, read: false, createdAt: NOW };
+  const notifications = [
+    { ...notice, title: 'Auto top-up is off', body: 'Your card was declined.' },
+  ];
+  await open({ 'GET /api/me/notifications': { notifications } }, '/order');
+  await press('button', 'See why');
+  expect(await screen.findByText('Your card was declined.')).toBeOnTheScreen();
+});

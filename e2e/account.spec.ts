@@ -1,0 +1,99 @@
+import { createClient } from '@cafe/contract/client';
+import type { Page } from '@playwright/test';
+import { SAMPLE_CUSTOMER, SAMPLE_PASSWORD } from '../apps/server/src/demo/sample-logins';
+import { openAs, openTab, shown } from './members';
+import { expect, test } from './site';
+import { button, field } from './steps';
+
+const CUSTOMER = SAMPLE_CUSTOMER.email;
+
+/** Everything that the website keeps in this browser, as one piece of text. */
+async function everythingStored(page: Page) {
+  const state = await page.context().storageState({ indexedDB: true });
+  const rest = await page.evaluate(async () => {
+    const opened = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+    const requests = (await Promise.all(opened.map((cache) => cache.keys()))).flat();
+    return [{ ...sessionStorage }, requests.map(({ url }) => url)];
+  });
+  return JSON.stringify([state, rest]);
+}
+
+async function avoidLupin(page: Page) {
+  await button(page, 'Allergens I avoid').click();
+  await page.getByRole('checkbox', { name: 'Lupin' }).click();
+  await button(page, 'Done').click();
+  await expect(button(page, /Allergens I avoid.*lupin/i)).toBeVisible();
+}
+
+test('signing out leaves nothing of the user in the browser', async ({ page, site }) => {
+  const api = await site.apiAs(CUSTOMER);
+  const { id } = await api('GET /api/me');
+  const orderId = (await api('GET /api/wallet/ledger')).entries[0]?.refId ?? '';
+  await openAs(page, CUSTOMER, `/orders/${orderId}`);
+  await expect(shown(page, 'Flat white')).toBeVisible();
+  await openTab(page, 'Wallet');
+  await expect(shown(page, 'Visa ending 4242')).toBeVisible();
+  await openTab(page, 'Account');
+  await avoidLupin(page);
+  const saved = await page.evaluate(() => localStorage.getItem('cafe.person.session'));
+  const { token } = JSON.parse(saved ?? '').state.session;
+  const traces = async () => {
+    const stored = await everythingStored(page);
+    return [token, id, orderId, CUSTOMER, 'Priya', 'lupin'].filter((each) => stored.includes(each));
+  };
+  await expect.poll(traces).toHaveLength(6);
+
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Continue as guest')).toBeVisible();
+  await expect.poll(traces).toEqual([]);
+  await expect(page.getByText(/Priya|4242/)).toHaveCount(0);
+  const withOldToken = createClient({ baseUrl: site.url, sessionToken: () => token });
+  await expect(withOldToken('GET /api/me')).rejects.toThrow('Sign in to continue.');
+});
+
+test('a guest can have the device forget them', async ({ page }) => {
+  await page.goto('/account');
+  await avoidLupin(page);
+  expect(await everythingStored(page)).toContain('lupin');
+  await button(page, 'Forget this device').click();
+  await button(page, 'Forget it').click();
+  await expect(button(page, 'Continue as guest')).toBeVisible();
+  expect(await everythingStored(page)).not.toContain('lupin');
+});
+
+test('a new email needs the password, and a new password needs the old', async ({ page, site }) => {
+  await openAs(page, CUSTOMER, '/account');
+  await button(page, 'Edit profile').click();
+  await field(page, 'Email').fill('priya@example.com');
+  await field(page, 'Password').fill(SAMPLE_PASSWORD);
+  await page.keyboard.press('Enter');
+  await expect(shown(page, 'priya@example.com')).toBeVisible();
+
+  await button(page, 'Change password').click();
+  await field(page, 'Current password').fill('not my password');
+  await field(page, 'New password').fill('teapot lantern gum');
+  await button(page, 'Save password').click();
+  await expect(field(page, 'Current password')).toHaveAccessibleDescription(/not your current/);
+  await field(page, 'Current password').fill(SAMPLE_PASSWORD);
+  await button(page, 'Save password').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await site.apiAs('priya@example.com', 'teapot lantern gum');
+});
+
+test('deleting an account needs its balance refunded', async ({ page, site }) => {
+  const { balanceCents } = await (await site.apiAs(CUSTOMER))('GET /api/wallet');
+  await openAs(page, CUSTOMER, '/account');
+  await button(page, 'Delete account').click();
+  await field(page, 'Password').fill(SAMPLE_PASSWORD);
+  await button(page, 'Delete my account').click();
+  await expect(shown(page, 'Ask for your balance to be refunded')).toBeVisible();
+
+  await page.getByRole('checkbox', { name: 'Refund my balance' }).click();
+  await button(page, 'Delete my account').click();
+  await expect(page.getByText('is on its way back to you').first()).toBeVisible();
+  await expect(button(page, 'Continue as guest')).toBeVisible();
+  await expect(site.apiAs(CUSTOMER)).rejects.toThrow('do not match');
+  const refunds = async () => (await site.statement()).filter((line) => line.refundedCents > 0);
+  await expect.poll(refunds).toMatchObject([{ refundedCents: balanceCents }]);
+  expect(await everythingStored(page)).not.toContain(CUSTOMER);
+});
