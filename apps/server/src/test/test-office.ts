@@ -1,11 +1,12 @@
 import { REPORT_NAMES } from '@cafe/domain/books';
 import { addCafe } from './test-cafe';
 import { addAccount, addStaff } from './test-people';
-import { startSite } from './test-site';
+import { startSite, type TestSite } from './test-site';
 
 /** A site with a cafe, its barista, and an administrator at the order desk. */
-export async function startOffice(startsAt?: Date) {
+export async function startOffice(startsAt?: Date, prepare?: (site: TestSite) => Promise<void>) {
   const site = await startSite(startsAt);
+  await prepare?.(site);
   const cafe = await addCafe(site);
   const staff = await addStaff(site, cafe);
   const admin = await addAccount(site, 'admin');

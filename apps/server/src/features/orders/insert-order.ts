@@ -56,14 +56,14 @@ export async function insertOrder(
         id: tx.ids.next('lin'),
         orderId: id,
         position,
-        ...snapshot(line),
+        ...snapshotLine(line),
       })),
     )
     .execute();
   return id;
 }
 
-function snapshot(
+export function snapshotLine(
   priced: PricedLine<OrderedLine>,
 ): Omit<NewRow<'orderLines'>, 'id' | 'orderId' | 'position'> {
   const { line, entry, options } = priced;

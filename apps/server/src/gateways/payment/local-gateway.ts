@@ -38,7 +38,7 @@ interface KeptCard {
   removed: boolean;
 }
 
-interface Charge {
+export interface Charge {
   paymentId: string;
   amountCents: number;
   outcome: ChargeOutcome;
