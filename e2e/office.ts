@@ -5,6 +5,12 @@ import { expect } from './site';
 
 export const ADMIN_EMAIL = SAMPLE_LOGINS.find(({ role }) => role === 'admin')?.email ?? '';
 
+export async function submitSignIn(page: Page, email = ADMIN_EMAIL, password = SAMPLE_PASSWORD) {
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password').fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
 /** Signs in to the back office at `path`, such as `/cafes`. */
 export async function openOffice(
   page: Page,
@@ -13,9 +19,7 @@ export async function openOffice(
   password = SAMPLE_PASSWORD,
 ) {
   await page.goto(`/admin${path}`);
-  await page.getByLabel('Email').fill(email);
-  await page.getByLabel('Password').fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await submitSignIn(page, email, password);
   await expect(page.getByRole('banner')).toBeVisible();
 }
 
