@@ -28,7 +28,10 @@ export async function expectAccessible(page: Page) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
     await expect(page.locator('html')).toHaveAttribute('data-mantine-color-scheme', colorScheme);
-    await page.waitForFunction(() => document.getAnimations().length === 0);
+    // Colours are judged once transitions end. A spinner never does.
+    await page.waitForFunction(
+      () => !document.getAnimations().some((each) => each instanceof CSSTransition),
+    );
     const { violations } = await new AxeBuilder({ page })
       .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
       .analyze();

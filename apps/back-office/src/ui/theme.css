@@ -47,6 +47,14 @@ html {
   --paper-border-color: var(--line);
 }
 
+/* The theme makes Mantine's white the colour of a card, but these use it for text in the dark. */
+.mantine-Alert-message,
+.mantine-Burger-root,
+.mantine-Notification-title,
+.mantine-SegmentedControl-label {
+  --mantine-color-white: var(--text);
+}
+
 .mantine-Input-wrapper[data-variant="default"]:not([data-error]) {
   --input-bd: var(--outline);
   --input-bg: var(--card);
@@ -127,6 +135,10 @@ h1:focus {
     min-height: 0;
     padding: 0;
   }
+}
+
+input[type="time"]::-webkit-calendar-picker-indicator {
+  margin: 0;
 }
 
 .rows {
