@@ -38,4 +38,5 @@ export const SCREENS: Screens = {
 
   // Behind the counter
   Staff: async () => (await import('../features/staff/staff-screen')).StaffScreen,
+  Board: async () => (await import('../features/board/board-screen')).BoardScreen,
 };

@@ -1,0 +1,6 @@
+import type { HeldQueue } from '../queue-query';
+
+export interface CounterDialogProps {
+  queue: HeldQueue;
+  onClose: () => void;
+}

@@ -1,0 +1,16 @@
+import { createDeviceStore } from '../../state/device-store';
+
+/** Far more than the queue ever lists at once, and a bound on a tablet that runs for months. */
+const MOST_KEPT = 200;
+
+/** Kept by each device, because the barista's tablet must be told as well as the till's. */
+export const useNoticed = createDeviceStore<{ orderIds: string[] }>('person', 'cancellations', {
+  orderIds: [],
+});
+
+export function setNoticed(orderId: string, noticed: boolean): void {
+  useNoticed.setState(({ orderIds }) => {
+    const others = orderIds.filter((id) => id !== orderId).slice(-MOST_KEPT);
+    return { orderIds: noticed ? [...others, orderId] : others };
+  });
+}

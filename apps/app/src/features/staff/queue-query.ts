@@ -1,0 +1,64 @@
+import type { Queue, Ticket } from '@cafe/contract/counter';
+import { isFinished } from '@cafe/domain/order-status';
+import { replaceEqualDeep, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { api } from '../../state/api';
+import { ALWAYS_ON } from '../../state/freshness';
+import { queryClient } from '../../state/query-cache';
+
+export interface HeldQueue extends Queue {
+  cafeId: string;
+  /** By the device's clock, which is trusted only to measure how long ago that was. */
+  receivedAt: number;
+}
+
+export function useQueue(cafeId: string): UseQueryResult<HeldQueue> {
+  return useQuery({
+    queryKey: ['queue', cafeId],
+    queryFn: async () => {
+      const queue = await api('GET /api/cafes/:cafeId/queue', { params: { cafeId } });
+      return { ...queue, cafeId, receivedAt: Date.now() };
+    },
+    structuralSharing: (held, fresh) => keepUnchanged(held as HeldQueue, fresh as HeldQueue),
+    ...ALWAYS_ON,
+  });
+}
+
+/**
+ * Asks again after any request that is on its way. Cancelling that one instead would leave a slow
+ * connection with no answer at all while changes kept coming.
+ */
+export async function refreshQueue(cafeId: string): Promise<void> {
+  const filter = { queryKey: ['queue', cafeId] };
+  const ask = (): Promise<void> => queryClient.refetchQueries(filter, { cancelRefetch: false });
+  if (queryClient.isFetching(filter) > 0) await ask();
+  await ask();
+}
+
+/** Records a move that the server has confirmed, dropping any reply that set out before it. */
+export async function recordMove(cafeId: string, ticket: Ticket): Promise<void> {
+  const queryKey = ['queue', cafeId];
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData<HeldQueue>(
+    queryKey,
+    (queue) => queue && { ...queue, tickets: withMoves(queue.tickets, [ticket]) },
+  );
+}
+
+/** The open tickets, taking the newer version wherever both lists have one. */
+export function withMoves(tickets: readonly Ticket[], moved: readonly Ticket[]): Ticket[] {
+  const newest = new Map(tickets.map((ticket) => [ticket.id, ticket]));
+  for (const ticket of moved) {
+    if (ticket.version > (newest.get(ticket.id)?.version ?? 0)) newest.set(ticket.id, ticket);
+  }
+  return [...newest.values()].filter(({ status }) => !isFinished(status));
+}
+
+/** Matches tickets by id, not by place, so that one leaving does not redraw all those after it. */
+function keepUnchanged(held: HeldQueue | undefined, fresh: HeldQueue): HeldQueue {
+  const known = new Map(held?.tickets.map((ticket) => [ticket.id, ticket]));
+  return {
+    ...fresh,
+    soldOut: replaceEqualDeep(held?.soldOut, fresh.soldOut),
+    tickets: fresh.tickets.map((ticket) => replaceEqualDeep(known.get(ticket.id), ticket)),
+  };
+}

@@ -1,0 +1,122 @@
+import type { SoldOut, Ticket } from '@cafe/contract/counter';
+import type { MenuIndex } from '@cafe/domain/menu';
+import { isStillToMake, missingFrom } from '@cafe/domain/ticket-lines';
+import type { Timing } from '@cafe/domain/ticket-timing';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { skipWhenOffscreen } from '../../platform/long-list';
+import { Badge } from '../../ui/badge';
+import { Button, IconButton, TextButton } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme';
+import { RADIUS, SPACE, type Tone } from '../../ui/tokens';
+import { Line } from './ticket-line';
+import { NEXT_STEP, nameOn } from './ticket-words';
+
+const TONES: Record<Timing['urgency'], Tone> = {
+  on_time: 'muted',
+  due_soon: 'warning',
+  late: 'danger',
+  waiting: 'primary',
+  going_cold: 'warning',
+};
+
+export interface TicketSetting {
+  menu: MenuIndex | undefined;
+  soldOut: SoldOut[];
+  onTap: (button: 'next' | 'cancel' | 'more', ticket: Ticket) => void;
+}
+
+interface TicketCardProps extends TicketSetting, Timing {
+  ticket: Ticket;
+  /** Three columns on an upright tablet leave no room for the name beside the number. */
+  narrow: boolean;
+}
+
+/** Its props keep their identity, so that a tap draws one card and not a hundred. */
+export const TicketCard = memo(function TicketCard(props: TicketCardProps): ReactElement {
+  const { ticket, urgency, label, narrow, menu, soldOut, onTap } = props;
+  const styles = useStyles();
+  const name = (
+    <Text variant="button" numberOfLines={1} style={styles.fill}>
+      {nameOn(ticket)}
+    </Text>
+  );
+  const more = (
+    <IconButton label="More" icon={Ellipsis} color="muted" onPress={() => onTap('more', ticket)} />
+  );
+  return (
+    <View
+      role="article"
+      aria-label={`Order ${ticket.number}`}
+      style={[
+        styles.card,
+        urgency === 'due_soon' && styles.soon,
+        urgency === 'late' && styles.late,
+      ]}
+    >
+      <Row gap="sm" spread>
+        <Text variant="title" level={3} figures style={styles.whole}>
+          {ticket.number}
+        </Text>
+        {!narrow && name}
+        <View style={styles.whole}>
+          <Badge tone={TONES[urgency]} label={label} />
+        </View>
+      </Row>
+      {narrow && (
+        <Row gap="sm" style={styles.tight}>
+          {name}
+          {more}
+        </Row>
+      )}
+      {ticket.heldAt && (
+        <Row>
+          <Badge tone="warning" icon={Hourglass} label={`Hold: asked at ${ticket.heldAt.time}`} />
+        </Row>
+      )}
+      {ticket.lines.map((line) => (
+        <Line key={line.id} line={line} menu={menu} missing={missingFrom(ticket, line, soldOut)} />
+      ))}
+      <Row gap="sm">
+        <Button
+          label={NEXT_STEP[ticket.status] ?? ''}
+          size="staff"
+          grow
+          style={styles.next}
+          onPress={() => onTap('next', ticket)}
+        />
+        {isStillToMake(ticket.status) && (
+          <TextButton
+            label="Cancel"
+            variant="label"
+            color="muted"
+            onPress={() => onTap('cancel', ticket)}
+          />
+        )}
+        {!narrow && more}
+      </Row>
+    </View>
+  );
+});
+
+const useStyles = makeStyles((colors) => ({
+  card: {
+    ...skipWhenOffscreen(160),
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    borderWidth: 2,
+    borderColor: colors.line,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.card,
+  },
+  soon: { borderColor: colors.warning },
+  late: { borderColor: colors.danger },
+  fill: { flex: 1 },
+  whole: { flexShrink: 0 },
+  tight: { marginVertical: -SPACE.md },
+  next: { paddingHorizontal: SPACE.xs },
+}));

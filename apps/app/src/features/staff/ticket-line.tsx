@@ -1,0 +1,103 @@
+import type { TicketLine } from '@cafe/contract/counter';
+import { warningFor } from '@cafe/domain/allergens';
+import type { MenuIndex } from '@cafe/domain/menu';
+import { markOptions, needsAcknowledging } from '@cafe/domain/ticket-lines';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../ui/badge';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme';
+import { SPACE } from '../../ui/tokens';
+import { describeAlert, describeAllergens, describeLine } from './ticket-words';
+
+interface LineProps {
+  line: TicketLine;
+  menu?: MenuIndex;
+  /** What it needs that has sold out. */
+  missing?: string[];
+}
+
+export function Line({ line, menu, missing = [] }: LineProps): ReactElement {
+  const styles = useStyles();
+  if (line.refunded) {
+    return (
+      <Text color="muted">
+        <Text variant="strong" color="muted">
+          Refunded:{' '}
+        </Text>
+        <Text color="muted" style={styles.struck}>
+          {describeLine(line)}
+        </Text>
+      </Text>
+    );
+  }
+  const allergens = describeAllergens(line);
+  const grave = line.allergensCorrected || warningFor(line.allergyAlert, line.allergens) !== null;
+  return (
+    <View style={needsAcknowledging(line) && styles.alerted}>
+      {line.allergyAlert.length > 0 && <Alert words={describeAlert(line)} />}
+      {line.allergensCorrected && <Alert words="Allergens corrected" />}
+      <Text>
+        <Text variant="strong">
+          {line.quantity}× {line.name}
+        </Text>
+        {markOptions(menu, line).map(({ name, standsOut }, at) => (
+          <Text key={line.optionIds[at]} variant={standsOut ? 'strong' : 'body'}>
+            {at === 0 ? ' ' : ', '}
+            {name}
+          </Text>
+        ))}
+      </Text>
+      {line.cupName !== null && (
+        <Text variant="smallStrong" color="primary">
+          For {line.cupName}
+        </Text>
+      )}
+      {line.note !== '' && <Text style={styles.note}>“{line.note}”</Text>}
+      {allergens !== '' && (
+        <Text variant={grave ? 'smallStrong' : 'small'} color={grave ? 'danger' : 'muted'}>
+          {allergens}
+        </Text>
+      )}
+      {missing.length > 0 && (
+        <Row>
+          <Badge tone="warning" label={`Sold out: ${missing.join(', ')}`} />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+function Alert({ words }: { words: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row gap="sm" style={styles.alert}>
+      <Icon icon={TriangleAlert} color="card" size={18} />
+      <Text variant="strong" color="card">
+        {words}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  struck: { textDecorationLine: 'line-through' },
+  note: { fontStyle: 'italic' },
+  alerted: {
+    paddingHorizontal: SPACE.sm,
+    paddingBottom: SPACE.sm,
+    borderRadius: SPACE.sm,
+    overflow: 'hidden',
+    backgroundColor: colors.dangerTint,
+  },
+  alert: {
+    marginHorizontal: -SPACE.sm,
+    marginBottom: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    backgroundColor: colors.danger,
+  },
+}));

@@ -1,0 +1,39 @@
+import type { Ticket, TicketLine } from '@cafe/contract/counter';
+import { allergenLabel, describeWarning } from '@cafe/domain/allergens';
+import { STATUS_LABELS } from '@cafe/domain/order-status';
+
+export const STAGES = ['received', 'preparing', 'ready'] as const;
+export type Stage = (typeof STAGES)[number];
+
+export const NEXT_STEP: Partial<Record<Ticket['status'], string>> = {
+  received: 'Start preparing',
+  preparing: 'Mark ready',
+  ready: 'Collected',
+};
+
+export function nameOn({ groupName, customerName }: Ticket): string {
+  return groupName ?? customerName;
+}
+
+export function statusOf({ noShow, status }: Ticket): string {
+  return noShow ? 'No-show' : STATUS_LABELS[status];
+}
+
+/** "2× Flat white, Large, Oat" */
+export function describeLine({ quantity, name, optionNames }: TicketLine): string {
+  return [`${quantity}× ${name}`, ...optionNames].join(', ');
+}
+
+export function describeAlert({ allergyAlert }: TicketLine): string {
+  return `Allergy: ${allergyAlert.map(allergenLabel).join(', ')}`;
+}
+
+/** A customer's version of this ends in "ask the cafe". */
+export function describeAllergens({ allergens }: TicketLine): string {
+  const declared = describeWarning({ ...allergens, undeclared: false });
+  return [...declared, ...(allergens.undeclared ? ['Allergens not declared.'] : [])].join(' ');
+}
+
+export function countOrders(count: number): string {
+  return count === 1 ? '1 order' : `${count} orders`;
+}

@@ -1,0 +1,76 @@
+import type { Ticket } from '@cafe/contract/counter';
+import { Refused } from '@cafe/contract/refusals';
+import { statusAfter } from '@cafe/domain/order-status';
+import { useCallback, useRef, useState } from 'react';
+import { api } from '../../state/api';
+import { recordMove, refreshQueue } from './queue-query';
+
+export type Move = 'advance' | 'acknowledge' | 'undo' | 'no-show';
+
+export interface Moves {
+  /** Tickets as they will be once the server agrees. */
+  pending: Ticket[];
+  /** The latest move made on this screen, and the ticket that it led to. */
+  last: { move: Move; ticket: Ticket } | null;
+  failure: string | null;
+  dismissFailure: () => void;
+  make: (move: Move, ticket: Ticket) => void;
+}
+
+/** Shows each tap's result at once, and takes it back with the reason if the server does not agree. */
+export function useMoves(cafeId: string): Moves {
+  const [pending, setPending] = useState<Ticket[]>([]);
+  const [last, setLast] = useState<Moves['last']>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+  const sending = useRef(new Map<string, Promise<unknown>>());
+
+  const make = useCallback(
+    async (move: Move, ticket: Ticket): Promise<void> => {
+      const expected = after(move, ticket);
+      if (!expected) return;
+      setPending((others) => [...others, expected]);
+      setLast({ move, ticket: expected });
+      // A second tap on one order waits for the first, and fails with it.
+      const earlier = sending.current.get(ticket.id) ?? Promise.resolve();
+      const sent = earlier.then(() => send(cafeId, move, ticket));
+      sending.current.set(ticket.id, sent);
+      try {
+        await sent;
+        await recordMove(cafeId, expected);
+      } catch (error) {
+        setFailure(explain(error, ticket));
+        setLast((latest) => (latest?.ticket === expected ? null : latest));
+      }
+      if (sending.current.get(ticket.id) === sent) sending.current.delete(ticket.id);
+      setPending((all) => all.filter((other) => other !== expected));
+      await refreshQueue(cafeId);
+    },
+    [cafeId],
+  );
+  const dismissFailure = useCallback(() => setFailure(null), []);
+  return { pending, last, failure, dismissFailure, make };
+}
+
+function after(move: Move, ticket: Ticket): Ticket | undefined {
+  const status = statusAfter(ticket.status, move === 'undo' ? 'undo' : 'advance');
+  const version = ticket.version + 1;
+  const readyAt = status === 'preparing' ? null : ticket.readyAt;
+  const noShow = move === 'no-show';
+  return status && { ...ticket, status, version, readyAt, noShow, everStarted: true };
+}
+
+function send(cafeId: string, move: Move, { id: orderId, version }: Ticket): Promise<unknown> {
+  const params = { cafeId, orderId };
+  if (move === 'undo' || move === 'no-show') {
+    return api(`POST /api/cafes/:cafeId/orders/:orderId/${move}`, { params, body: { version } });
+  }
+  const body = { version, allergyAcknowledged: move === 'acknowledge' };
+  return api('POST /api/cafes/:cafeId/orders/:orderId/advance', { params, body });
+}
+
+function explain(error: unknown, { number }: Ticket): string {
+  if (!(error instanceof Refused)) return `No answer about ${number}. Check it, then tap again.`;
+  return error.refusal.code === 'order_changed'
+    ? `${number} had just changed, so your tap did nothing.`
+    : `${number} did not move. ${error.message}`;
+}

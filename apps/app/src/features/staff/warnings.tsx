@@ -1,0 +1,83 @@
+import type { Ticket } from '@cafe/contract/counter';
+import type { Moment } from '@cafe/domain/moment';
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Row, Stack } from '../../ui/layout';
+import { Ink, Text } from '../../ui/text';
+import { makeStyles } from '../../ui/theme';
+import { SPACE } from '../../ui/tokens';
+import { setNoticed } from './noticed-cancellations';
+import { describeLine, nameOn } from './ticket-words';
+import { useShiftGuard } from './use-shift-guard';
+
+export function StaleWarning({ asOf }: { asOf: Moment }): ReactElement {
+  return (
+    <Warning
+      icon={WifiOff}
+      title="Not connected: you may be missing orders"
+      message={`This is the queue at ${asOf.time}. Check the Wi-Fi. It reconnects by itself.`}
+    />
+  );
+}
+
+/** One at a time, so that each is read and the queue keeps its room. */
+export function CancelledWarning({ tickets }: { tickets: Ticket[] }): ReactElement | null {
+  const [ticket] = tickets;
+  const settling = useShiftGuard([ticket?.id ?? '']) === 0;
+  const styles = useStyles();
+  if (!ticket) return null;
+  const why = ticket.cancelNote === '' ? '' : ` (${ticket.cancelNote})`;
+  const others = tickets.length > 1 ? ` · ${tickets.length - 1} more` : '';
+  return (
+    <Warning
+      icon={Ban}
+      title={`${ticket.number} ${nameOn(ticket)} was cancelled${why}`}
+      message={`Do not make: ${ticket.lines.map(describeLine).join('; ')}`}
+    >
+      <Button
+        label={`Got it${others}`}
+        variant="neutral"
+        style={settling && styles.settling}
+        onPress={() => setNoticed(ticket.id, true)}
+      />
+    </Warning>
+  );
+}
+
+interface WarningProps {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  children?: ReactNode;
+}
+
+function Warning({ icon, title, message, children }: WarningProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row role="alert" style={styles.warning}>
+      <Ink value="card">
+        <Icon icon={icon} size={28} />
+        <Stack gap="none" grow>
+          <Text variant="heading">{title}</Text>
+          <Text numberOfLines={3}>{message}</Text>
+        </Stack>
+      </Ink>
+      {children}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  warning: {
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.card,
+    backgroundColor: colors.danger,
+  },
+  settling: { pointerEvents: 'none' },
+}));

@@ -1,0 +1,21 @@
+let frame: HTMLIFrameElement | undefined;
+
+/**
+ * Opens the browser's print dialog on a whole HTML document. Its frame stays until the next one,
+ * since some browsers return from `print` while they still need the page.
+ */
+export async function printHtml(html: string): Promise<void> {
+  frame?.remove();
+  const page = document.createElement('iframe');
+  frame = page;
+  page.title = 'Page to print';
+  page.inert = true;
+  page.sandbox.add('allow-same-origin', 'allow-modals');
+  page.style.cssText = 'position:fixed;width:0;height:0;border:0';
+  page.srcdoc = html;
+  await new Promise((resolve) => {
+    page.onload = resolve;
+    document.body.append(page);
+  });
+  page.contentWindow?.print();
+}
