@@ -1,4 +1,5 @@
 import {
+  BookOpen,
   ChartColumn,
   Contact,
   History,
@@ -35,6 +36,10 @@ export const PAGES: Page[] = [
   },
   { path: '/orders', load: () => import('../orders/orders-page'), nav: ['Orders', ReceiptText] },
   { path: '/orders/:orderId', load: () => import('../orders/order-page') },
+  { path: '/menus', load: () => import('../menus/first-menu-page'), nav: ['Menus', BookOpen] },
+  { path: '/menus/:cafeId', load: () => import('../menus/menu-page') },
+  { path: '/menus/:cafeId/import', load: () => import('../menus/transfer/import-page') },
+  { path: '/menus/:cafeId/copy', load: () => import('../menus/transfer/copy-page') },
   {
     path: '/reports',
     load: () => import('../reports/reports-page'),

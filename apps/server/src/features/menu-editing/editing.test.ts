@@ -70,7 +70,9 @@ test('correcting allergens flags the open orders that it touches', async () => {
 
   const allergens = { contains: ['egg'], mayContain: [] };
   expect(await editor.find('items', cake.id)).toMatchObject({ allergens });
-  expect(await order.now()).toMatchObject({ lines: [{ allergens, allergensCorrected: true }] });
+  expect(await order.now()).toMatchObject({ lines: [{ allergens }] });
+  const { tickets } = await (await addStaff(editor.site, editor.cafe)).queue();
+  expect(tickets).toMatchObject([{ lines: [{ allergensCorrected: true }] }]);
 });
 
 test('names are unique where a customer would confuse them', async () => {

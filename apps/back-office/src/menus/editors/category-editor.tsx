@@ -1,0 +1,67 @@
+import type { AdminCategory } from '@cafe/contract/admin/menus';
+import { MAX_MENU_NAME_LENGTH } from '@cafe/domain/menu-limits';
+import { Checkbox, Group, TextInput } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { api } from '../../api/api';
+import { useSaveForm } from '../../ui/use-save-form';
+import { useCafeId } from '../use-menu';
+import { EditorForm } from './editor-drawer';
+
+const NEW_CATEGORY = { name: '', servingHours: null, version: 0 };
+const BREAKFAST = { open: '06:30', close: '11:00' };
+
+interface CategoryEditorProps {
+  category: AdminCategory | undefined;
+  onDone(): void;
+}
+
+export function CategoryEditor({ category, onDone }: CategoryEditorProps): ReactNode {
+  const cafeId = useCafeId();
+  const { name, servingHours, version } = category ?? NEW_CATEGORY;
+  const editor = useSaveForm({
+    values: { name, servingHours, version },
+    save: (body): Promise<unknown> =>
+      category
+        ? api('PUT /api/admin/cafes/:cafeId/menu/categories/:id', {
+            params: { cafeId, id: category.id },
+            body,
+          })
+        : api('POST /api/admin/cafes/:cafeId/menu/categories', { params: { cafeId }, body }),
+    doneMessage: 'Category saved',
+    onSaved: onDone,
+  });
+  const { form } = editor;
+  const hours = form.values.servingHours;
+  return (
+    <EditorForm of={editor} part={category} onDone={onDone}>
+      <TextInput
+        label="Name"
+        maxLength={MAX_MENU_NAME_LENGTH}
+        data-autofocus
+        {...form.getInputProps('name')}
+      />
+      <Checkbox
+        label="Served only at certain hours"
+        description="Its items can be ordered only for a pickup within these hours."
+        checked={hours !== null}
+        onChange={({ currentTarget }) =>
+          form.setFieldValue(
+            'servingHours',
+            currentTarget.checked ? (servingHours ?? BREAKFAST) : null,
+          )
+        }
+      />
+      {hours && (
+        <Group grow align="flex-start">
+          <TextInput type="time" label="From" {...form.getInputProps('servingHours.open')} />
+          <TextInput
+            type="time"
+            label="Until"
+            {...form.getInputProps('servingHours.close')}
+            value={hours.close === '24:00' ? '00:00' : hours.close}
+          />
+        </Group>
+      )}
+    </EditorForm>
+  );
+}

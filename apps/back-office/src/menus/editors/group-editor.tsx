@@ -1,0 +1,156 @@
+import type { AdminGroup, GroupInput } from '@cafe/contract/admin/menus';
+import { MAX_MENU_NAME_LENGTH, MAX_OPTIONS_PER_GROUP } from '@cafe/domain/menu-limits';
+import {
+  Button,
+  Checkbox,
+  Group,
+  Input,
+  NumberInput,
+  Paper,
+  SimpleGrid,
+  Stack,
+  TextInput,
+} from '@mantine/core';
+import { randomId } from '@mantine/hooks';
+import { Plus } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { api } from '../../api/api';
+import { DollarsInput } from '../../ui/dollars-input';
+import { useSaveForm } from '../../ui/use-save-form';
+import { useCafeId } from '../use-menu';
+import { AllergensInput } from './allergens-input';
+import { EditorForm } from './editor-drawer';
+import { ListButtons } from './list-buttons';
+
+type OptionValues = Omit<GroupInput['options'][number], 'priceDeltaCents'> & {
+  key: string;
+  priceDeltaCents: number | null;
+};
+type Values = Omit<GroupInput, 'options'> & { options: OptionValues[]; version: number };
+
+const NEW_OPTION = {
+  id: null,
+  name: '',
+  priceDeltaCents: null,
+  preselected: false,
+  allergens: null,
+};
+const NEW_GROUP: Values = {
+  name: '',
+  minSelect: 1,
+  maxSelect: 1,
+  options: [{ ...NEW_OPTION, key: 'first' }],
+  version: 0,
+};
+
+interface GroupEditorProps {
+  group: AdminGroup | undefined;
+  onDone(): void;
+}
+
+export function GroupEditor({ group, onDone }: GroupEditorProps): ReactNode {
+  const cafeId = useCafeId();
+  const editor = useSaveForm<Values, unknown>({
+    values: group
+      ? { ...group, options: group.options.map((option) => ({ ...option, key: option.id })) }
+      : NEW_GROUP,
+    save(values) {
+      const options = values.options.map((option) => ({
+        ...option,
+        priceDeltaCents: option.priceDeltaCents ?? 0,
+      }));
+      const body = { ...values, options };
+      return group
+        ? api('PUT /api/admin/cafes/:cafeId/menu/option-groups/:id', {
+            params: { cafeId, id: group.id },
+            body,
+          })
+        : api('POST /api/admin/cafes/:cafeId/menu/option-groups', { params: { cafeId }, body });
+    },
+    doneMessage: 'Option group saved',
+    onSaved: onDone,
+  });
+  const { form } = editor;
+  const { options } = form.values;
+  const setOptions = (next: OptionValues[]): void => {
+    form.clearErrors();
+    form.setFieldValue('options', next);
+  };
+  const wholeNumber = { allowDecimal: false, allowNegative: false };
+
+  return (
+    <EditorForm of={editor} part={group} onDone={onDone}>
+      <SimpleGrid cols={{ base: 1, sm: 3 }}>
+        <TextInput
+          label="Name"
+          maxLength={MAX_MENU_NAME_LENGTH}
+          data-autofocus
+          {...form.getInputProps('name')}
+        />
+        <NumberInput
+          label="Choose at least"
+          description="0 makes it optional."
+          {...wholeNumber}
+          {...form.getInputProps('minSelect')}
+        />
+        <NumberInput label="Choose at most" {...wholeNumber} {...form.getInputProps('maxSelect')} />
+      </SimpleGrid>
+      {options.map((option, place) => (
+        <Paper
+          key={option.key}
+          role="group"
+          aria-label={`Option ${place + 1}`}
+          withBorder
+          p="md"
+          radius="lg"
+        >
+          <Stack gap="sm">
+            <Group align="flex-start" gap="sm">
+              <TextInput
+                label="Option"
+                flex="1 1 160px"
+                maxLength={MAX_MENU_NAME_LENGTH}
+                autoFocus={option.id === null && place > 0}
+                {...form.getInputProps(`options.${place}.name`)}
+              />
+              <DollarsInput
+                label="Extra cost"
+                placeholder="0.00"
+                w={112}
+                inputMode="text"
+                {...form.getInputProps(`options.${place}.priceDeltaCents`)}
+              />
+              <Group mt={24} gap="sm">
+                <Checkbox
+                  label="Preselected"
+                  {...form.getInputProps(`options.${place}.preselected`, { type: 'checkbox' })}
+                />
+                <ListButtons
+                  name={option.name || `option ${place + 1}`}
+                  list={options}
+                  place={place}
+                  removable
+                  onChange={setOptions}
+                />
+              </Group>
+            </Group>
+            <AllergensInput
+              value={option.allergens}
+              onChange={(next) => form.setFieldValue(`options.${place}.allergens`, next)}
+            />
+          </Stack>
+        </Paper>
+      ))}
+      {form.errors.options && <Input.Error size="md">{form.errors.options}</Input.Error>}
+      <Button
+        variant="default"
+        w="fit-content"
+        leftSection={<Plus size={18} />}
+        disabled={options.length >= MAX_OPTIONS_PER_GROUP}
+        onClick={() => setOptions([...options, { ...NEW_OPTION, key: randomId() }])}
+      >
+        Add an option
+      </Button>
+    </EditorForm>
+  );
+}

@@ -1,0 +1,200 @@
+import type { AdminItem, AdminMenu, ItemInput } from '@cafe/contract/admin/menus';
+import { HEALTH_RATINGS } from '@cafe/domain/healthy-options';
+import { DIETARY_TAGS } from '@cafe/domain/menu';
+import { MAX_DESCRIPTION_LENGTH, MAX_MENU_NAME_LENGTH } from '@cafe/domain/menu-limits';
+import {
+  Button,
+  Checkbox,
+  Grid,
+  Group,
+  NativeSelect,
+  NumberInput,
+  SimpleGrid,
+  Textarea,
+  TextInput,
+  Title,
+} from '@mantine/core';
+import { useIsMutating } from '@tanstack/react-query';
+import { type ReactNode, useRef } from 'react';
+import { api } from '../../api/api';
+import { DollarsInput } from '../../ui/dollars-input';
+import { type SaveForm, useSaveForm } from '../../ui/use-save-form';
+import { useCafeId } from '../use-menu';
+import { RATINGS } from '../words';
+import { AllergensInput } from './allergens-input';
+import { EditorForm } from './editor-drawer';
+import { ItemGroupsInput } from './item-groups-input';
+import { PHOTO_UPLOAD, PhotoInput } from './photo-input';
+
+type Values = Omit<ItemInput, 'priceCents'> & { priceCents: number | null; version: number };
+
+const NEW_ITEM: Omit<Values, 'categoryId'> = {
+  name: '',
+  description: '',
+  priceCents: null,
+  imageUrl: null,
+  optionGroupIds: [],
+  gstFree: false,
+  rewardEligible: true,
+  allergens: null,
+  dietaryTags: [],
+  kilojoules: null,
+  healthRating: null,
+  version: 0,
+};
+
+interface ItemEditorProps {
+  menu: AdminMenu;
+  item: AdminItem | undefined;
+  /** Where a new item starts. */
+  categoryId: string;
+  onDone(): void;
+  onNext: (() => void) | undefined;
+}
+
+export function ItemEditor({ menu, item, categoryId, onDone, onNext }: ItemEditorProps): ReactNode {
+  const cafeId = useCafeId();
+  const goingOn = useRef(false);
+  const uploading = useIsMutating(PHOTO_UPLOAD) > 0;
+  const editor = useSaveForm<Values, () => void>({
+    values: item ?? { ...NEW_ITEM, categoryId },
+    async save(values) {
+      // Settled now, since the saved item may drop out of a filtered list.
+      const afterwards = (goingOn.current && onNext) || onDone;
+      goingOn.current = false;
+      const kilojoules = values.kilojoules && Math.round(values.kilojoules);
+      // The server refuses an empty price, by its field.
+      const body = { ...values, kilojoules } as Values & ItemInput;
+      await (item
+        ? api('PUT /api/admin/cafes/:cafeId/menu/items/:id', {
+            params: { cafeId, id: item.id },
+            body,
+          })
+        : api('POST /api/admin/cafes/:cafeId/menu/items', { params: { cafeId }, body }));
+      return afterwards;
+    },
+    doneMessage: 'Item saved',
+    onSaved: (afterwards) => afterwards(),
+  });
+  const { form } = editor;
+  const submit = (andGoOn: boolean): void => {
+    goingOn.current = andGoOn;
+    if (!uploading) editor.submit();
+  };
+
+  return (
+    <EditorForm
+      of={{ ...editor, saving: editor.saving || uploading, submit: () => submit(false) }}
+      part={item}
+      onDone={onDone}
+      actions={
+        onNext && (
+          <Button variant="default" disabled={uploading} onClick={() => submit(true)}>
+            {item ? 'Save and next' : 'Save and add another'}
+          </Button>
+        )
+      }
+    >
+      <Grid>
+        <Grid.Col span={{ base: 12, sm: 5.5 }}>
+          <TextInput
+            label="Name"
+            maxLength={MAX_MENU_NAME_LENGTH}
+            autoFocus
+            data-autofocus
+            {...form.getInputProps('name')}
+          />
+        </Grid.Col>
+        <Grid.Col span={{ base: 5, sm: 2.5 }}>
+          <DollarsInput label="Price" {...form.getInputProps('priceCents')} />
+        </Grid.Col>
+        <Grid.Col span={{ base: 7, sm: 4 }}>
+          <NativeSelect
+            label="Category"
+            data={menu.categories.map(({ id, name }) => ({ value: id, label: name }))}
+            {...form.getInputProps('categoryId')}
+          />
+        </Grid.Col>
+      </Grid>
+      <Textarea
+        label="Description"
+        autosize
+        minRows={1}
+        maxLength={MAX_DESCRIPTION_LENGTH}
+        {...form.getInputProps('description')}
+      />
+      <PhotoInput
+        value={form.values.imageUrl}
+        onChange={(url) => form.setFieldValue('imageUrl', url)}
+      />
+      <Title order={3}>Allergens and diet</Title>
+      <DietFields form={form} />
+      <Title order={3}>Options</Title>
+      <ItemGroupsInput
+        groups={menu.optionGroups}
+        value={form.values.optionGroupIds}
+        error={form.errors.optionGroupIds}
+        onChange={(ids) => form.setFieldValue('optionGroupIds', ids)}
+      />
+      <Title order={3}>Tax and rewards</Title>
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
+        <Checkbox
+          label="GST-free"
+          description="Otherwise the price includes GST."
+          {...form.getInputProps('gstFree', { type: 'checkbox' })}
+        />
+        <Checkbox
+          label="Reward eligible"
+          description="It can be a customer's free item."
+          {...form.getInputProps('rewardEligible', { type: 'checkbox' })}
+        />
+      </SimpleGrid>
+    </EditorForm>
+  );
+}
+
+function DietFields({ form }: Pick<SaveForm<Values>, 'form'>): ReactNode {
+  const { allergens, kilojoules, healthRating } = form.values;
+  return (
+    <>
+      <AllergensInput
+        value={allergens}
+        onChange={(next) => form.setFieldValue('allergens', next)}
+      />
+      <Checkbox.Group label="Dietary tags" size="md" {...form.getInputProps('dietaryTags')}>
+        <Group mt={6}>
+          {DIETARY_TAGS.map((tag) => (
+            <Checkbox key={tag} value={tag} label={tag} />
+          ))}
+        </Group>
+      </Checkbox.Group>
+      <SimpleGrid cols={{ base: 1, xs: 2 }}>
+        <NumberInput
+          label="Kilojoules"
+          allowNegative={false}
+          thousandSeparator=","
+          allowedDecimalSeparators={['.']}
+          value={kilojoules ?? ''}
+          error={form.errors.kilojoules}
+          onChange={(typed) =>
+            form.setFieldValue('kilojoules', typed === '' ? null : Number(typed))
+          }
+        />
+        <NativeSelect
+          label="Healthy Options WA colour"
+          data={[
+            { value: '', label: 'None' },
+            ...HEALTH_RATINGS.map((value) => ({ value, label: RATINGS[value].label })),
+          ]}
+          value={healthRating ?? ''}
+          onChange={({ currentTarget }) =>
+            form.setFieldValue(
+              'healthRating',
+              HEALTH_RATINGS.find((rating) => rating === currentTarget.value) ?? null,
+            )
+          }
+        />
+      </SimpleGrid>
+    </>
+  );
+}

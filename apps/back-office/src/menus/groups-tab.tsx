@@ -1,0 +1,78 @@
+import type { AdminGroup, AdminMenu } from '@cafe/contract/admin/menus';
+import { withoutArchived } from '@cafe/domain/menu-archive';
+import { formatMoney } from '@cafe/domain/money';
+import { Badge, Button, Group, Stack, Text } from '@mantine/core';
+import { Plus } from 'lucide-react';
+import { type ReactNode, useState } from 'react';
+import { Section } from '../ui/page';
+import { AllergenNote } from './allergen-note';
+import { EditorDrawer } from './editors/editor-drawer';
+import { GroupEditor } from './editors/group-editor';
+import { SoldOutSwitch } from './sold-out-switch';
+import { count, describeChoice } from './words';
+
+const NAMES_SHOWN = 3;
+
+export function GroupsTab({ whole }: { whole: AdminMenu }): ReactNode {
+  const menu = withoutArchived(whole);
+  const [editing, setEditing] = useState<{ id?: string } | null>(null);
+  const group = whole.optionGroups.find(({ id }) => id === editing?.id);
+  const close = (): void => setEditing(null);
+  return (
+    <Stack>
+      <Group justify="space-between">
+        <Text c="dimmed">A group, such as Size or Milk, is shared by every item that uses it.</Text>
+        <Button leftSection={<Plus size={18} />} onClick={() => setEditing({})}>
+          Add option group
+        </Button>
+      </Group>
+      {menu.optionGroups.map((one) => (
+        <Section
+          key={one.id}
+          title={one.name}
+          description={`${describeChoice(one)} · ${describeUse(menu, one)}`}
+          actions={
+            <Button
+              variant="default"
+              size="sm"
+              aria-label={`Edit ${one.name}`}
+              onClick={() => setEditing({ id: one.id })}
+            >
+              Edit
+            </Button>
+          }
+        >
+          <ul className="menu-rows">
+            {one.options.map((option) => (
+              <li key={option.id} className="menu-row">
+                <Stack gap={0} flex="1 1 160px" miw={0}>
+                  <Text fw={600}>{option.name}</Text>
+                  <AllergenNote of={option.allergens} />
+                </Stack>
+                {option.preselected && <Badge>Preselected</Badge>}
+                <Text w={72} ta="right">
+                  {option.priceDeltaCents > 0 && '+'}
+                  {formatMoney(option.priceDeltaCents)}
+                </Text>
+                <SoldOutSwitch of={option} />
+              </li>
+            ))}
+          </ul>
+        </Section>
+      ))}
+      <EditorDrawer
+        title={editing && (group ? `Edit ${group.name}` : 'Add an option group')}
+        onClose={close}
+      >
+        <GroupEditor group={group} onDone={close} />
+      </EditorDrawer>
+    </Stack>
+  );
+}
+
+function describeUse({ items }: AdminMenu, { id }: AdminGroup): string {
+  const names = items.filter((item) => item.optionGroupIds.includes(id)).map(({ name }) => name);
+  if (names.length === 0) return 'On no items yet';
+  const more = names.length - NAMES_SHOWN;
+  return `On ${names.slice(0, NAMES_SHOWN).join(', ')}${more > 0 ? ` and ${count(more, 'other item')}` : ''}`;
+}

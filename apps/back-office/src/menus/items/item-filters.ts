@@ -1,0 +1,27 @@
+import type { AdminItem, AdminMenu } from '@cafe/contract/admin/menus';
+
+export const FILTERS = {
+  'All items': () => true,
+  'Allergens not declared': (item) => item.allergens === null,
+  'No photo': (item) => item.imageUrl === null,
+  'No Healthy Options colour': (item) => item.healthRating === null,
+  'Sold out': (item) => item.soldOut,
+} satisfies Record<string, (item: AdminItem) => boolean>;
+export type Filter = keyof typeof FILTERS;
+
+/** Those that pass the filter, and whose name or category holds every word typed. */
+export function findItems(menu: AdminMenu, filter: Filter, search: string): AdminItem[] {
+  const categories = new Map(menu.categories.map(({ id, name }) => [id, name]));
+  const words = plain(search).split(/\s+/);
+  return menu.items.filter((item) => {
+    const text = plain(`${item.name} ${categories.get(item.categoryId)}`);
+    return FILTERS[filter](item) && words.every((word) => text.includes(word));
+  });
+}
+
+function plain(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\p{Mark}'’]/gu, '')
+    .toLowerCase();
+}
