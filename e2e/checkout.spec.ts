@@ -194,7 +194,7 @@ test('a slot that has passed asks for another, and keeps the cart', async ({ pag
   await checkOut(page);
   await enterGuest(page);
   await button(page, 'Change pickup time').click();
-  await radio(page, '2:15 pm').click();
+  await radio(page, '2:15 pm today').click();
   await button(page, 'Use this time').click();
   await enterCard(page);
   await site.pass(14 * MINUTE);
@@ -202,7 +202,7 @@ test('a slot that has passed asks for another, and keeps the cart', async ({ pag
   await expect(words(page, '2:15 pm is no longer available')).toBeVisible();
 
   await button(page, /^Choose$/).click();
-  await radio(page, '2:30 pm').click();
+  await radio(page, '2:30 pm today').click();
   await button(page, 'Use this time').click();
   await button(page, 'Place order $5.00').click();
   await orderReceived(page);

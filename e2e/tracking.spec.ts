@@ -75,7 +75,7 @@ test('check 12: staff cancel, and the customer sees Cancelled and the refund', a
   await staff.context().close();
 });
 
-test('a change alerts once, whether a push or the page brings it', async ({
+test('a change alerts once however it comes, and a tap opens its order', async ({
   page,
   context,
   site,
@@ -106,7 +106,15 @@ test('a change alerts once, whether a push or the page brings it', async ({
   await push({ id: 'next', orderId, title: 'Order 0001: Ready', body: 'Atrium Espresso' });
   await expect
     .poll(() => notifications(page))
-    .toContainEqual(expect.objectContaining({ title: 'Order 0001: Ready', silent: null }));
+    .toContainEqual(expect.objectContaining({ title: 'Order 0001: Ready', silent: false }));
+
+  await page.getByRole('tab', { name: 'Wallet' }).click();
+  await expect(page).toHaveURL('/wallet');
+  const tapNotification = `registration.getNotifications().then(([notification]) => {
+    dispatchEvent(new NotificationEvent('notificationclick', { notification }));
+  })`;
+  await context.serviceWorkers()[0]?.evaluate(tapNotification);
+  await expect(page).toHaveURL(`/orders/${orderId}`);
 });
 
 test('the last known status survives an offline reload, with its time', async ({

@@ -1,6 +1,7 @@
 import type { Order } from '@cafe/contract/orders';
 import { DAY } from '@cafe/domain/duration';
 import { isFinished } from '@cafe/domain/order-status';
+import { Platform } from 'react-native';
 import { createDeviceStore } from './device-store';
 import { queryClient } from './query-cache';
 
@@ -29,6 +30,13 @@ export async function keepGuestOrder(id: string, token: string): Promise<void> {
   }));
 }
 
+/** Blank when there are none, or they are due to be forgotten. */
+export function guestDetails(): GuestDetails {
+  const { details } = useGuest.getState();
+  if (!details || isOld(details.savedAt)) return { name: '', phone: '' };
+  return { name: details.name, phone: details.phone };
+}
+
 export function keepGuestDetails(details: GuestDetails): void {
   useGuest.setState({ details: { ...details, savedAt: Date.now() } });
 }
@@ -46,12 +54,15 @@ export function noteProgress(order: Order): void {
   });
 }
 
-/** Drops details and finished orders that are a day old, for computers that a ward shares. */
 export function forgetOldVisits(): void {
   const { orders, details } = useGuest.getState();
-  const isOld = (time: number | null): boolean => time !== null && Date.now() - time >= DAY;
   if (details && isOld(details.savedAt)) useGuest.setState({ details: null });
   const old = orders.filter(({ finishedAt }) => isOld(finishedAt));
   if (old.length > 0) useGuest.setState({ orders: orders.filter((each) => !old.includes(each)) });
   for (const { id } of old) queryClient.removeQueries({ queryKey: ['order', id] });
+}
+
+/** The website may be open on a ward's computer. A phone is one person's, and forgets nothing. */
+function isOld(time: number | null): boolean {
+  return Platform.OS === 'web' && time !== null && Date.now() - time >= DAY;
 }

@@ -9,7 +9,7 @@ import { refreshAccountQuery } from '../../state/account-query';
 import { refreshCafes } from '../../state/cafes';
 import type { Cart } from '../../state/cart';
 import { useCartStore } from '../../state/cart-store';
-import { type GuestDetails, keepGuestDetails, useGuest } from '../../state/guest';
+import { type GuestDetails, guestDetails, keepGuestDetails } from '../../state/guest';
 import { fetchMenu } from '../../state/menu';
 import { useUser } from '../../state/session';
 import { refreshWallet } from '../../state/wallet';
@@ -32,8 +32,7 @@ export interface Checkout {
 export function useCheckout(cafe: Cafe, cart: Cart, site: Site): Checkout {
   const bill = useBill(cart, site);
   const cardForm = useCardForm();
-  const { name = '', phone = '' } = useGuest.getState().details ?? {};
-  const detailsForm = useForm<GuestDetails>({ defaultValues: { name, phone } });
+  const detailsForm = useForm<GuestDetails>({ defaultValues: guestDetails() });
   const guestForm = useUser() ? null : detailsForm;
 
   const focused = useIsFocused();
