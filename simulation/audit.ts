@@ -1,5 +1,6 @@
 import { auditBooks } from '@cafe/server/test/audit-books';
 import { sql } from 'kysely';
+import { auditReports } from './audit-reports';
 import type { Scene } from './set-the-scene';
 
 /** Each tells whether a run went down one of the ways of recovering. */
@@ -15,13 +16,15 @@ const PATHS: Record<string, string> = {
   'charge sent again': `payments where charges_sent > 1 and status = 'succeeded'`,
   'charge written off after hours of asking': `payments where status = 'failed' and settled_at >= last_sent_at + interval '2 hours'`,
   'split order refunded': `orders where status = 'cancelled' and paid_at is not null and credit_cents between 1 and total_cents - 1`,
+  'line refunded': `refunds where reason = 'line'`,
+  'refunded after collection': `refunds where reason = 'goodwill'`,
+  'refund paid out by hand': `refunds where status = 'paid_out'`,
   'refund retried': `refunds where status = 'succeeded' and attempts > 0`,
   'refund left for a person': `refunds where status in ('needs_payout', 'paid_out')`,
   'auto top-up retried': `payments where purpose = 'auto_topup' and charges_sent = 2`,
   'auto top-up switched off': `payments where purpose = 'auto_topup' and status = 'failed'`,
   'late top-up credited': `payments where purpose <> 'order' and status = 'succeeded' and settled_at > created_at + interval '15 minutes'`,
   'reward revoked with its stamp': `rewards where state = 'revoked'`,
-  'stamps below zero': 'users where stamps < 0',
   'balance paid out': `refunds where reason = 'balance'`,
 };
 
@@ -54,7 +57,8 @@ export async function audit({ world, statement }: Scene): Promise<string[]> {
   for (const [at, path] of Object.keys(PATHS).entries())
     world.count(`recovery: ${path}`, rows[0]?.counts[at]);
 
-  const faults = await auditBooks(db, await statement());
+  const moved = await statement();
+  const faults = [...(await auditBooks(db, moved)), ...(await auditReports(world.services, moved))];
   const orders = await db
     .selectFrom('orders')
     .select(['idempotencyKey', 'totalCents', 'paidAt'])

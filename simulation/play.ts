@@ -2,6 +2,7 @@ import { NoAnswer } from '@cafe/contract/client';
 import { later, MINUTE, SECOND } from '@cafe/domain/duration';
 import { JOBS } from '@cafe/server/jobs';
 import { ACTIONS } from './actions/actions';
+import { payOutByHand } from './actions/back-office';
 import { becomeRegular } from './actions/wallet';
 import { bootServer } from './server';
 import type { World } from './world';
@@ -63,6 +64,9 @@ export async function play(world: World): Promise<unknown[]> {
       world.server = bootServer(world.services, network);
     }
   }
+  await finishSteps();
+
+  start(payOutByHand(world));
   await finishSteps();
 
   network.healthy = true;

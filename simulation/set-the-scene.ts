@@ -1,6 +1,8 @@
 import type { Role } from '@cafe/domain/account';
 import { later, MINUTE } from '@cafe/domain/duration';
+import { MINUTES_A_DAY } from '@cafe/domain/hours';
 import { indexMenu } from '@cafe/domain/menu';
+import { wallClock } from '@cafe/domain/site-time';
 import { createServices } from '@cafe/server/create-services';
 import { createPracticeGateways } from '@cafe/server/demo/practice-gateways';
 import { insertAccount } from '@cafe/server/features/identity/accounts';
@@ -91,7 +93,9 @@ async function insertCast(
   dice: Dice,
 ): Promise<Pick<World, 'cafeId' | 'customers' | 'barista' | 'administrator'>> {
   const [cafeId, categoryId] = [tx.ids.next('caf'), tx.ids.next('cat')];
-  const close = dice.pick(['24:00', '24:00', '23:45']);
+  // Half the cafes close for the night within minutes, which strands slow payments.
+  const closesAt = wallClock(tx.site.timeZone, tx.now).minuteOfDay + dice.between(12, 25);
+  const close = dice.chance(0.5) && closesAt < MINUTES_A_DAY ? `23:${closesAt % 60}` : '24:00';
   const hours = json([1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, open: '00:00', close })));
   await tx.db
     .insertInto('cafes')

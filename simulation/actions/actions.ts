@@ -1,6 +1,7 @@
 import type { Account } from '@cafe/server/platform/http/handlers';
 import type { World } from '../world';
-import { cancelAsStaff, makeOrder } from './counter';
+import { payOutByHand, refundAfterCollection } from './back-office';
+import { cancelAsStaff, makeOrder, refundLine, undo } from './counter';
 import { cancelAsCustomer, order } from './ordering';
 import { deleteAccount, removeCard, switchOnAutoTopUp, topUp } from './wallet';
 
@@ -23,4 +24,8 @@ export const ACTIONS: readonly [weight: number, act: Act][] = [
   [2, bySomeCustomer(deleteAccount)],
   [10, makeOrder],
   [3, cancelAsStaff],
+  [3, refundLine],
+  [1, undo],
+  [3, refundAfterCollection],
+  [1, payOutByHand],
 ];

@@ -37,3 +37,18 @@ export async function cancelAsStaff(world: World): Promise<void> {
     body: { ...seen.body, reason: 'Out of milk' },
   });
 }
+
+export async function refundLine(world: World): Promise<void> {
+  const seen = await lookAtQueue(world);
+  const line = world.dice.pick(seen?.ticket.lines ?? []);
+  if (!seen || !line) return;
+  await ask(world, world.barista, 'POST /api/cafes/:cafeId/orders/:orderId/lines/:lineId/refund', {
+    params: { ...seen.params, lineId: line.id },
+    body: { ...seen.body, reason: 'Dropped it' },
+  });
+}
+
+export async function undo(world: World): Promise<void> {
+  const seen = await lookAtQueue(world);
+  if (seen) await ask(world, world.barista, 'POST /api/cafes/:cafeId/orders/:orderId/undo', seen);
+}

@@ -1,0 +1,33 @@
+import { ask, type World } from '../world';
+
+export async function refundAfterCollection(world: World): Promise<void> {
+  const { dice, administrator } = world;
+  const found = await ask(world, administrator, 'GET /api/admin/orders', {
+    query: { status: 'collected' },
+  });
+  const order = dice.pick(found?.orders ?? []);
+  const params = { orderId: order?.id ?? '' };
+  const record =
+    order && (await ask(world, administrator, 'GET /api/admin/orders/:orderId', { params }));
+  if (!record) return;
+  const amountCents = Math.max(
+    1,
+    dice.pick([order.totalCents, dice.between(1, order.totalCents + 100)]),
+  );
+  await ask(world, administrator, 'POST /api/admin/orders/:orderId/refund', {
+    params,
+    body: { version: record.version, amountCents, reason: 'It was cold' },
+  });
+}
+
+export async function payOutByHand(world: World): Promise<void> {
+  const attention = await ask(world, world.administrator, 'GET /api/admin/attention');
+  const owed = attention?.matters.find(
+    ({ kind }) => kind === 'refund_payout' || kind === 'balance_payout',
+  );
+  if (!owed) return;
+  await ask(world, world.administrator, 'POST /api/admin/refunds/:refundId/paid-out', {
+    params: { refundId: owed.id },
+    body: { reference: 'Bank transfer' },
+  });
+}
