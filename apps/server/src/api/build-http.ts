@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { endpoints } from '@cafe/contract/endpoints';
+import { MINUTE } from '@cafe/domain/duration';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import { closeWhenQuiet } from '../platform/http/close-when-quiet';
 import { sendError } from '../platform/http/errors';
 import { endEventStreams } from '../platform/http/event-stream';
 import { registerOpenApi } from '../platform/http/openapi';
@@ -14,9 +17,13 @@ import { handlers } from './handlers';
 export interface HttpOptions {
   publicUrl: string | null;
   websites: readonly Website[];
+  /** Only these may say, in `X-Forwarded-For`, where a request came from. */
+  trustedProxies?: string[];
 }
 
 const MAX_BODY_BYTES = 256 * 1024;
+/** Time enough to send a photo over poor Wi-Fi. */
+const RECEIVE_TIMEOUT = MINUTE;
 /** Below this, compressing costs the server more than it saves a slow connection. */
 const COMPRESS_ABOVE_BYTES = 4096;
 
@@ -29,10 +36,14 @@ export async function buildHttp(
     loggerInstance: services.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: RECEIVE_TIMEOUT,
+    trustProxy: options.trustedProxies ?? false,
+    genReqId: () => randomUUID(),
     frameworkErrors: sendError,
   });
   http.setErrorHandler(sendError);
   http.addHook('preClose', async () => endEventStreams(services.live));
+  closeWhenQuiet(http);
   await http.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,

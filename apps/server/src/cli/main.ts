@@ -1,10 +1,11 @@
 import { Refused } from '@cafe/contract/refusals';
 import { Command, Option } from 'commander';
+import manifest from '../../../../package.json' with { type: 'json' };
 import { StartupError } from '../platform/startup-error';
 
-const program = new Command('hospital-cafe').description(
-  'Order-ahead and pickup for the cafes of one hospital',
-);
+const program = new Command(manifest.name)
+  .description(manifest.description)
+  .version(manifest.version);
 
 program
   .command('demo')
@@ -26,6 +27,16 @@ admin
   .description('let an administrator who has lost their authenticator set up another')
   .requiredOption('--email <address>', 'the email that they sign in with')
   .action(async (options) => (await import('./admin')).runResetSecondFactor(options));
+
+program
+  .command('serve')
+  .description('run a live site, with settings from the environment')
+  .action(async () => (await import('./serve')).runServe());
+
+program
+  .command('vapid-keys')
+  .description('make the key pair that browser notifications need')
+  .action(async () => (await import('./vapid-keys')).printVapidKeys());
 
 program
   .command('menu')

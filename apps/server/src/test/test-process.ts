@@ -16,9 +16,14 @@ export function temporaryFolder(): string {
 }
 
 /** `hospital-cafe` as a real process, which sees only the settings given. */
-export function runCommand(args: string[], settings: NodeJS.ProcessEnv = {}) {
+export function runCommand(
+  args: string[],
+  settings: NodeJS.ProcessEnv = {},
+  ...preloads: string[]
+) {
   const env = { PATH: process.env.PATH, ...settings };
-  return follow(spawn(process.execPath, ['--import=tsx', MAIN, ...args], { env }));
+  const imports = ['tsx', ...preloads].map((module) => `--import=${module}`);
+  return follow(spawn(process.execPath, [...imports, MAIN, ...args], { env }));
 }
 
 /** Collects what a process prints, and ends it when the test does. */

@@ -2,12 +2,15 @@ import { type Migration, Migrator, sql } from 'kysely';
 import { StartupError } from '../startup-error';
 import type { Db } from './schema';
 
+/** Building an index on years of orders can take longer than any request may. */
+const NO_TIME_LIMIT = 'set local statement_timeout = 0;';
+
 /** Kysely holds an advisory lock throughout, so servers that start together take turns. */
 export async function migrate(db: Db, scripts: Record<string, string>): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(scripts).map(([name, script]): [string, Migration] => [
       name,
-      { up: async (tx) => void (await sql.raw(script).execute(tx)) },
+      { up: async (tx) => void (await sql.raw(`${NO_TIME_LIMIT} ${script}`).execute(tx)) },
     ]),
   );
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });

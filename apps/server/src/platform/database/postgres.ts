@@ -7,6 +7,9 @@ import { type Bus, createDb, type Database, PARSERS } from './database';
 
 const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_AFTER_MS = 10_000;
+/** Neither a runaway statement nor a frozen server may hold its locks for longer. */
+const STALL_LIMIT_MS = 60_000;
 const RELISTEN_DELAY_MS = 500;
 const MAX_PREPARED_STATEMENTS = 400;
 const MAX_PREPARED_LENGTH = 6000;
@@ -34,9 +37,16 @@ export function openPostgres(connectionString: string, log: Log): Database {
     types,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_AFTER_MS,
   };
-  // The compiler takes longer to start than any of our statements takes to run.
-  const pool = new pg.Pool({ ...config, max: POOL_SIZE, options: '-c jit=off' });
+  const pool = new pg.Pool({
+    ...config,
+    max: POOL_SIZE,
+    statement_timeout: STALL_LIMIT_MS,
+    idle_in_transaction_session_timeout: STALL_LIMIT_MS,
+    // The compiler takes longer to start than any of our statements takes to run.
+    options: '-c jit=off',
+  });
   // Without listeners, a database restart would end this process. The failed query reports it too.
   pool.on('error', () => {});
   pool.on('connect', (client) =>

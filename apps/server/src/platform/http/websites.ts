@@ -21,6 +21,7 @@ export async function registerWebsites(
       prefix,
       decorateReply: position === 0,
       preCompressed: true,
+      dotfiles: 'ignore',
       cacheControl: false,
       setHeaders(response, file): void {
         const forever = NAMED_BY_CONTENT.test(path.relative(folder, file));

@@ -1,0 +1,61 @@
+import type { FastifyInstance } from 'fastify';
+import { buildHttp } from '../api/build-http';
+import { createServices } from '../create-services';
+import { systemClock as clock } from '../platform/clock';
+import { connectPostgres } from '../platform/database/postgres';
+import { randomIds as ids } from '../platform/ids';
+import { createLog } from '../platform/log';
+import { StartupError } from '../platform/startup-error';
+import { registerReadiness } from '../serve/readiness';
+import { createRealGateways } from '../serve/real-gateways';
+import { logRequests } from '../serve/request-log';
+import { readSettings } from '../serve/settings';
+import { limitEventStreams } from '../serve/stream-limit';
+import { BUILT_WEBSITES } from './built-websites';
+import { runUntilStopped } from './run-until-stopped';
+
+export async function runServe(): Promise<void> {
+  const settings = readSettings(process.env);
+  const log = createLog(settings.LOG_LEVEL);
+  const gateways = createRealGateways(settings, clock, log);
+  const database = await connectPostgres(settings.DATABASE_URL, log);
+  const services = await createServices({ database, mode: 'live', gateways, clock, ids, log });
+
+  const http = await buildHttp(services, {
+    publicUrl: settings.PUBLIC_URL,
+    websites: BUILT_WEBSITES,
+    trustedProxies: settings.TRUSTED_PROXIES,
+  });
+  logRequests(http);
+  registerReadiness(http, services.db);
+  const openStreams = limitEventStreams(http, settings.MAX_EVENT_STREAMS);
+
+  const servers = [http];
+  if (settings.METRICS_PORT !== undefined) {
+    const { createMetricsServer } = await import('../serve/metrics');
+    const metrics = createMetricsServer(http, services.db, openStreams);
+    const address = await listen(
+      metrics,
+      'METRICS_PORT',
+      settings.METRICS_HOST,
+      settings.METRICS_PORT,
+    );
+    log.info(`Metrics are at ${address}/metrics`);
+    servers.push(metrics);
+  }
+  await listen(http, 'PORT', settings.HOST, settings.PORT);
+  runUntilStopped(services, database, servers);
+  log.info({ payPal: settings.PAYPAL_URL, cards: settings.CARD_PAYMENTS }, 'Ready');
+}
+
+function listen(
+  server: FastifyInstance,
+  setting: string,
+  host: string,
+  port: number,
+): Promise<string> {
+  return server.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    if (error.syscall !== 'listen') throw error;
+    throw new StartupError(`Cannot use ${setting}: ${error.message}.`);
+  });
+}

@@ -1,0 +1,51 @@
+import { SECOND } from '@cafe/domain/duration';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { collectDefaultMetrics, Gauge, Histogram, register } from 'prom-client';
+import type { Db } from '../platform/database/schema';
+import { routeOf } from './request-log';
+
+/** Measures `http`, and returns a server of its own for Prometheus, so that no proxy can expose it by mistake. */
+export function createMetricsServer(
+  http: FastifyInstance,
+  db: Db,
+  openStreams: () => number,
+): FastifyInstance {
+  collectDefaultMetrics();
+  const requests = new Histogram({
+    name: 'http_request_duration_seconds',
+    help: 'Time taken to answer',
+    labelNames: ['method', 'route', 'status'],
+  });
+  const streams = new Gauge({ name: 'cafe_event_streams', help: 'Open live connections' });
+  const pending = new Gauge({
+    name: 'cafe_oldest_pending_timestamp_seconds',
+    help: 'When the oldest unfinished payment or refund began. Absent when there is none',
+    labelNames: ['kind'],
+  });
+
+  http.addHook('onResponse', async (request, { statusCode: status, elapsedTime }) =>
+    requests.observe(
+      { method: request.method, route: routeOf(request), status },
+      elapsedTime / SECOND,
+    ),
+  );
+
+  async function measurePending(kind: 'payments' | 'refunds'): Promise<void> {
+    const oldest = await db
+      .selectFrom(kind)
+      .select('createdAt')
+      .where('status', '=', 'pending')
+      .orderBy('createdAt')
+      .limit(1)
+      .executeTakeFirst();
+    if (oldest) pending.set({ kind }, oldest.createdAt.getTime() / SECOND);
+  }
+
+  return Fastify({ forceCloseConnections: true }).get('/metrics', async (_request, reply) => {
+    streams.set(openStreams());
+    pending.reset();
+    // The rest matters most while the database is away.
+    await Promise.allSettled([measurePending('payments'), measurePending('refunds')]);
+    return reply.type(register.contentType).send(await register.metrics());
+  });
+}

@@ -1,0 +1,65 @@
+import { expect, test } from 'vitest';
+import { generateVAPIDKeys } from 'web-push';
+import { readSettings } from './settings';
+import { REQUIRED_SETTINGS } from './test/required-settings';
+
+function complaint(env: NodeJS.ProcessEnv) {
+  try {
+    readSettings(env);
+  } catch (error) {
+    return (error as Error).message;
+  }
+  throw new Error('The settings were accepted');
+}
+
+test('names every missing setting at once', () => {
+  const named = complaint({ PAYPAL_SECRET: ' ' }).match(/\w+(?= is missing)/g);
+  expect(named).toEqual(Object.keys(REQUIRED_SETTINGS));
+});
+
+test('by default takes no cards, stays on this machine and publishes no metrics', () => {
+  expect(readSettings(REQUIRED_SETTINGS)).toMatchObject({
+    CARD_PAYMENTS: false,
+    HOST: '127.0.0.1',
+    PORT: 3000,
+    TRUSTED_PROXIES: ['loopback'],
+    METRICS_PORT: undefined,
+  });
+});
+
+test.each([
+  ['PAYPAL_URL', 'Live', 'https://api-m.paypal.com'],
+  ['PAYPAL_URL', 'sandbox', 'https://api-m.sandbox.paypal.com'],
+  ['PUBLIC_URL', ' https://Cafes.example/ ', 'https://cafes.example'],
+  ['CARD_PAYMENTS', 'on', true],
+  ['CARD_PAYMENTS', 'false', false],
+  ['TRUSTED_PROXIES', '192.0.2.0/24, ::1', ['192.0.2.0/24', '::1']],
+  ['TRUSTED_PROXIES', 'none', []],
+])('reads %s=%s', (name, text, value) => {
+  expect(readSettings({ ...REQUIRED_SETTINGS, [name]: text })).toHaveProperty(name, value);
+});
+
+test.each([
+  ['DATABASE_URL', 'mysql://cafe:hunter2@db/cafe'],
+  ['PUBLIC_URL', 'http://cafes.example'],
+  ['PUBLIC_URL', 'https://hospital.example/cafes'],
+  ['PAYPAL_URL', 'http://paypal.example'],
+  ['PAYPAL_URL', 'local'],
+  ['CARD_PAYMENTS', 'maybe'],
+  ['SMTP_URL', 'mail.example:587'],
+  ['MAIL_FROM', 'The Cafes'],
+  ['VAPID_PRIVATE_KEY', 'short'],
+  ['PORT', '70000'],
+  ['TRUSTED_PROXIES', 'true'],
+  ['TRUSTED_PROXIES', '0.0.0.0/0'],
+  ['LOG_LEVEL', 'loud'],
+])('refuses %s=%s, without repeating it', (name, text) => {
+  const [, ...lines] = complaint({ ...REQUIRED_SETTINGS, [name]: text }).split('\n');
+  expect(lines).toEqual([expect.stringContaining(`${name} is not usable. It must be`)]);
+  expect(lines[0]).not.toContain(text);
+});
+
+test('refuses keys from two different pairs', () => {
+  const VAPID_PUBLIC_KEY = generateVAPIDKeys().publicKey;
+  expect(complaint({ ...REQUIRED_SETTINGS, VAPID_PUBLIC_KEY })).toContain('are not a pair');
+});

@@ -1,0 +1,110 @@
+import { z } from 'zod';
+import { createVapidSigner } from '../gateways/push/vapid';
+import { systemClock } from '../platform/clock';
+import { StartupError } from '../platform/startup-error';
+
+const PAYPAL_ADDRESSES = new Map([
+  ['live', 'https://api-m.paypal.com'],
+  ['sandbox', 'https://api-m.sandbox.paypal.com'],
+]);
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+
+/** An origin with no path. Plain HTTP would expose secrets anywhere but on this machine. */
+function isSafeOrigin(text: string): boolean {
+  if (!URL.canParse(text)) return false;
+  const { protocol, hostname, href, origin } = new URL(text);
+  const safe = protocol === 'https:' || (protocol === 'http:' && LOOPBACK_HOSTS.includes(hostname));
+  return safe && href === `${origin}/`;
+}
+
+const originOf = (text: string): string => new URL(text).origin;
+
+/** The address in "Name <address>", or the whole text if there is no name. */
+export const mailboxOf = (from: string): string => /<(.*)>$/.exec(from)?.[1] ?? from;
+
+const wholeNumber = (most: number): z.ZodType<number> =>
+  z.string().regex(/^\d+$/).transform(Number).pipe(z.int().max(most));
+
+const ipAddress = z.union([z.ipv4(), z.ipv6()]);
+const host = z.union([ipAddress, z.literal('localhost')]);
+const proxy = z.union([ipAddress, z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
+
+/** Each description completes the sentence "It must be …". */
+const schema = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//)
+    .describe('like postgres://user:password@host/database'),
+  PUBLIC_URL: z
+    .string()
+    .refine(isSafeOrigin)
+    .transform(originOf)
+    .describe("the site's HTTPS address, with no path, like https://cafes.hospital.example"),
+  PAYPAL_URL: z
+    .string()
+    .transform((text) => PAYPAL_ADDRESSES.get(text.toLowerCase()) ?? text)
+    .refine(isSafeOrigin)
+    .transform(originOf)
+    .describe("live, sandbox or the HTTPS address of PayPal's API"),
+  PAYPAL_CLIENT_ID: z.string().describe("your PayPal app's client ID"),
+  PAYPAL_SECRET: z.string().describe("your PayPal app's secret"),
+  CARD_PAYMENTS: z.stringbool().default(false).describe('on or off'),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, hostname: /./ })
+    .describe('like smtp://user:password@host:587, with the password percent-encoded'),
+  MAIL_FROM: z
+    .string()
+    .refine((from) => z.email().safeParse(mailboxOf(from)).success)
+    .describe('like Hospital Cafes <cafes@hospital.example>'),
+  VAPID_PUBLIC_KEY: z.base64url().length(87).describe('from `hospital-cafe vapid-keys`'),
+  VAPID_PRIVATE_KEY: z.base64url().length(43).describe('from `hospital-cafe vapid-keys`'),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
+  HOST: host.default('127.0.0.1').describe('an IP address of this machine, or 0.0.0.0 for all'),
+  PORT: wholeNumber(65535).default(3000).describe('a number up to 65535'),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => (list === 'none' ? [] : list.split(/[\s,]+/)))
+    .pipe(z.array(proxy.refine((range) => !range.endsWith('/0'))))
+    .default(['loopback'])
+    .describe('none, loopback, or IP addresses and ranges separated by commas'),
+  METRICS_HOST: host.default('127.0.0.1').describe('a private IP address of this machine'),
+  METRICS_PORT: wholeNumber(65535).optional().describe('a number up to 65535'),
+  MAX_EVENT_STREAMS: wholeNumber(1_000_000).default(10_000).describe('a number up to 1000000'),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error'])
+    .default('info')
+    .describe('debug, info, warn or error'),
+});
+
+export type Settings = z.output<typeof schema>;
+
+/** Names every missing or bad setting at once. It never repeats a value, which may be a secret. */
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const given = Object.fromEntries(
+    Object.keys(schema.shape).map((name) => [name, env[name]?.trim() || undefined]),
+  );
+  const { data, error } = schema.safeParse(given);
+  const faulty = new Set(error?.issues.map(({ path }) => path[0]));
+  const problems = Object.entries(schema.shape)
+    .filter(([name]) => faulty.has(name))
+    .map(
+      ([name, { description }]) =>
+        `${name} is ${given[name] ? 'not usable' : 'missing'}. It must be ${description}.`,
+    );
+
+  const hasKeys = !faulty.has('VAPID_PUBLIC_KEY') && !faulty.has('VAPID_PRIVATE_KEY');
+  if (hasKeys && !areKeysAPair(given.VAPID_PUBLIC_KEY, given.VAPID_PRIVATE_KEY))
+    problems.push('VAPID_PUBLIC_KEY and VAPID_PRIVATE_KEY are not a pair.');
+
+  if (data && problems.length === 0) return data;
+  throw new StartupError(['Check these settings:', ...problems].join('\n  '));
+}
+
+function areKeysAPair(publicKey = '', privateKey = ''): boolean {
+  try {
+    createVapidSigner({ subject: 'https://push.example', publicKey, privateKey }, systemClock);
+    return true;
+  } catch {
+    return false;
+  }
+}
