@@ -79,7 +79,7 @@ test('two servers that start together on a new database act as one', async () =>
 
 test('a backup restores to the same rows, and the site carries on from it', async () => {
   const run = (tool: string, ...args: string[]) =>
-    execFileSync(path.join(binaries, tool), args, { encoding: 'utf8' });
+    execFileSync(path.join(binaries, tool), args, { encoding: 'utf8', stdio: 'pipe' });
   const rowsOf = (url: string) =>
     run('pg_dump', '--data-only', '--column-inserts', '--dbname', url)
       .split('\n')
