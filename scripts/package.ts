@@ -26,6 +26,8 @@ async function bundleServer(): Promise<void> {
     target: 'node20.19',
     // These hold native code or WebAssembly, so npm installs them.
     external: Object.keys(manifest.dependencies),
+    // Split off as CommonJS, it would lose the named export that is imported on demand.
+    alias: { '@zxcvbn-ts/language-common': '@zxcvbn-ts/language-common/dist/index.mjs' },
     banner: { js: PREAMBLE },
     metafile: true,
   });
