@@ -1,5 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
 
+const { APP_ID, EAS_BUILD, EAS_PROJECT_ID, EXPO_PUBLIC_API_URL, GOOGLE_SERVICES_JSON } =
+  process.env;
+
+// Otherwise the build would succeed, and look for its server on the phone itself.
+if (EAS_BUILD && !EXPO_PUBLIC_API_URL?.startsWith('https://'))
+  throw new Error("Set EXPO_PUBLIC_API_URL to the server's HTTPS address.");
+
+const appId = APP_ID || 'au.hospitalcafe.app';
+const GREEN = '#14573F';
+
 const config: ExpoConfig = {
   name: 'Hospital Cafes',
   slug: 'hospital-cafe',
@@ -7,12 +17,25 @@ const config: ExpoConfig = {
   version: '0.1.0',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'au.hospitalcafe.app', supportsTablet: true },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
-    package: 'au.hospitalcafe.app',
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#14573F' },
+    package: appId,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: GREEN },
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+    allowBackup: false,
+    // Expo's template and libraries ask for these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   web: { output: 'single', lang: 'en-AU' },
+  extra: { eas: { projectId: EAS_PROJECT_ID } },
   plugins: [
     [
       'expo-splash-screen',
@@ -23,12 +46,17 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#121614' },
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
-    'expo-web-browser',
+    // Android draws only this picture's outline.
+    [
+      'expo-notifications',
+      { icon: './assets/adaptive-icon.png', color: GREEN, defaultChannel: 'orders' },
+    ],
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-web-browser',
   ],
 };
 
