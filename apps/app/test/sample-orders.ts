@@ -14,6 +14,9 @@ export function order(change: Partial<Order> = {}): Order {
     noShow: false,
     canChange: true,
     cafe: { id: ATRIUM.id, name: ATRIUM.name, locationHint: ATRIUM.locationHint },
+    wardRunId: null,
+    groupName: null,
+    heldUntil: null,
     customerName: 'Sam',
     pickupMode: 'asap',
     pickupAt: moment(9, 54),
@@ -41,6 +44,7 @@ export function line(change: Partial<Order['lines'][number]> = {}): Order['lines
     cupName: null,
     allergens: { contains: ['almond'], mayContain: [], undeclared: false },
     allergyAlertErased: false,
+    allergensCorrected: false,
     refunded: false,
     ...change,
   };

@@ -10,6 +10,7 @@ import { retryCardRemovals } from './features/payments/saved-cards';
 import { expireRewards } from './features/rewards/rewards';
 import { followUpAutoTopUps } from './features/top-ups/auto-top-up';
 import { followUpTopUps } from './features/top-ups/manual-top-up';
+import { eraseOldRuns } from './features/ward-runs/erase-runs';
 import { forgetOldAttempts } from './platform/attempt-limits';
 import type { Job } from './platform/scheduler';
 
@@ -29,5 +30,6 @@ export const JOBS: Record<string, Job> = {
   payOutClosedAccounts: { everySeconds: 60, run: payOutClosedAccounts },
   checkPushReceipts: { everySeconds: 300, run: checkPushReceipts },
   forgetOldAttempts: { everySeconds: 600, run: forgetOldAttempts },
+  eraseOldRuns: { everySeconds: 3600, run: eraseOldRuns },
   forgetExpiredCredentials: { everySeconds: 3600, run: forgetExpiredCredentials },
 };

@@ -25,26 +25,34 @@ export const cartLine = z.object({
   allergyAlert: allergenList.default([]),
 });
 
-const orderRequest = z.object({
-  idempotencyKey,
-  cafeId: id,
-  pickup: z.discriminatedUnion('mode', [
-    z.object({ mode: z.literal('asap'), quotedMinutes: z.int().min(0) }),
-    z.object({ mode: z.literal('scheduled'), at: instant }),
-  ]),
-  lines: z
-    .array(cartLine)
-    .min(1, 'Add something to your cart.')
-    .max(MAX_LINES, `An order holds up to ${MAX_LINES} lines.`),
-  /** The total that the customer saw. Any other total is refused rather than charged. */
-  expectedTotalCents: cents,
-  /** Required unless signed in. */
-  guest: z.object({ name: personName, phone: mobileNumber }).optional(),
-  rewardId: id.optional(),
-  creditCents: cents.default(0),
-  /** Pays what credit leaves. Not needed when that is nothing. */
-  payment: paymentChoice.optional(),
-});
+const orderRequest = z
+  .object({
+    idempotencyKey,
+    cafeId: id,
+    pickup: z.discriminatedUnion('mode', [
+      z.object({ mode: z.literal('asap'), quotedMinutes: z.int().min(0) }),
+      z.object({ mode: z.literal('scheduled'), at: instant }),
+    ]),
+    lines: z.array(cartLine).max(MAX_LINES, `An order holds up to ${MAX_LINES} lines.`),
+    /** Orders a run that you host, as you last saw it. `lines` is then empty. */
+    wardRun: z.object({ id, version: z.int() }).optional(),
+    /** The total that the customer saw. Any other total is refused rather than charged. */
+    expectedTotalCents: cents,
+    /** Required unless signed in. */
+    guest: z.object({ name: personName, phone: mobileNumber }).optional(),
+    rewardId: id.optional(),
+    creditCents: cents.default(0),
+    /** Pays what credit leaves. Not needed when that is nothing. */
+    payment: paymentChoice.optional(),
+  })
+  .refine(({ lines, wardRun }) => wardRun || lines.length > 0, {
+    path: ['lines'],
+    error: 'Add something to your cart.',
+  })
+  .refine(({ lines, wardRun }) => !wardRun || lines.length === 0, {
+    path: ['lines'],
+    error: 'Add these to the ward run instead.',
+  });
 export type OrderRequest = z.output<typeof orderRequest>;
 
 const placedOrder = z.object({

@@ -16,9 +16,12 @@ import { menuEndpoints } from './menu';
 import { notificationEndpoints } from './notifications';
 import { orderEndpoints } from './orders';
 import { paymentEndpoints } from './payments';
+import { runningLateEndpoints, sharedPickupEndpoints } from './pickups';
 import { rewardEndpoints } from './rewards';
 import { siteEndpoints } from './site';
+import { usualEndpoints } from './usuals';
 import { topUpEndpoints, walletEndpoints } from './wallet';
+import { wardRunEndpoints } from './ward-runs';
 
 export const endpoints = {
   ...siteEndpoints,
@@ -26,6 +29,10 @@ export const endpoints = {
   ...menuEndpoints,
   ...checkoutEndpoints,
   ...orderEndpoints,
+  ...wardRunEndpoints,
+  ...runningLateEndpoints,
+  ...sharedPickupEndpoints,
+  ...usualEndpoints,
   ...invoiceEndpoints,
   ...orderDeskEndpoints,
   ...reportEndpoints,

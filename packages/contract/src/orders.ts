@@ -20,6 +20,8 @@ export const orderLine = z.object({
     mayContain: allergenList,
     undeclared: z.boolean(),
   }),
+  /** The cafe changed what it declares for this line after it was ordered. */
+  allergensCorrected: z.boolean(),
   allergyAlert: allergenList,
   /** There was an alert, erased for privacy. A repeat must say so. */
   allergyAlertErased: z.boolean(),
@@ -40,10 +42,15 @@ export const order = z
     canChange: z.boolean(),
     cafe: z.object({ id: z.string(), name: z.string(), locationHint: z.string() }),
     customerName: z.string(),
+    /** The ward run that it came from, and that run's name. Both go when the run is erased. */
+    wardRunId: z.string().nullable(),
+    groupName: z.string().nullable(),
     pickupMode: z.enum(['asap', 'scheduled']),
     pickupAt: moment,
     estimatedReadyAt: moment,
     placedAt: moment,
+    /** Set once the cafe has been asked to hold it. */
+    heldUntil: moment.nullable(),
     lines: z.array(orderLine),
     subtotalCents: z.int(),
     discountCents: z.int(),

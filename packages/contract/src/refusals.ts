@@ -2,12 +2,14 @@ import { ACCOUNT_REFUSALS } from './refusals/account';
 import { ADMIN_REFUSALS } from './refusals/admin';
 import { COUNTER_REFUSALS } from './refusals/counter';
 import { GENERAL_REFUSALS } from './refusals/general';
+import { HOSPITAL_REFUSALS } from './refusals/hospital';
 import { ORDERING_REFUSALS } from './refusals/ordering';
 
 /** Every way the API says no: its HTTP status and its words. Clients show the words as sent. */
 export const REFUSALS = {
   ...GENERAL_REFUSALS,
   ...ORDERING_REFUSALS,
+  ...HOSPITAL_REFUSALS,
   ...ACCOUNT_REFUSALS,
   ...COUNTER_REFUSALS,
   ...ADMIN_REFUSALS,

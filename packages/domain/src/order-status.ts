@@ -62,3 +62,8 @@ export function customerMayChange(status: OrderStatus, everStarted: boolean): bo
 export function formatOrderNumber(number: number): string {
   return String(number).padStart(4, '0');
 }
+
+/** Paid for, and not yet collected or cancelled. */
+export function isUnderWay(status: OrderStatus): boolean {
+  return status !== 'pending_payment' && !isFinished(status);
+}

@@ -17,12 +17,16 @@ import { paymentRoutes } from '../features/payments/routes';
 import { reportRoutes } from '../features/reports/routes';
 import { adminRewardRoutes } from '../features/rewards/admin-routes';
 import { rewardRoutes } from '../features/rewards/routes';
+import { runningLateRoutes } from '../features/running-late/routes';
 import { secondFactorRoutes } from '../features/second-factor/routes';
+import { sharedPickupRoutes } from '../features/shared-pickups/routes';
 import { adminSiteRoutes } from '../features/site/admin-routes';
 import { siteRoutes } from '../features/site/routes';
 import { teamRoutes } from '../features/team/routes';
 import { topUpRoutes } from '../features/top-ups/routes';
+import { usualRoutes } from '../features/usuals/routes';
 import { walletRoutes } from '../features/wallet/routes';
+import { wardRunRoutes } from '../features/ward-runs/routes';
 import type { Handlers } from '../platform/http/handlers';
 
 export const handlers: Handlers<Endpoints> = {
@@ -31,6 +35,10 @@ export const handlers: Handlers<Endpoints> = {
   ...menuRoutes,
   ...checkoutRoutes,
   ...orderRoutes,
+  ...wardRunRoutes,
+  ...runningLateRoutes,
+  ...sharedPickupRoutes,
+  ...usualRoutes,
   ...invoiceRoutes,
   ...orderDeskRoutes,
   ...reportRoutes,

@@ -7,6 +7,7 @@ export const topics = {
   menu: (cafeId: string): string => `menu:${cafeId}`,
   queue: (cafeId: string): string => `queue:${cafeId}`,
   order: (orderId: string): string => `order:${orderId}`,
+  wardRun: (runId: string): string => `run:${runId}`,
   user: (userId: string): string => `user:${userId}`,
 };
 

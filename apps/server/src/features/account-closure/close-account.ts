@@ -61,6 +61,12 @@ async function erasePerson(tx: Tx, { id, email, balanceCents }: AccountRow): Pro
   await endSessions(tx, id);
   await dropResetLinks(tx, id);
   await erasePersonalDetails(tx, sql`user_id = ${id}`);
+  await tx.db.deleteFrom('wardRuns').where('hostId', '=', id).execute();
+  await tx.db.deleteFrom('usuals').where('userId', '=', id).execute();
+  await tx.db
+    .deleteFrom('pickupLinks')
+    .where(sql<boolean>`order_id in (select id from orders where user_id = ${id})`)
+    .execute();
   await tx.db.deleteFrom('notifications').where('userId', '=', id).execute();
   await tx.db.updateTable('payments').set({ cardLast4: null }).where('userId', '=', id).execute();
 }

@@ -12,6 +12,8 @@ import { accountOnly, checkPaymentChoice, type Payer } from '../payments/payment
 import { insertPayment, type PaymentRow } from '../payments/queries';
 import { claimReward } from '../rewards/rewards';
 import { postToLedger } from '../wallet/ledger';
+import { holdRun, runToOrder } from '../ward-runs/order-run';
+import { changeRun } from '../ward-runs/queries';
 import { quoteOrder } from './quote-order';
 import { receiveOrder } from './receive-order';
 
@@ -32,13 +34,19 @@ export async function recordOrder(
   const customerName = account?.displayName ?? request.guest?.name;
   if (customerName === undefined)
     throw refusedField('invalid_request', 'guest', 'Enter your name and mobile number.');
-  const { cafe, pickupAt, pickupDate, cart } = await quoteOrder(services, userId, request);
+  const run = await runToOrder(services, userId, request);
+  const lines = run?.lines ?? request.lines;
+  const { cafe, pickupAt, pickupDate, cart } = await quoteOrder(services, userId, {
+    ...request,
+    lines,
+  });
   const { idempotencyKey, creditCents, rewardId = null } = request;
   const restCents = cart.totalCents - creditCents;
   const payer = await checkPayer(services, userId, request, restCents);
 
   return transact(services, async (tx) => {
     if (userId) await checkCredit(tx, userId, creditCents);
+    if (run) await holdRun(tx, run);
     if (request.pickup.mode === 'scheduled') await holdSlot(tx, cafe, pickupAt);
     const orderId = await insertOrder(
       tx,
@@ -49,6 +57,8 @@ export async function recordOrder(
         userId,
         customerName,
         guestPhone: account ? null : (request.guest?.phone ?? null),
+        groupName: run?.name ?? null,
+        wardRunId: run?.id ?? null,
         pickupMode: request.pickup.mode,
         pickupAt,
         pickupDate,
@@ -57,6 +67,7 @@ export async function recordOrder(
       },
       cart,
     );
+    if (run) await changeRun(tx, run, { orderId });
     if (rewardId) await claimReward(tx, rewardId, orderId);
     if (userId && creditCents > 0) {
       await postToLedger(tx, { userId, deltaCents: -creditCents, reason: 'order', refId: orderId });
@@ -88,6 +99,7 @@ export function fingerprint({
   cafeId,
   pickup,
   lines,
+  wardRun,
   expectedTotalCents,
   rewardId,
   creditCents,
@@ -95,7 +107,15 @@ export function fingerprint({
 }: OrderRequest): string {
   const when = pickup.mode === 'asap' ? null : pickup.at;
   return digest(
-    JSON.stringify([cafeId, when, lines, expectedTotalCents, rewardId, creditCents, payment?.kind]),
+    JSON.stringify([
+      cafeId,
+      when,
+      wardRun ?? lines,
+      expectedTotalCents,
+      rewardId,
+      creditCents,
+      payment?.kind,
+    ]),
   );
 }
 

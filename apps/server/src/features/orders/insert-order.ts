@@ -15,6 +15,8 @@ export type OrderDetails = Pick<
   | 'userId'
   | 'customerName'
   | 'guestPhone'
+  | 'groupName'
+  | 'wardRunId'
   | 'pickupMode'
   | 'pickupAt'
   | 'pickupDate'

@@ -1,6 +1,7 @@
 import type { Order, OrderLine } from '@cafe/contract/orders';
 import { Refused } from '@cafe/contract/refusals';
 import { customerMayChange, formatOrderNumber } from '@cafe/domain/order-status';
+import { keptUntil } from '@cafe/domain/running-late';
 import { toMoment } from '@cafe/domain/site-time';
 import { type RawBuilder, sql } from 'kysely';
 import type { Row } from '../../platform/database/schema';
@@ -14,7 +15,7 @@ export const linesOfOrder: RawBuilder<OrderLine[]> = sql`(
     'id', id, 'itemId', item_id, 'name', name, 'optionIds', option_ids, 'optionNames', option_names,
     'unitPriceCents', unit_price_cents, 'quantity', quantity, 'note', note, 'cupName', cup_name,
     'allergens', allergens, 'allergyAlert', allergy_alert, 'allergyAlertErased', allergy_alert_erased,
-    'refunded', refunded_at is not null) order by position)
+    'allergensCorrected', allergens_corrected, 'refunded', refunded_at is not null) order by position)
   from order_lines where order_id = orders.id)`;
 
 interface ViewRow extends Row<'orders'> {
@@ -56,12 +57,15 @@ function describeOrder({ site, clock, signer }: Services, row: ViewRow): Order {
     discountCents,
     totalCents,
     gstCents,
+    wardRunId: row.wardRunId,
+    groupName: row.groupName,
     number: row.number === null ? null : formatOrderNumber(row.number),
     cancellation: row.cancelReason && { reason: row.cancelReason, note: row.cancelNote },
     canChange: customerMayChange(status, row.firstStartedAt !== null),
     pickupAt: toMoment(zone, row.pickupAt),
     estimatedReadyAt: toMoment(zone, row.estimatedReadyAt),
     placedAt: toMoment(zone, row.createdAt),
+    heldUntil: row.heldAt && toMoment(zone, keptUntil(row.pickupAt, row.heldAt)),
     payments: row.payments.map(describePayment),
     approvalUrl: row.payments.find((payment) => payment.approvalUrl)?.approvalUrl ?? null,
     topic: signTopic(signer, topics.order(id)),

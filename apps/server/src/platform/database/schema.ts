@@ -3,6 +3,7 @@ import type { AccountTables } from './tables/accounts';
 import type { BackOfficeTables } from './tables/back-office';
 import type { CatalogueTables } from './tables/catalogue';
 import type { CounterTables } from './tables/counter';
+import type { HospitalTables } from './tables/hospital';
 import type { MoneyTables } from './tables/money';
 import type { OrderTables } from './tables/orders';
 
@@ -13,6 +14,7 @@ export interface Tables
     BackOfficeTables,
     OrderTables,
     CounterTables,
+    HospitalTables,
     MoneyTables {}
 
 export type Db = Kysely<Tables>;

@@ -15,6 +15,7 @@ export interface OrderTables {
     customerName: string;
     /** A ward run's name, which staff see instead of the customer's. */
     groupName: string | null;
+    wardRunId: string | null;
     guestPhone: string | null;
     pickupMode: 'asap' | 'scheduled';
     pickupAt: Date;

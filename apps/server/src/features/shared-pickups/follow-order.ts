@@ -1,0 +1,19 @@
+import type { Order } from '@cafe/contract/orders';
+import { Refused } from '@cafe/contract/refusals';
+import { mayStillFollow } from '@cafe/domain/shared-pickup';
+import type { Services } from '../../platform/services';
+
+/** Refuses someone who holds only a link, once the order is long over. */
+export async function requireFollowable({ db, clock }: Services, order: Order): Promise<void> {
+  const { at: changedAt } = await db
+    .selectFrom('orderEvents')
+    .select('at')
+    .where('orderId', '=', order.id)
+    .where('status', '=', order.status)
+    .orderBy('version', 'desc')
+    .limit(1)
+    .executeTakeFirstOrThrow();
+  const pickupAt = new Date(order.pickupAt.at);
+  if (!mayStillFollow({ status: order.status, pickupAt, changedAt }, clock.now()))
+    throw new Refused('link_expired');
+}

@@ -1,0 +1,26 @@
+import { DAY, later } from './duration';
+import { ABANDONED_AFTER } from './estimate';
+import { includesMinute, type Period } from './hours';
+import { type PickupConditions, slots } from './pickup';
+import { wallClock } from './site-time';
+
+export interface MovingOrder {
+  placedAt: Date;
+  pickupAt: Date;
+  /** Of each item in it that is served only at certain times. */
+  servingHours: readonly Period[];
+}
+
+/** Where a pickup can move to: later than it is, and within 24 hours of when it was placed. */
+export function laterSlots(cafe: PickupConditions, order: MovingOrder, now: Date): Date[] {
+  return slots(cafe, now, later(order.placedAt, DAY)).filter((slot) => {
+    const { minuteOfDay } = wallClock(cafe.zone, slot);
+    const served = order.servingHours.every((hours) => includesMinute(hours, minuteOfDay));
+    return slot > order.pickupAt && served;
+  });
+}
+
+/** When a ready order becomes a no-show. Asking the cafe to hold it restarts the wait. */
+export function keptUntil(pickupAt: Date, heldAt: Date | null): Date {
+  return later(heldAt && heldAt > pickupAt ? heldAt : pickupAt, ABANDONED_AFTER);
+}
