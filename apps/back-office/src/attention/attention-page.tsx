@@ -124,7 +124,7 @@ function MatterRow({ matter }: { matter: Matter }): ReactNode {
           )}
           {matter.amountCents !== null && ` · ${formatMoney(matter.amountCents)}`}
         </Text>
-        <Text>{matter.person}</Text>
+        <Text>{matter.person || (Action && 'No contact details are held')}</Text>
         <Text size="sm" c="dimmed">
           {matter.detail}
         </Text>

@@ -1,8 +1,8 @@
 import type { OrderRecord } from '@cafe/contract/admin/orders';
 import type { CancelReason } from '@cafe/domain/order-status';
-import { Button, Grid, Stack, Text, Timeline } from '@mantine/core';
+import { Anchor, Button, Grid, Stack, Text, Timeline } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
-import { useParams } from 'react-router';
+import { Link, useParams } from 'react-router';
 import { api, useApi } from '../api/api';
 import { DownloadButton } from '../ui/download-button';
 import { PageHeader, Section } from '../ui/page';
@@ -67,7 +67,13 @@ function Order({ order }: { order: OrderRecord }): ReactNode {
           <Stack>
             <Section title={order.userId ? 'Customer' : 'Guest'}>
               <div>
-                <Text fw={600}>{order.customerName}</Text>
+                {order.email ? (
+                  <Anchor component={Link} to={`/customers/${order.userId}`} fw={600}>
+                    {order.customerName}
+                  </Anchor>
+                ) : (
+                  <Text fw={600}>{order.customerName}</Text>
+                )}
                 <Text c="dimmed">{order.email ?? order.phone ?? 'Details erased'}</Text>
               </div>
             </Section>

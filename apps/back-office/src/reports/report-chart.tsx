@@ -1,7 +1,7 @@
 import '@mantine/charts/styles.layer.css';
 import type { ReportRow, ReportTable } from '@cafe/contract/admin/reports';
 import { BarChart } from '@mantine/charts';
-import { Text } from '@mantine/core';
+import { Text, useMatches } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { formatCell, formatTick } from './format-cell';
 
@@ -28,6 +28,7 @@ const CHARTS: Partial<Record<string, Chart>> = {
 };
 
 export function ReportChart({ table }: { table: ReportTable }): ReactNode {
+  const narrow = useMatches({ base: true, md: false });
   const chart = CHARTS[table.id];
   const [category] = table.columns;
   const columns = table.columns.filter(({ key }) => chart?.series.includes(key));
@@ -53,7 +54,7 @@ export function ReportChart({ table }: { table: ReportTable }): ReactNode {
         // The table that follows holds the same figures for a screen reader.
         aria-hidden
         accessibilityLayer={false}
-        h={chart.ranked ? 40 + 36 * rows.length : 260}
+        h={chart.ranked ? 40 + (narrow ? 52 : 36) * rows.length : 260}
         data={rows.map(nameItemsCafe)}
         dataKey={category.key}
         series={columns.map(({ key, label }, at) => ({
@@ -65,7 +66,11 @@ export function ReportChart({ table }: { table: ReportTable }): ReactNode {
         orientation={chart.ranked ? 'vertical' : 'horizontal'}
         gridAxis={chart.ranked ? 'y' : 'x'}
         xAxisProps={chart.ranked ? values : categories}
-        yAxisProps={chart.ranked ? { width: 'auto', interval: 0 } : { ...values, width: 'auto' }}
+        yAxisProps={
+          chart.ranked
+            ? { width: narrow ? 130 : 'auto', interval: 0 }
+            : { ...values, width: 'auto' }
+        }
         tooltipProps={{ labelFormatter: (label) => formatCell(category.kind, String(label)) }}
         valueFormatter={(value) => formatCell(kind, value)}
         barChartProps={{ barGap: 1, margin: { top: 8, right: 24 } }}

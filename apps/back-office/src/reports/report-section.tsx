@@ -29,6 +29,7 @@ export function ReportSection({ table, query, timeoutMs }: ReportSectionProps): 
   const { id, title, note, columns, rows, total } = table;
   const long = rows.length > LONG_TABLE;
   const folded = columns[0]?.kind === 'date' ? [] : rows.slice(0, FIRST_ITEMS);
+  const shade = id === 'busy-hours' ? shadeByCount(table) : undefined;
   const download = (
     <DownloadButton
       aria-label={`CSV of ${title}`}
@@ -60,7 +61,7 @@ export function ReportSection({ table, query, timeoutMs }: ReportSectionProps): 
         </Table.Thead>
         <Table.Tbody>
           {(long && !opened ? folded : rows).map((row) => (
-            <Row key={JSON.stringify(row)} columns={columns} row={row} />
+            <Row key={JSON.stringify(row)} columns={columns} row={row} shade={shade} />
           ))}
         </Table.Tbody>
         <Table.Tfoot style={{ borderTop: '2px solid var(--outline)' }}>
@@ -76,13 +77,26 @@ export function ReportSection({ table, query, timeoutMs }: ReportSectionProps): 
   );
 }
 
+type Shade = (row: ReportRow, key: string) => string | undefined;
+
+/** Darkens each weekday's cell with its count, so that the rushes stand out. */
+function shadeByCount({ columns, rows }: ReportTable): Shade {
+  const keys = columns.slice(1, -1).map(({ key }) => key);
+  const most = Math.max(1, ...rows.flatMap((row) => keys.map((key) => Number(row[key]))));
+  return (row, key) =>
+    keys.includes(key)
+      ? `color-mix(in srgb, var(--primary) ${Math.round((35 * Number(row[key])) / most)}%, var(--card))`
+      : undefined;
+}
+
 interface RowProps {
   columns: ReportColumn[];
   row: ReportRow;
   weight?: number;
+  shade?: Shade;
 }
 
-function Row({ columns, row, weight = 400 }: RowProps): ReactNode {
+function Row({ columns, row, weight = 400, shade }: RowProps): ReactNode {
   return (
     <Table.Tr>
       {columns.map((column, at) => {
@@ -93,6 +107,7 @@ function Row({ columns, row, weight = 400 }: RowProps): ReactNode {
             scope={at === 0 ? 'row' : undefined}
             ta={alignmentOf(column)}
             fw={weight}
+            bg={shade?.(row, column.key)}
             style={{ whiteSpace: column.key === 'line' ? undefined : 'nowrap' }}
           >
             {formatCell(column.kind, row[column.key])}

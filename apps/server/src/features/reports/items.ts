@@ -30,7 +30,7 @@ export async function itemsReport(db: Db, period: Period): Promise<ReportTable[]
     totalled({
       id: 'sales-by-item',
       title: 'Sales by item',
-      note: 'Items keep the name they were sold under, and include their options. A refund after collection belongs to no item.',
+      note: 'Items keep the name they were sold under, and include their options. A refund made from the back office belongs to no item.',
       columns: [
         column('item', 'Item', 'text'),
         column('cafe', 'Cafe', 'text'),

@@ -63,6 +63,7 @@ test('money goes by the date of payment in Perth, and busy hours by pickup', asy
   expect(january['busy-hours'].rows).toEqual([]);
   expect(february['busy-hours'].rows).toMatchObject([
     { hour: '7:00 am', Mon: 1 },
+    { hour: '8:00 am', Mon: 0 },
     { hour: '9:00 am', Mon: 1 },
   ]);
 });

@@ -31,7 +31,7 @@ const READY_TIMES = [
 
 export async function serviceReport(db: Db, period: Period): Promise<ReportTable[]> {
   const facts = await hoursIn(db, period);
-  const hours = [...new Set(facts.map(({ hour }) => hour))].map((hour) => ({
+  const hours = tradingHours(facts).map((hour) => ({
     hour: describeMinute(hour * 60),
     own: facts.filter((fact) => fact.hour === hour),
   }));
@@ -84,7 +84,14 @@ async function hoursIn(db: Db, period: Period): Promise<Hour[]> {
     where ${atItsCafes(period)} and pickup_date between ${period.from}::date and ${period.to}::date
       and status not in ('pending_payment', 'cancelled')
     group by 1, 2, 3`.execute(db);
-  return rows.sort((one, other) => one.hour - other.hour);
+  return rows;
+}
+
+/** From the first hour with an order to the last, quiet ones included, so that a chart's axis is even. */
+function tradingHours(facts: Hour[]): number[] {
+  const busy = facts.map(({ hour }) => hour);
+  const [first, last] = [Math.min(...busy), Math.max(...busy)];
+  return [...Array(24).keys()].filter((hour) => hour >= first && hour <= last);
 }
 
 function ordersByWeekday(facts: Hour[]): ReportRow {
