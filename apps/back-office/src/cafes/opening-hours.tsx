@@ -52,7 +52,7 @@ export function WeeklyHours({
           const periods = periodsOf(position + 1);
           return (
             <Group component="li" key={day} py="xs" align="flex-start" gap="sm">
-              <Text fw={600} w={110} lh="42px">
+              <Text fw={600} w={96} lh="42px">
                 {day}
               </Text>
               <DayHours

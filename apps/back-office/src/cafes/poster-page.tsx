@@ -30,7 +30,11 @@ export default function PosterPage(): ReactNode {
                   <br />
                   Skip the queue.
                 </h2>
-                <p>Scan with your phone’s camera. No app or account needed.</p>
+                <p>
+                  Scan with your phone’s camera.
+                  <br />
+                  No app or account needed.
+                </p>
                 <QrCode text={address} label={`QR code for ${address}`} width="62cqw" />
                 <p>
                   <strong>{name}</strong>

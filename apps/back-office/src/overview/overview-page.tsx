@@ -7,9 +7,11 @@ import { PageHeader, Section } from '../ui/page';
 import { Row, Rows } from '../ui/rows';
 import { QueryState } from '../ui/states';
 import { Checklist } from './checklist';
+import { SalesToday } from './sales-today';
 
 export default function OverviewPage(): ReactNode {
   const setup = useApi('GET /api/admin/setup');
+  const today = useApi('GET /api/admin/today').data?.today;
   const { cafes = [], asOf } = useApi('GET /api/cafes').data ?? {};
   return (
     <>
@@ -18,6 +20,7 @@ export default function OverviewPage(): ReactNode {
         {(steps) => (
           <Stack>
             <Checklist setup={steps} />
+            {steps.order && today && <SalesToday today={today} />}
             {cafes.length > 0 && (
               <Section title="Cafes right now">
                 <Rows>

@@ -92,11 +92,12 @@ function Member({
       }
     >
       {staffCafeId === null ? (
-        <Badge>Administrator{member.hasSecondFactor && ', with second factor'}</Badge>
+        <Badge>Administrator{member.hasSecondFactor && ' · second factor'}</Badge>
       ) : (
         <NativeSelect
           aria-label={`Cafe of ${displayName}`}
           w={200}
+          miw={0}
           data={cafes.map(({ id, name }) => ({ value: id, label: name }))}
           value={moving.isPending ? moving.variables : staffCafeId}
           onChange={({ target }) => moving.mutate(target.value)}
@@ -105,6 +106,7 @@ function Member({
       <Button
         variant="subtle"
         color="red"
+        flex="none"
         aria-label={`Remove ${displayName}`}
         loading={removing.isPending}
         onClick={remove}

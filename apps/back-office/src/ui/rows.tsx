@@ -26,7 +26,11 @@ export function Row({ title, detail, icon, children }: RowProps): ReactNode {
           {detail}
         </Text>
       </Stack>
-      {children && <Group gap="sm">{children}</Group>}
+      {children && (
+        <Group gap="sm" wrap="nowrap" maw="100%">
+          {children}
+        </Group>
+      )}
     </Group>
   );
 }

@@ -122,6 +122,12 @@ h1:focus {
   background: none;
 }
 
+@media (max-width: 30em) {
+  .mantine-Card-root {
+    padding-inline: var(--mantine-spacing-sm);
+  }
+}
+
 @media print {
   body {
     background: none;

@@ -6,7 +6,8 @@ import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { passwordMatches } from '../features/identity/passwords';
 import { createLog } from '../platform/log';
-import { createPostgresDatabase, postgresUrl } from '../test/test-database';
+import { createPostgresDatabase } from '../test/scratch-database';
+import { postgresUrl } from '../test/test-database';
 import { openDatabase } from './open-database';
 
 const MAIN = fileURLToPath(new URL('main.ts', import.meta.url));

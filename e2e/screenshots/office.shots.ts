@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+import { createAdministrator } from '../../apps/server/src/features/team/command-line';
+import { cafeNamed } from '../api-orders';
+import { openOffice } from '../office';
+import { expect, test } from '../site';
+
+async function shoot(page: Page, name: string, shows: string) {
+  await expect(page.getByRole('main').getByText(shows).first()).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await page.screenshot({ path: `docs/screenshots/office-${name}.png`, animations: 'disabled' });
+}
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+test('the sample site @computer', async ({ page, site }) => {
+  const { id } = await cafeNamed(site.api, 'Courtyard Kitchen');
+  await openOffice(page);
+  for (const [name, path, shows] of [
+    ['cafe', `cafes/${id}`, 'Weekly hours'],
+    ['menu', 'menus', 'Flat white'],
+    ['team', 'team', 'Confirm your password'],
+    ['reports', 'reports', 'Net sales'],
+  ] as const) {
+    await page.goto(`/admin/${path}`);
+    await shoot(page, name, shows);
+  }
+});
+
+test.describe(() => {
+  test.use({ sampleData: false });
+
+  test('a new site @computer', async ({ page, site }) => {
+    const manager = {
+      email: 'robyn@example.com',
+      displayName: 'Robyn',
+      password: 'three quiet herons',
+    };
+    await createAdministrator(site.services, manager);
+    await openOffice(page, '/', manager.email, manager.password);
+    await shoot(page, 'checklist', '0 of 5 done');
+  });
+});
