@@ -176,3 +176,28 @@ test('a file is previewed, imported, exported and copied on @computer', async ({
   await expect(page.getByLabel('Price of Laksa')).toHaveValue('9.00');
   await expect(flatWhitePrice(page)).not.toHaveValue('8.25');
 });
+
+test('Save and next steps through a filter, and colours add up @computer', async ({ page }) => {
+  await openOffice(page, '/menus');
+  await page.getByRole('link', { name: 'Import' }).click();
+  const sheet = 'Name,Category,Price\nLaksa,Zuppa,9\nStew,Zuppa,8\nBroth,Zuppa,4';
+  await choose(page, 'Choose a file', 'menu.csv', Buffer.from(sheet));
+  await button(page, 'Import').click();
+  await page.getByLabel('Show', { exact: true }).selectOption('No Healthy Options colour');
+  await page.getByLabel('Find an item').fill('zuppa');
+  await expect(flatWhitePrice(page)).toHaveCount(0);
+
+  await button(page, /^Laksa/).click();
+  for (const following of ['Stew', 'Broth']) {
+    await field(page, 'Healthy Options WA colour').selectOption('Green');
+    await button(page, 'Save and next').click();
+    await expect(field(page, 'Name')).toHaveValue(following);
+  }
+  await expect(button(page, 'Save and next')).toHaveCount(0);
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('main').getByRole('listitem')).toHaveText([/^Broth/]);
+  await expect(page.getByRole('region', { name: 'Healthy Options WA' })).toContainText(
+    /[1-9]\d*% green, at least 50%/,
+  );
+  await expectAccessible(page);
+});

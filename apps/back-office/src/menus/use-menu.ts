@@ -1,5 +1,5 @@
 import type { AdminMenu } from '@cafe/contract/admin/menus';
-import { notifications } from '@mantine/notifications';
+import { notifications, notificationsStore } from '@mantine/notifications';
 import { type UseMutationResult, type UseQueryResult, useMutation } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 import { api, useApi } from '../api/api';
@@ -23,7 +23,13 @@ export function useQuickChange<Input>(
 ): UseMutationResult<string, Error, Input> {
   return useMutation({
     mutationFn: change,
-    onSuccess: (doneMessage) => showDone(doneMessage),
+    onSuccess(doneMessage: string): void {
+      // A pile of these would cover the very prices that are being typed. Failures stay.
+      notifications.updateState(notificationsStore, (shown) =>
+        shown.filter(({ color }) => color === 'red'),
+      );
+      showDone(doneMessage);
+    },
     onError: showFailure,
     onSettled: () =>
       queryClient.refetchQueries({ queryKey: [MENU], type: 'active' }, { cancelRefetch: false }),

@@ -63,14 +63,17 @@ function compare<Thing>(
   return [...factsOf(thing)].flatMap(([label, now]) => {
     const usual = USUALLY[label] ?? 'none';
     if (!earlier) return label === 'Name' || now === usual ? [] : [`${label}: ${now}`];
-    return earlier.get(label) === now ? [] : [`${label}: ${earlier.get(label)} to ${now}`];
+    const then = earlier.get(label);
+    if (then === now) return [];
+    const quote = `${then}${now}`.includes(' ') ? '"' : '';
+    return [`${label}: ${quote}${then}${quote} to ${quote}${now}${quote}`];
   });
 }
 
 function categoryFacts({ name, servingHours, archived }: AdminCategory): Facts {
   return new Map([
     ['Name', name],
-    ['Serving hours', servingHours ? `"${describePeriod(servingHours)}"` : 'any time'],
+    ['Serving hours', servingHours ? describePeriod(servingHours) : 'any time'],
     ['Archived', yesNo(archived)],
   ]);
 }
