@@ -41,7 +41,7 @@ export function CounterHeader({ queue, connection, onOpen }: CounterHeaderProps)
       short: quote ?? 'No ASAP',
       on: !!queue.delay,
     },
-    { tool: 'sold-out', name: soldOut, short: soldOut },
+    { tool: 'sold-out', name: soldOut, short: 'Sold out' },
     { tool: 'pause', name: `${pause} orders`, short: pause, on: !!queue.pausedUntil },
     { tool: 'find', name: 'Find an order', short: 'Find' },
   ];

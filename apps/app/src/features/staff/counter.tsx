@@ -76,7 +76,7 @@ function OpenCounter({ queue }: { queue: HeldQueue }): ReactElement {
         later={later}
         now={now}
         asOf={asOf}
-        layout={[stale, cancelled[0]?.id, soldOut.length].join()}
+        layout={[stale, cancelled[0]?.id, soldOut.length, opened === null].join()}
         setting={{ menu, soldOut, onTap }}
       />
       <StatusBar queue={queue} moves={moves} silenced={silenced} />

@@ -7,13 +7,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
 import { Tappable } from '../../ui/tappable';
 import { Heading, Text } from '../../ui/text';
 import { makeStyles, useBreakpoint } from '../../ui/theme';
 import { RADIUS, SPACE, TARGET } from '../../ui/tokens';
 import { TicketCard, type TicketSetting } from './ticket-card';
 import { countOrders, type Stage } from './ticket-words';
-import { useShiftGuard } from './use-shift-guard';
+import { SETTLING, useShiftGuard } from './use-shift-guard';
 
 const WHEN_EMPTY: Record<Stage, string> = {
   received: 'Nothing to start. New orders chime as they arrive.',
@@ -28,7 +29,7 @@ interface StageColumnProps {
   later: Ticket[];
   now: number;
   asOf: Moment;
-  /** Changes whenever something outside the tickets moves them all. */
+  /** Changes whenever something outside the tickets moves or uncovers them all. */
   layout: string;
   setting: TicketSetting;
 }
@@ -50,7 +51,7 @@ export function StageColumn(props: StageColumnProps): ReactElement {
         ? timingOf(ticket, now)
         : { urgency: 'on_time', label: describeMoment(ticket.pickupAt, asOf) };
     return (
-      <View key={ticket.id} style={at >= shiftedFrom && styles.settling}>
+      <View key={ticket.id} style={at >= shiftedFrom && SETTLING}>
         <TicketCard ticket={ticket} narrow={breakpoint === 'tablet'} {...timing} {...setting} />
       </View>
     );
@@ -75,12 +76,12 @@ export function StageColumn(props: StageColumnProps): ReactElement {
             onPress={() => setUnfolded(!unfolded)}
             style={styles.later}
           >
-            <Text variant="strong" style={styles.fill}>
-              Later · {countOrders(later.length)}
-            </Text>
-            <Text variant="small" color="muted">
-              next {describeMoment(later[0].pickupAt, asOf)}
-            </Text>
+            <Row gap="none" grow wrap spread>
+              <Text variant="strong">Later · {countOrders(later.length)}</Text>
+              <Text variant="small" color="muted">
+                next {describeMoment(later[0].pickupAt, asOf)}
+              </Text>
+            </Row>
             <Icon icon={unfolded ? ChevronDown : ChevronRight} />
           </Tappable>
         )}
@@ -94,9 +95,9 @@ const useStyles = makeStyles((colors) => ({
   column: { flex: 1 },
   heading: { flexShrink: 0, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
   list: { gap: SPACE.sm, paddingBottom: SPACE.md },
-  settling: { pointerEvents: 'none' },
+
   empty: { paddingVertical: SPACE.xxl, paddingHorizontal: SPACE.lg },
-  fill: { flexGrow: 1 },
+
   later: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -24,7 +24,7 @@ export function Stages({ tickets, later, ...rest }: StagesProps): ReactElement {
             <Chip
               key={stage}
               role="tab"
-              label={`${STATUS_LABELS[stage]} · ${at(stage).length}`}
+              label={`${STATUS_LABELS[stage]} ${at(stage).length}`}
               selected={stage === chosen}
               onPress={() => setChosen(stage)}
               style={styles.tab}
@@ -49,6 +49,6 @@ export function Stages({ tickets, later, ...rest }: StagesProps): ReactElement {
 
 const styles = StyleSheet.create({
   tabs: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
-  tab: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.xs },
+  tab: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 0 },
   columns: { flex: 1, paddingHorizontal: SPACE.lg },
 });

@@ -54,11 +54,19 @@ export const TicketCard = memo(function TicketCard(props: TicketCardProps): Reac
       aria-label={`Order ${ticket.number}`}
       style={[
         styles.card,
-        urgency === 'due_soon' && styles.soon,
+
         urgency === 'late' && styles.late,
       ]}
     >
-      <Row gap="sm" spread>
+      <Row
+        gap="sm"
+        spread
+        style={[
+          styles.top,
+          urgency === 'due_soon' && styles.amber,
+          urgency === 'late' && styles.red,
+        ]}
+      >
         <Text variant="title" level={3} figures style={styles.whole}>
           {ticket.number}
         </Text>
@@ -79,7 +87,13 @@ export const TicketCard = memo(function TicketCard(props: TicketCardProps): Reac
         </Row>
       )}
       {ticket.lines.map((line) => (
-        <Line key={line.id} line={line} menu={menu} missing={missingFrom(ticket, line, soldOut)} />
+        <Line
+          key={line.id}
+          line={line}
+          menu={menu}
+          missing={missingFrom(ticket, line, soldOut)}
+          made={ticket.status === 'ready'}
+        />
       ))}
       <Row gap="sm">
         <Button
@@ -111,9 +125,18 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.line,
     borderRadius: RADIUS.card,
+    overflow: 'hidden',
     backgroundColor: colors.card,
   },
-  soon: { borderColor: colors.warning },
+  top: {
+    margin: -SPACE.md,
+    marginBottom: 0,
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
+  },
+  amber: { backgroundColor: colors.warningTint },
+  red: { backgroundColor: colors.dangerTint },
   late: { borderColor: colors.danger },
   fill: { flex: 1 },
   whole: { flexShrink: 0 },

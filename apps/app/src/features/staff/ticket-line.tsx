@@ -18,9 +18,11 @@ interface LineProps {
   menu?: MenuIndex;
   /** What it needs that has sold out. */
   missing?: string[];
+  /** Leaves out allergens that nobody asked about, so that more ready orders fit on the screen. */
+  made?: boolean;
 }
 
-export function Line({ line, menu, missing = [] }: LineProps): ReactElement {
+export function Line({ line, menu, missing = [], made }: LineProps): ReactElement {
   const styles = useStyles();
   if (line.refunded) {
     return (
@@ -34,7 +36,7 @@ export function Line({ line, menu, missing = [] }: LineProps): ReactElement {
       </Text>
     );
   }
-  const allergens = describeAllergens(line);
+  const allergens = made && !needsAcknowledging(line) ? '' : describeAllergens(line);
   const grave = line.allergensCorrected || warningFor(line.allergyAlert, line.allergens) !== null;
   return (
     <View style={needsAcknowledging(line) && styles.alerted}>
@@ -46,8 +48,7 @@ export function Line({ line, menu, missing = [] }: LineProps): ReactElement {
         </Text>
         {markOptions(menu, line).map(({ name, standsOut }, at) => (
           <Text key={line.optionIds[at]} variant={standsOut ? 'strong' : 'body'}>
-            {at === 0 ? ' ' : ', '}
-            {name}
+            {` ${name}${at < line.optionNames.length - 1 ? ',' : ''}`}
           </Text>
         ))}
       </Text>

@@ -15,6 +15,11 @@ export function nameOn({ groupName, customerName }: Ticket): string {
   return groupName ?? customerName;
 }
 
+/** An Australian mobile as people say it, and any other as it is dialled. */
+export function mobileOn({ customerPhone }: Ticket): string | undefined {
+  return customerPhone?.replace(/^\+61(4\d\d)(\d{3})(\d{3})$/, '0$1 $2 $3');
+}
+
 export function statusOf({ noShow, status }: Ticket): string {
   return noShow ? 'No-show' : STATUS_LABELS[status];
 }

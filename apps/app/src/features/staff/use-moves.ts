@@ -1,6 +1,7 @@
 import type { Ticket } from '@cafe/contract/counter';
 import { Refused } from '@cafe/contract/refusals';
 import { statusAfter } from '@cafe/domain/order-status';
+import { notifyManager } from '@tanstack/react-query';
 import { useCallback, useRef, useState } from 'react';
 import { api } from '../../state/api';
 import { recordMove, refreshQueue } from './queue-query';
@@ -42,7 +43,8 @@ export function useMoves(cafeId: string): Moves {
         setLast((latest) => (latest?.ticket === expected ? null : latest));
       }
       if (sending.current.get(ticket.id) === sent) sending.current.delete(ticket.id);
-      setPending((all) => all.filter((other) => other !== expected));
+      // Behind the cache's own notice, or the ticket would jump back for a frame.
+      notifyManager.schedule(() => setPending((all) => all.filter((other) => other !== expected)));
       await refreshQueue(cafeId);
     },
     [cafeId],

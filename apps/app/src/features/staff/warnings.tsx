@@ -12,7 +12,7 @@ import { makeStyles } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
 import { setNoticed } from './noticed-cancellations';
 import { describeLine, nameOn } from './ticket-words';
-import { useShiftGuard } from './use-shift-guard';
+import { SETTLING, useShiftGuard } from './use-shift-guard';
 
 export function StaleWarning({ asOf }: { asOf: Moment }): ReactElement {
   return (
@@ -28,7 +28,6 @@ export function StaleWarning({ asOf }: { asOf: Moment }): ReactElement {
 export function CancelledWarning({ tickets }: { tickets: Ticket[] }): ReactElement | null {
   const [ticket] = tickets;
   const settling = useShiftGuard([ticket?.id ?? '']) === 0;
-  const styles = useStyles();
   if (!ticket) return null;
   const why = ticket.cancelNote === '' ? '' : ` (${ticket.cancelNote})`;
   const others = tickets.length > 1 ? ` · ${tickets.length - 1} more` : '';
@@ -41,7 +40,7 @@ export function CancelledWarning({ tickets }: { tickets: Ticket[] }): ReactEleme
       <Button
         label={`Got it${others}`}
         variant="neutral"
-        style={settling && styles.settling}
+        style={settling && SETTLING}
         onPress={() => setNoticed(ticket.id, true)}
       />
     </Warning>
@@ -79,5 +78,4 @@ const useStyles = makeStyles((colors) => ({
     borderBottomColor: colors.card,
     backgroundColor: colors.danger,
   },
-  settling: { pointerEvents: 'none' },
 }));

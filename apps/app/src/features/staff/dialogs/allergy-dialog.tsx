@@ -5,7 +5,8 @@ import { Button } from '../../../ui/button';
 import { Dialog } from '../../../ui/dialog';
 import { Text } from '../../../ui/text';
 import { Line } from '../ticket-line';
-import { nameOn } from '../ticket-words';
+import { mobileOn, nameOn } from '../ticket-words';
+import { SETTLING, useShiftGuard } from '../use-shift-guard';
 
 interface AllergyDialogProps {
   ticket: Ticket;
@@ -14,12 +15,21 @@ interface AllergyDialogProps {
 }
 
 export function AllergyDialog({ ticket, onStart, onClose }: AllergyDialogProps): ReactElement {
-  const phone = ticket.customerPhone === null ? '' : ` on ${ticket.customerPhone}`;
+  const phone = ticket.customerPhone === null ? '' : ` on ${mobileOn(ticket)}`;
+  // The button can open where Start preparing was, and a double tap is not a reading.
+  const settling = useShiftGuard([ticket.id], ['']) === 0;
   return (
     <Dialog
       title={`Allergy alert on ${ticket.number}`}
       onClose={onClose}
-      footer={<Button label="Acknowledge and start" size="staff" onPress={onStart} />}
+      footer={
+        <Button
+          label="Acknowledge and start"
+          size="staff"
+          style={settling && SETTLING}
+          onPress={onStart}
+        />
+      }
     >
       {ticket.lines.filter(needsAcknowledging).map((line) => (
         <Line key={line.id} line={line} />

@@ -15,7 +15,7 @@ import { showToast } from '../../../ui/toast';
 import { SPACE } from '../../../ui/tokens';
 import { ticketHtml } from '../print-ticket';
 import { Line } from '../ticket-line';
-import { describeLine, NEXT_STEP, nameOn, statusOf } from '../ticket-words';
+import { describeLine, mobileOn, NEXT_STEP, nameOn, statusOf } from '../ticket-words';
 import type { Move } from '../use-moves';
 import type { CounterDialogProps } from './dialog-props';
 
@@ -65,7 +65,7 @@ export function OrderDialog(props: OrderDialogProps): ReactElement {
   const facts = [
     `Pickup ${describeMoment(ticket.pickupAt, queue.asOf)}`,
     ticket.groupName !== null && `Paid by ${ticket.customerName}`,
-    ticket.customerPhone,
+    mobileOn(ticket),
     ticket.formerNumbers.length > 0 && `Was ${ticket.formerNumbers.join(', ')}`,
     ticket.cancelNote,
   ];
