@@ -1,0 +1,69 @@
+import { describe, expect, it } from 'vitest';
+import type { MenuEntry } from './menu';
+import type { OrderStatus } from './order-status';
+import { missingFrom, toMakeNow, type WorkLine } from './ticket-lines';
+
+function line(name: string, options: string[] = [], more: Partial<WorkLine> = {}): WorkLine {
+  return {
+    itemId: name,
+    name,
+    optionIds: options,
+    optionNames: options,
+    quantity: 1,
+    allergyAlert: [],
+    allergensCorrected: false,
+    refunded: false,
+    ...more,
+  };
+}
+const ticket = (status: OrderStatus, ...lines: WorkLine[]) => ({
+  status,
+  lines,
+  pickupAt: { at: '2027-01-06T02:00:00.000Z' },
+});
+const group = (minSelect: number, names: string[], preselected?: string) => ({
+  minSelect,
+  options: names.map((id) => ({ id, preselected: id === preselected })),
+});
+
+describe('toMakeNow', () => {
+  it('totals what is unmade, naming only the milks and extras that differ from habit', () => {
+    const groups = [
+      group(1, ['Small', 'Large'], 'Small'),
+      group(1, ['Full cream', 'Oat']),
+      group(0, ['Decaf']),
+    ];
+    const menu = new Map([['Flat white', { groups } as MenuEntry]]);
+    const tickets = [
+      ticket('received', line('Muffin'), line('Flat white', ['Large', 'Oat'], { quantity: 2 })),
+      ticket(
+        'preparing',
+        line('Flat white', ['Small', 'Full cream', 'Decaf']),
+        line('Tea', [], { refunded: true }),
+      ),
+      ticket('ready', line('Muffin')),
+    ];
+    expect(toMakeNow(menu, tickets)).toEqual(['3 Flat white (2 oat, 1 decaf)', '1 Muffin']);
+  });
+});
+
+describe('missingFrom', () => {
+  const oat = line('Flat white', ['Oat']);
+  const gone = [
+    { id: 'Oat', until: null },
+    { id: 'Flat white', until: null },
+  ];
+
+  it('names the item and options that have sold out, unless it is made or refunded', () => {
+    expect(missingFrom(ticket('received'), oat, gone)).toEqual(['Flat white', 'Oat']);
+    expect(missingFrom(ticket('ready'), oat, gone)).toEqual([]);
+    expect(missingFrom(ticket('received'), { ...oat, refunded: true }, gone)).toEqual([]);
+  });
+
+  it('leaves out what will be back by pickup time', () => {
+    const until = (at: string) =>
+      missingFrom(ticket('received'), oat, [{ id: 'Oat', until: { at } }]);
+    expect(until('2027-01-05T16:00:00.000Z')).toEqual([]);
+    expect(until('2027-01-06T16:00:00.000Z')).toEqual(['Oat']);
+  });
+});
