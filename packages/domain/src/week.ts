@@ -13,7 +13,7 @@ export const WEEKDAY_NAMES = [
 
 const MINUTES_A_WEEK = 7 * MINUTES_A_DAY;
 
-export function isAllDay(period: Period): boolean {
+function isAllDay(period: Period): boolean {
   const [start, end] = minuteSpan(period);
   return start === 0 && end === MINUTES_A_DAY;
 }
