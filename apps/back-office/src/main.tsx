@@ -19,7 +19,7 @@ createRoot(document.getElementById('root') as HTMLElement).render(
       <QueryClientProvider client={queryClient}>
         <RouterProvider router={router} />
         <ConfirmHost />
-        <Notifications />
+        <Notifications position="top-right" style={{ pointerEvents: 'none' }} />
       </QueryClientProvider>
     </MantineProvider>
   </StrictMode>,
