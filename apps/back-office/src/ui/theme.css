@@ -157,3 +157,8 @@ input[type="time"]::-webkit-calendar-picker-indicator {
 .rows > li + li {
   border-top: 1px solid var(--line);
 }
+
+/* Taps pass through a message, except on its own button. */
+.mantine-Notification-closeButton {
+  pointer-events: auto;
+}
