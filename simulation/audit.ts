@@ -19,6 +19,8 @@ const PATHS: Record<string, string> = {
   'line refunded': `refunds where reason = 'line'`,
   'refunded after collection': `refunds where reason = 'goodwill'`,
   'refund paid out by hand': `refunds where status = 'paid_out'`,
+  'ward run paid for': 'orders where ward_run_id is not null and paid_at is not null',
+  'moved pickup took a new number': `orders where former_numbers <> '{}'`,
   'refund retried': `refunds where status = 'succeeded' and attempts > 0`,
   'refund left for a person': `refunds where status in ('needs_payout', 'paid_out')`,
   'auto top-up retried': `payments where purpose = 'auto_topup' and charges_sent = 2`,

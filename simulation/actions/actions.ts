@@ -2,6 +2,7 @@ import type { Account } from '@cafe/server/platform/http/handlers';
 import type { World } from '../world';
 import { payOutByHand, refundAfterCollection } from './back-office';
 import { cancelAsStaff, makeOrder, refundLine, undo } from './counter';
+import { hostWardRun, movePickup } from './hospital';
 import { cancelAsCustomer, order } from './ordering';
 import { deleteAccount, removeCard, switchOnAutoTopUp, topUp } from './wallet';
 
@@ -16,7 +17,9 @@ function bySomeCustomer(act: (world: World, account: Account) => Promise<void>):
 
 /** What people do, and how often. */
 export const ACTIONS: readonly [weight: number, act: Act][] = [
-  [20, order],
+  [18, order],
+  [2, bySomeCustomer(hostWardRun)],
+  [3, movePickup],
   [4, cancelAsCustomer],
   [5, bySomeCustomer(topUp)],
   [3, bySomeCustomer(switchOnAutoTopUp)],
