@@ -1,9 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  // The default would leave a two-core machine with one.
+  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 10_000 },
