@@ -17,3 +17,9 @@ export function reorder(menu: MenuIndex, past: readonly (CartLine & { name: stri
   }
   return result;
 }
+
+export function describeDropped(dropped: Reorder['dropped']): string {
+  return dropped
+    .map(({ name, reason }) => (reason.includes(name) ? reason : `${name}: ${reason}`))
+    .join(' ');
+}

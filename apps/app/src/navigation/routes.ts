@@ -25,6 +25,14 @@ const TABLE = {
   PayPalOrder: { path: 'paypal/order/:orderId', title: 'Confirming your payment' },
   Orders: { path: 'orders', title: 'Orders', tab: 'Orders' },
   OrderStatus: { path: 'orders/:orderId', title: 'Your order', tab: 'Orders' },
+  SharedPickup: { path: 'pickup', title: 'Pickup' },
+
+  WardRuns: { path: 'ward-runs', title: 'Ward runs' },
+  JoinRun: { path: 'run', title: 'Ward run' },
+  WardRun: { path: 'ward-runs/:runId', title: 'Ward run' },
+  RunMenu: { path: 'ward-runs/:runId/menu', title: 'Menu' },
+  RunItem: { path: 'ward-runs/:runId/items/:itemId', title: 'Item' },
+  RunCheckout: { path: 'ward-runs/:runId/checkout', title: 'Checkout' },
 
   Wallet: { path: 'wallet', title: 'Wallet', tab: 'Wallet' },
   PayPalTopUp: { path: 'paypal/top-up/:topUpId', title: 'Confirming your top-up' },
@@ -46,6 +54,8 @@ interface QueryParams {
   ChangeTime: { cafe?: string };
   /** The cart line to edit. */
   Item: { line?: string };
+  WardRuns: { cafe?: string };
+  RunItem: { line?: string };
   Staff: { cafe?: string };
   Board: { cafe?: string };
 }

@@ -22,6 +22,17 @@ export const SCREENS: Screens = {
   Orders: async () => (await import('../features/orders/orders-screen')).OrdersScreen,
   OrderStatus: async () =>
     (await import('../features/orders/order-status-screen')).OrderStatusScreen,
+  SharedPickup: async () =>
+    (await import('../features/shared-pickup/shared-pickup-screen')).SharedPickupScreen,
+
+  // Ward runs
+  WardRuns: async () => (await import('../features/ward-run/ward-runs-screen')).WardRunsScreen,
+  JoinRun: async () => (await import('../features/ward-run/join-run-screen')).JoinRunScreen,
+  WardRun: async () => (await import('../features/ward-run/run-screen')).RunScreen,
+  RunMenu: async () => (await import('../features/menu/run-menu-screen')).RunMenuScreen,
+  RunItem: async () => (await import('../features/menu/run-item-screen')).RunItemScreen,
+  RunCheckout: async () =>
+    (await import('../features/checkout/run-checkout-screen')).RunCheckoutScreen,
 
   // Account, wallet and rewards
   Wallet: async () => (await import('../features/wallet/wallet-screen')).WalletScreen,

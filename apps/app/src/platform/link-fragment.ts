@@ -2,3 +2,7 @@
 export function linkFragment(): string {
   return '';
 }
+
+export function onLinkFragmentChange(_listener: () => void): () => void {
+  return () => undefined;
+}

@@ -1,3 +1,9 @@
 export function linkFragment(): string {
   return location.hash.slice(1);
 }
+
+/** Pasting a link that differs only after the `#` does not load the page again. */
+export function onLinkFragmentChange(listener: () => void): () => void {
+  window.addEventListener('hashchange', listener);
+  return () => window.removeEventListener('hashchange', listener);
+}

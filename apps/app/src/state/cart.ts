@@ -1,36 +1,58 @@
 import type { Cafe } from '@cafe/contract/cafes';
-import { checkLine, type LineProblem, type ResolvedLine, resolveLine } from '@cafe/domain/cart';
+import {
+  type CartLine,
+  checkLine,
+  type LineProblem,
+  type ResolvedLine,
+  resolveLine,
+} from '@cafe/domain/cart';
 import { sum } from '@cafe/domain/money';
 import { useCafes } from './cafes';
 import { type PickupChoice, type StoredLine, useCartStore } from './cart-store';
 import { useMenu } from './menu';
 import { type PickupView, viewPickup } from './pickup';
 
-export interface CartEntry {
-  line: StoredLine;
+export interface CartEntry<Line extends CartLine = CupLine> {
+  line: Line;
   /** `null` until the menu has loaded, and when the item has left it. */
-  resolved: ResolvedLine<StoredLine> | null;
+  resolved: ResolvedLine<Line> | null;
   problems: LineProblem[];
 }
 
-export interface Cart {
+/** A line has a name for its cup only in a ward run. */
+type CupLine = StoredLine & { cupName?: string };
+
+interface PricedLines<Line extends CartLine> {
   cafe: Cafe | null;
-  choice: PickupChoice;
   pickup: PickupView | null;
-  entries: CartEntry[];
+  entries: CartEntry<Line>[];
   itemCount: number;
   subtotalCents: number;
   /** The cafe and its menu are known, so the prices and problems can be believed. */
   loaded: boolean;
 }
 
-/** The cart at today's prices, with whatever stops each line being ordered. */
+export interface Cart extends PricedLines<CupLine> {
+  choice: PickupChoice;
+  /** Set when the lines are a ward run's, as its host last looked at them. */
+  run?: { id: string; name: string; version: number; outdated: boolean; review: () => void };
+}
+
 export function useCart(): Cart {
   const { cafeId, pickup: choice, lines } = useCartStore();
+  return { ...usePricedLines(cafeId, choice, lines), choice };
+}
+
+/** Lines at today's prices, with whatever stops each being ordered. */
+export function usePricedLines<Line extends CartLine>(
+  cafeId: string | null,
+  choice: PickupChoice | null,
+  lines: readonly Line[],
+): PricedLines<Line> {
   const listing = useCafes().data;
   const menu = useMenu(cafeId).data?.index;
   const cafe = listing?.cafes.find(({ id }) => id === cafeId) ?? null;
-  const pickup = listing && cafe ? viewPickup(choice, cafe, listing.asOf) : null;
+  const pickup = listing && cafe && choice ? viewPickup(choice, cafe, listing.asOf) : null;
   const entries = lines.map((line) => ({
     line,
     resolved: menu ? resolveLine(menu, line) : null,
@@ -38,7 +60,6 @@ export function useCart(): Cart {
   }));
   return {
     cafe,
-    choice,
     pickup,
     entries,
     itemCount: sum(lines.map((line) => line.quantity)),

@@ -47,6 +47,8 @@ interface LineRowProps {
   /** The names of the chosen options. */
   options: readonly string[];
   note?: string;
+  /** Whose it is, in a ward run. */
+  cupName?: string | null;
   price?: string;
   /** Goes under the words: warnings, problems or actions. */
   children?: ReactNode;
@@ -54,14 +56,17 @@ interface LineRowProps {
 
 /** One line of a cart or an order. */
 export function LineRow(props: LineRowProps): ReactElement {
-  const { quantity, name, options, note, price, children } = props;
+  const { quantity, name, options, note, cupName, price, children } = props;
   return (
     <View style={[styles.row, styles.line]}>
       <Text variant="strong" figures style={styles.whole}>
         {quantity}×
       </Text>
       <Stack gap="none" grow>
-        <Text variant="strong">{name}</Text>
+        <Text variant="strong">
+          {name}
+          {cupName ? <Text variant="strong" color="primary">{` for ${cupName}`}</Text> : null}
+        </Text>
         {options.length > 0 && (
           <Text variant="small" color="muted">
             {options.join(', ')}

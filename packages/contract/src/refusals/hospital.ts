@@ -3,8 +3,8 @@ import { MAX_USUALS } from '@cafe/domain/usuals';
 import { MAX_OPEN_RUNS } from '@cafe/domain/ward-run';
 
 export const HOSPITAL_REFUSALS = {
-  link_not_valid: [404, 'This link does not work. It may be incomplete, or no longer shared.'],
-  link_expired: [410, 'This link has expired.'],
+  link_not_valid: [404, 'This link is incomplete, or is no longer shared.'],
+  shared_link_expired: [410, 'This link has expired, since its order is over.'],
   run_closed: [410, 'This ward run has closed without an order.'],
   run_being_paid: [409, 'This ward run is being paid for, so it cannot change.'],
   run_already_ordered: [409, 'This ward run has already been ordered.'],

@@ -1,20 +1,17 @@
 import { lineAllergens } from '@cafe/domain/cart';
 import { formatMoney } from '@cafe/domain/money';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { go } from '../../navigation/go';
 import type { CartEntry } from '../../state/cart';
 import { addLine, removeLine } from '../../state/cart-store';
 import { useAvoidedAllergens } from '../../state/preferences';
 import { AllergenNote } from '../../ui/allergens';
 import { AllergyAlertNote } from '../../ui/allergy-alert-note';
-import { TextButton } from '../../ui/button';
 import { RowsCard } from '../../ui/card';
-import { Row } from '../../ui/layout';
+import { LineActions } from '../../ui/line-actions';
 import { LineRow } from '../../ui/list-row';
 import { FieldError } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
-import { SPACE } from '../../ui/tokens';
 
 interface CartLinesProps {
   cafeId: string;
@@ -35,6 +32,7 @@ function CartLine({ cafeId, entry }: { cafeId: string; entry: CartEntry }): Reac
   const { line, resolved, problems } = entry;
   const avoided = useAvoidedAllergens();
   const name = resolved?.entry.item.name ?? line.name;
+  const edit = (): void => go('Item', { cafeId, itemId: line.itemId, line: line.id });
   const remove = (): void => {
     removeLine(line.id);
     showToast(`${name} removed`, { label: 'Undo', onPress: () => addLine(line) });
@@ -43,6 +41,7 @@ function CartLine({ cafeId, entry }: { cafeId: string; entry: CartEntry }): Reac
     <LineRow
       quantity={line.quantity}
       name={name}
+      cupName={line.cupName}
       options={resolved?.options.map((option) => option.name) ?? []}
       note={line.note}
       price={resolved ? formatMoney(resolved.totalCents) : undefined}
@@ -52,29 +51,14 @@ function CartLine({ cafeId, entry }: { cafeId: string; entry: CartEntry }): Reac
       {problems.map(({ message }) => (
         <FieldError key={message} message={message} />
       ))}
-      <Row gap="xs" style={styles.actions}>
-        {resolved && (
-          <TextButton
-            label="Edit"
-            aria-label={`Edit ${name}`}
-            variant="smallStrong"
-            onPress={() => go('Item', { cafeId, itemId: line.itemId, line: line.id })}
-            style={styles.action}
-          />
-        )}
-        <TextButton
-          label="Remove"
-          aria-label={`Remove ${name}`}
-          variant="smallStrong"
-          color={problems.length > 0 ? 'danger' : 'muted'}
-          onPress={remove}
+      {line.cupName === undefined && (
+        <LineActions
+          name={name}
+          urgent={problems.length > 0}
+          onEdit={resolved ? edit : undefined}
+          onRemove={remove}
         />
-      </Row>
+      )}
     </LineRow>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { marginTop: -SPACE.sm, marginBottom: -SPACE.md },
-  action: { justifyContent: 'flex-start' },
-});

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { goBackOr } from '../../navigation/go';
 import type { Cart } from '../../state/cart';
 import { useReorderNotice } from '../../state/reorder-notice';
+import { TextButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -37,7 +38,10 @@ export function CheckoutForm({ cafe, cart, site }: CheckoutFormProps): ReactElem
   const phase = usePhase();
   const computer = useBreakpoint() === 'computer';
   const leftOut = useReorderNotice();
-  const frame = { title: 'Checkout', onBack: () => goBackOr('Menu', { cafeId: cafe.id }) };
+  const { run } = cart;
+  const onBack = (): void =>
+    run ? goBackOr('WardRun', { runId: run.id }) : goBackOr('Menu', { cafeId: cafe.id });
+  const frame = { title: 'Checkout', onBack };
 
   if (!canPlace(phase) && phase.name !== 'sending') {
     return (
@@ -54,11 +58,12 @@ export function CheckoutForm({ cafe, cart, site }: CheckoutFormProps): ReactElem
   const frozen = phase.name === 'sending' && styles.frozen;
   const order = (
     <Stack style={frozen}>
-      {leftOut && (
+      {leftOut && !run && (
         <Notice tone="warning" title="Left out of this order" message={leftOut} announced />
       )}
       {cart.pickup && <PickupCard cafe={cafe} pickup={cart.pickup} />}
       <CartLines cafeId={cafe.id} entries={cart.entries} />
+      {run && <TextButton label={`Change what is in ${run.name}`} onPress={onBack} />}
       <RewardSelector bill={bill} />
     </Stack>
   );

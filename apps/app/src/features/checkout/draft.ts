@@ -16,14 +16,15 @@ interface Parts {
 
 /** The request for exactly what the screen shows. */
 export function draftOrder({ cafe, cart, bill, card, guest }: Parts): Draft {
-  const { choice } = cart;
+  const { choice, run } = cart;
   return {
     cafeId: cafe.id,
     pickup:
       choice.mode === 'asap'
         ? { mode: 'asap', quotedMinutes: cafe.asap.available ? cafe.asap.minutes : 0 }
         : { mode: 'scheduled', at: choice.at.at },
-    lines: cart.entries.map(({ line: { id: _id, name: _name, ...line } }) => line),
+    wardRun: run && { id: run.id, version: run.version },
+    lines: run ? [] : cart.entries.map(({ line: { id: _id, name: _name, ...line } }) => line),
     expectedTotalCents: bill.price.totalCents,
     guest,
     rewardId: bill.reward?.id,

@@ -23,7 +23,9 @@ export function PayPalOrderScreen({ params }: ScreenProps<'PayPalOrder'>): React
   });
   useEffect(() => {
     if (!order) return;
-    if (order.number === null && useCartStore.getState().lines.length > 0) replace('Checkout');
+    const unpaid = order.number === null;
+    if (unpaid && order.wardRunId) replace('RunCheckout', { runId: order.wardRunId });
+    else if (unpaid && useCartStore.getState().lines.length > 0) replace('Checkout');
     else replace('OrderStatus', { orderId: order.id });
   }, [order]);
 

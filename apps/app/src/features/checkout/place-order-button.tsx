@@ -7,7 +7,7 @@ import { useWallet } from '../../state/wallet';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { OfflineNotice } from '../../ui/states';
-import { problemOf, usePhase } from './phase';
+import { forgetProblem, problemOf, usePhase } from './phase';
 import type { Checkout } from './use-checkout';
 
 interface PlaceOrderButtonProps {
@@ -24,15 +24,31 @@ export function PlaceOrderButton({ cart, checkout }: PlaceOrderButtonProps): Rea
   const walletLoading = useWallet().isPending && signedIn;
   const obstacle = obstacleIn(cart);
   const problem = obstacle ?? problemOf(phase);
+  const changedRun = cart.run?.outdated && phase.name !== 'sending' ? cart.run : null;
   return (
     <>
       {!online && <OfflineNotice message="Your cart is kept. Order once you are back online." />}
-      {online && problem && <Notice tone="danger" message={problem} />}
+      {changedRun && (
+        <Notice
+          tone="warning"
+          title={`${changedRun.name} has changed`}
+          message="You have not been charged."
+          action={{
+            label: 'Show changes',
+            onPress: () => {
+              forgetProblem();
+              changedRun.review();
+            },
+          }}
+          announced
+        />
+      )}
+      {online && problem && !changedRun && <Notice tone="danger" message={problem} />}
       <Button
         label="Place order"
         trailing={formatMoney(checkout.bill.price.totalCents)}
         busy={phase.name === 'sending'}
-        disabled={!online || obstacle !== undefined || walletLoading}
+        disabled={!online || obstacle !== undefined || walletLoading || changedRun !== null}
         onPress={checkout.place}
       />
     </>

@@ -25,7 +25,7 @@ export async function settle(key: string, order: Order): Promise<void> {
     }
     return;
   }
-  if (order.cancellation) showFailure(describeCancellation(order.cancellation));
+  if (order.cancellation) showFailure(order, describeCancellation(order.cancellation));
   else {
     // The cart goes before the key, so that no tab ever holds this cart with a fresh key.
     if (isCurrent(key)) takeFromCart(order);
@@ -36,12 +36,16 @@ export async function settle(key: string, order: Order): Promise<void> {
 }
 
 function isPaying(): boolean {
-  return currentRoute() === ROUTES.Checkout || currentRoute() === ROUTES.PayPalOrder;
+  return [ROUTES.Checkout, ROUTES.RunCheckout, ROUTES.PayPalOrder].some(
+    (route) => route === currentRoute(),
+  );
 }
 
-function showFailure(problem: string): void {
+function showFailure({ wardRunId: runId }: Order, problem: string): void {
   enter({ name: 'editing', problem });
-  if (!isPaying()) showToast(problem, { label: 'View cart', onPress: () => go('Checkout') });
+  if (isPaying()) return;
+  if (runId) showToast(problem, { label: 'View run', onPress: () => go('WardRun', { runId }) });
+  else showToast(problem, { label: 'View cart', onPress: () => go('Checkout') });
 }
 
 function showPaid({ id: orderId, number }: Order): void {
@@ -53,9 +57,9 @@ function showPaid({ id: orderId, number }: Order): void {
   enter({ name: 'editing' });
 }
 
-/** Whatever was added while the payment was in doubt stays in the cart. */
+/** Whatever was added while the payment was in doubt stays in the cart. A ward run was never in it. */
 function takeFromCart(order: Order): void {
-  for (const { itemId, optionIds, note, quantity } of order.lines) {
+  for (const { itemId, optionIds, note, quantity } of order.wardRunId ? [] : order.lines) {
     const line = useCartStore
       .getState()
       .lines.find(

@@ -11,6 +11,7 @@ import type { Cart } from '../../state/cart';
 import { useCartStore } from '../../state/cart-store';
 import { type GuestDetails, guestDetails, keepGuestDetails } from '../../state/guest';
 import { fetchMenu } from '../../state/menu';
+import { refreshQuery } from '../../state/query-cache';
 import { useUser } from '../../state/session';
 import { refreshWallet } from '../../state/wallet';
 import { type CardForm, showCardProblems, useCardForm } from '../../ui/card-fields';
@@ -61,6 +62,7 @@ export function useCheckout(cafe: Cafe, cart: Cart, site: Site): Checkout {
     void Promise.allSettled([
       fetchMenu(cafe.id),
       refreshCafes(),
+      refreshQuery(['ward-run']),
       refreshWallet(),
       refreshAccountQuery('rewards'),
     ]);

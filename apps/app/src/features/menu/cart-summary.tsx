@@ -1,3 +1,4 @@
+import { lineAllergens } from '@cafe/domain/cart';
 import { formatMoney } from '@cafe/domain/money';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactElement } from 'react';
@@ -7,9 +8,12 @@ import { announce } from '../../platform/accessibility';
 import { type Cart, type CartEntry, useCart } from '../../state/cart';
 import { removeLine } from '../../state/cart-store';
 import type { PickupView } from '../../state/pickup';
-import { Button, TextButton } from '../../ui/button';
+import { useAvoidedAllergens } from '../../state/preferences';
+import { AllergenNote } from '../../ui/allergens';
+import { AllergyAlertNote } from '../../ui/allergy-alert-note';
+import { Button } from '../../ui/button';
 import { Card, Divided } from '../../ui/card';
-import { Row } from '../../ui/layout';
+import { LineActions } from '../../ui/line-actions';
 import { LineRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { EmptyState } from '../../ui/states';
@@ -71,6 +75,8 @@ export function OrderPanel({ cafeId, pickup }: OrderPanelProps): ReactElement {
 function PanelLine({ cafeId, entry }: { cafeId: string; entry: CartEntry }): ReactElement {
   const { line, resolved, problems } = entry;
   const name = resolved?.entry.item.name ?? line.name;
+  const avoided = useAvoidedAllergens();
+  const edit = (): void => go('Item', { cafeId, itemId: line.itemId, line: line.id });
   const remove = (): void => {
     removeLine(line.id);
     announce(`${name} removed`);
@@ -83,27 +89,17 @@ function PanelLine({ cafeId, entry }: { cafeId: string; entry: CartEntry }): Rea
       note={line.note}
       price={resolved ? formatMoney(resolved.totalCents) : undefined}
     >
+      {resolved && <AllergenNote warning={lineAllergens(resolved)} avoided={avoided} />}
+      <AllergyAlertNote alert={line.allergyAlert} />
       {problems.map(({ message }) => (
         <FieldError key={message} message={message} />
       ))}
-      <Row style={styles.actions}>
-        {resolved && (
-          <TextButton
-            label="Edit"
-            aria-label={`Edit ${name}`}
-            variant="smallStrong"
-            onPress={() => go('Item', { cafeId, itemId: line.itemId, line: line.id })}
-            style={styles.action}
-          />
-        )}
-        <TextButton
-          label="Remove"
-          aria-label={`Remove ${name}`}
-          variant="smallStrong"
-          color="muted"
-          onPress={remove}
-        />
-      </Row>
+      <LineActions
+        name={name}
+        urgent={problems.length > 0}
+        onEdit={resolved ? edit : undefined}
+        onRemove={remove}
+      />
     </LineRow>
   );
 }
@@ -114,6 +110,4 @@ function totalOf({ loaded, subtotalCents }: Cart): string | undefined {
 
 const styles = StyleSheet.create({
   panel: { width: 340, gap: SPACE.xs, marginVertical: SPACE.xl, marginRight: SPACE.lg },
-  actions: { marginBottom: -SPACE.md },
-  action: { justifyContent: 'flex-start' },
 });

@@ -1,7 +1,7 @@
 import { type Allergen, combineDeclarations, warningFor } from '@cafe/domain/allergens';
 import type { MenuItem } from '@cafe/domain/menu';
 import { formatMoney, sum } from '@cafe/domain/money';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, use } from 'react';
 import { View } from 'react-native';
 import { go } from '../../navigation/go';
 import { skipWhenOffscreen } from '../../platform/long-list';
@@ -14,6 +14,7 @@ import { Text } from '../../ui/text';
 import { makeStyles } from '../../ui/theme';
 import { RADIUS, SPACE } from '../../ui/tokens';
 import { ItemPicture } from './item-picture';
+import { AddingToRun } from './run-context';
 
 const PICTURE = 76;
 const PADDING = 10;
@@ -33,13 +34,16 @@ interface ItemCardProps {
 export const ItemCard = memo(function ItemCard(props: ItemCardProps): ReactElement {
   const { cafeId, item, avoided, served, paired } = props;
   const styles = useStyles();
+  const runId = use(AddingToRun);
+  const open = (): void =>
+    runId ? go('RunItem', { runId, itemId: item.id }) : go('Item', { cafeId, itemId: item.id });
   const inCart = useCartStore(({ lines }) =>
     sum(lines.map((line) => (line.itemId === item.id ? line.quantity : 0))),
   );
   const warning = warningFor(avoided, combineDeclarations([item.allergens]));
   return (
     <View style={[styles.cell, paired && styles.half]}>
-      <Tappable onPress={() => go('Item', { cafeId, itemId: item.id })} style={styles.card}>
+      <Tappable onPress={open} style={styles.card}>
         <ItemPicture
           url={item.imageUrl}
           size="small"
@@ -58,7 +62,7 @@ export const ItemCard = memo(function ItemCard(props: ItemCardProps): ReactEleme
             </Text>
             {item.soldOut && <Badge label="Sold out" />}
             {!item.soldOut && !served && <Badge label="Not at this time" />}
-            {inCart > 0 && <Badge tone="primary" label={`${inCart} in cart`} />}
+            {inCart > 0 && !runId && <Badge tone="primary" label={`${inCart} in cart`} />}
           </Row>
           {warning && <AllergenNote warning={warning} avoided={avoided} />}
         </Stack>

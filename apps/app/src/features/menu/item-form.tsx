@@ -8,11 +8,10 @@ import {
 } from '@cafe/domain/cart';
 import type { MenuEntry } from '@cafe/domain/menu';
 import { formatMoney } from '@cafe/domain/money';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, type TextInput, View } from 'react-native';
-import { go } from '../../navigation/go';
 import { announce, reveal } from '../../platform/accessibility';
-import { type NamedLine, removeLine, type StoredLine } from '../../state/cart-store';
+import type { NamedLine } from '../../state/cart-store';
 import { useAvoidedAllergens } from '../../state/preferences';
 import { Button, TextButton } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';
@@ -27,20 +26,32 @@ import { freshLine, stillOffered, toggleOption } from './choices';
 import { AllergenNotice, AllergyAlert } from './item-allergens';
 import { ItemFacts, ItemHero } from './item-intro';
 import { OptionChoices } from './option-group';
-import { saveLine } from './save-line';
-import { useCafeVisit } from './use-cafe-visit';
 
-interface ItemFormProps {
-  cafeId: string;
-  entry: MenuEntry;
-  editing: StoredLine | undefined;
-  onDone: () => void;
+/** Where a finished line goes: the cart, or a ward run. */
+interface Destination {
+  action: string;
+  /** Resolves with whether the line went in. */
+  save: (line: NamedLine) => Promise<boolean>;
+  remove?: () => void;
+  busy?: boolean;
+  failure?: string;
+  /** What else it needs to know, asked before the options. */
+  fields?: ReactNode;
+  /** Left out when someone else will choose the time. */
+  pickup?: { minuteOfDay: number | null; change: () => void };
 }
 
-export function ItemForm({ cafeId, entry, editing, onDone }: ItemFormProps): ReactElement {
+interface ItemFormProps {
+  entry: MenuEntry;
+  editing: NamedLine | undefined;
+  destination: Destination;
+  onBack: () => void;
+}
+
+export function ItemForm({ entry, editing, destination, onBack }: ItemFormProps): ReactElement {
   const { item, groups } = entry;
+  const { pickup, remove, failure } = destination;
   const computer = useBreakpoint() === 'computer';
-  const { pickup } = useCafeVisit(cafeId);
   const avoided = useAvoidedAllergens();
   const [draft, setDraft] = useState<NamedLine>(() => editing ?? freshLine(entry));
   const [tried, setTried] = useState(false);
@@ -74,11 +85,10 @@ export function ItemForm({ cafeId, entry, editing, onDone }: ItemFormProps): Rea
     // A double tap must not add the line twice.
     if (saving.current) return;
     saving.current = true;
-    saving.current = await saveLine(cafeId, line, editing?.id);
-    if (saving.current) onDone();
+    saving.current = await destination.save(line);
   };
 
-  const hero = <ItemHero item={item} onBack={onDone} />;
+  const hero = <ItemHero item={item} onBack={onBack} />;
   const warning = resolved && lineAllergens(resolved);
   const allergens = warning && <AllergenNotice warning={warning} />;
   // A warning that concerns this person stays beside the button, where no scrolling can hide it.
@@ -86,6 +96,7 @@ export function ItemForm({ cafeId, entry, editing, onDone }: ItemFormProps): Rea
   const actions = (
     <Stack gap="sm" style={computer && styles.half}>
       {pinned && allergens}
+      {failure && <Notice tone="danger" message={failure} />}
       <Row wrap>
         <Stepper
           label="quantity"
@@ -96,7 +107,8 @@ export function ItemForm({ cafeId, entry, editing, onDone }: ItemFormProps): Rea
           style={styles.stepper}
         />
         <Button
-          label={editing ? 'Update cart' : 'Add to cart'}
+          label={destination.action}
+          busy={destination.busy}
           trailing={formatMoney(resolved?.totalCents ?? 0)}
           disabled={item.soldOut}
           onPress={submit}
@@ -118,16 +130,17 @@ export function ItemForm({ cafeId, entry, editing, onDone }: ItemFormProps): Rea
           <ItemFacts item={item} />
           {computer && !pinned && allergens}
           {item.soldOut && <Notice title="Sold out" message="Please choose something else." />}
-          {notServed && (
+          {notServed && pickup && (
             <Notice
               tone={tried ? 'danger' : 'warning'}
               title="Not served at your pickup time"
               message={notServed}
-              action={{ label: 'Change', onPress: () => go('ChangeTime', { cafe: cafeId }) }}
+              action={{ label: 'Change', onPress: pickup.change }}
             />
           )}
         </View>
         <View style={[styles.stack, computer && styles.column]}>
+          {destination.fields}
           {groups.map((group) => (
             <OptionChoices
               key={group.id}
@@ -160,17 +173,7 @@ export function ItemForm({ cafeId, entry, editing, onDone }: ItemFormProps): Rea
             alert={draft.allergyAlert}
             onChange={(allergyAlert) => change({ allergyAlert })}
           />
-          {editing && (
-            <TextButton
-              label="Remove from cart"
-              color="danger"
-              onPress={() => {
-                removeLine(editing.id);
-                announce(`${item.name} removed`);
-                onDone();
-              }}
-            />
-          )}
+          {remove && <TextButton label="Remove from cart" color="danger" onPress={remove} />}
         </View>
       </View>
     </Screen>

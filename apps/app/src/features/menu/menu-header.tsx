@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { go } from '../../navigation/go';
 import type { PickupView } from '../../state/pickup';
@@ -14,6 +14,7 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { useBreakpoint } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
+import { AddingToRun } from './run-context';
 import type { CafeVisit } from './use-cafe-visit';
 
 interface MenuHeaderProps {
@@ -34,6 +35,7 @@ export function MenuHeader({
   const computer = useBreakpoint() === 'computer';
   const [opened, setOpened] = useState(false);
   const { cafe, pickup } = visit;
+  const choosesTime = use(AddingToRun) === null;
   const searching = opened || search !== '';
   const close = (): void => {
     setOpened(false);
@@ -79,7 +81,7 @@ export function MenuHeader({
           style={styles.edge}
         />
       </Row>
-      {!computer && <PickupLine cafeId={cafeId} pickup={pickup} />}
+      {!computer && choosesTime && <PickupLine cafeId={cafeId} pickup={pickup} />}
       {!computer && searching && field}
     </Stack>
   );

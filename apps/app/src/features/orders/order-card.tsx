@@ -11,12 +11,13 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Row, Stack } from '../../ui/layout';
+import { outlook, statusLabel } from '../../ui/order-progress';
 import { Tappable } from '../../ui/tappable';
 import { Text } from '../../ui/text';
-import { outlook, statusLabel, summarise } from './describe-order';
 import { InvoiceLink } from './invoice-link';
 import { useReorder } from './reorder';
 import { ReorderProblem } from './reorder-problem';
+import { summarise } from './summarise';
 
 export function OrderCard({ order }: { order: Order }): ReactElement {
   const { number, cafe, placedAt } = order;
@@ -24,6 +25,7 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
   const signedIn = useUser() !== null;
   const open = !isFinished(order.status);
   const name = number === null ? 'Order' : `Order ${number}`;
+  const again = order.wardRunId ? 'Repeat run' : 'Reorder';
   return (
     <Card role="listitem">
       <Tappable role="link" onPress={() => go('OrderStatus', { orderId: order.id })}>
@@ -38,7 +40,10 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
             </Text>
             <Icon icon={ChevronRight} color="muted" />
           </Row>
-          <Text numberOfLines={2}>{summarise(order.lines)}</Text>
+          <Text numberOfLines={2}>
+            {order.groupName && `${order.groupName}: `}
+            {summarise(order.lines)}
+          </Text>
           <Text variant="small" color="muted">
             {cafe.name} · {open ? outlook(order) : `${placedAt.date}, ${placedAt.time}`}
           </Text>
@@ -49,8 +54,8 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
           <InvoiceLink order={order} />
           {signedIn && (
             <Button
-              label="Reorder"
-              aria-label={`Reorder ${summarise(order.lines)}`}
+              label={again}
+              aria-label={`${again} ${summarise(order.lines)}`}
               icon={RefreshCw}
               variant="secondary"
               size="small"

@@ -24,7 +24,7 @@ export function PickupDetails({ order }: { order: Order }): ReactElement {
       <ListRow icon={MapPin} title={order.cafe.name} detail={order.cafe.locationHint} />
       <ListRow
         icon={Clock}
-        title={`${describeMoment(order.pickupAt, order.asOf)} for ${order.customerName}`}
+        title={`${describeMoment(order.pickupAt, order.asOf)} for ${order.groupName ?? order.customerName}`}
         detail={when}
       />
     </RowsCard>
@@ -40,6 +40,7 @@ export function Receipt({ order }: { order: Order }): ReactElement {
           key={line.id}
           quantity={line.quantity}
           name={line.name}
+          cupName={line.cupName}
           options={line.optionNames}
           note={line.note}
           price={formatMoney(line.unitPriceCents * line.quantity)}

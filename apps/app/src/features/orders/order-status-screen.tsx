@@ -7,18 +7,21 @@ import { go } from '../../navigation/go';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOnline } from '../../state/online';
 import { useOrder } from '../../state/orders';
+import { AllergenCorrection } from '../../ui/allergen-correction';
 import { Button } from '../../ui/button';
 import { describeCancellation } from '../../ui/cancellation';
 import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { EmptyState, OfflineNotice, QueryState } from '../../ui/states';
+import { StatusHero } from '../../ui/status-hero';
 import { Text } from '../../ui/text';
 import { useBreakpoint } from '../../ui/theme';
 import { CancelButton } from './cancel-button';
 import { NotifyMe } from './notify-me';
 import { PickupDetails, Receipt } from './order-details';
-import { StatusHero } from './status-hero';
+import { PickupActions } from './pickup-actions';
+import { SaveUsual } from './save-usual';
 
 export function OrderStatusScreen({ params }: ScreenProps<'OrderStatus'>): ReactElement {
   const query = useOrder(params.orderId);
@@ -49,13 +52,16 @@ function OrderStatus({ order }: { order: Order }): ReactElement {
       {!online && (
         <OfflineNotice message={`Last known status, from ${asOf.time} on ${asOf.date}.`} />
       )}
+      <AllergenCorrection lines={order.lines} />
       {cancellation && <Notice tone="warning" message={describeCancellation(cancellation)} />}
       {!isFinished(order.status) && order.status !== 'ready' && <NotifyMe />}
       <PickupDetails order={order} />
+      <PickupActions order={order} />
     </>
   );
   const actions = (
     <>
+      <SaveUsual order={order} />
       <CancelButton order={order} />
       <Text variant="small" color="muted" centred>
         Updated {asOf.time}

@@ -2,15 +2,16 @@ import type { User } from '@cafe/contract/identity';
 import type { Order } from '@cafe/contract/orders';
 import { useInfiniteQuery, useQueries } from '@tanstack/react-query';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { openTab } from '../../navigation/go';
+import { go, openTab } from '../../navigation/go';
 import { api } from '../../state/api';
 import { useGuest } from '../../state/guest';
 import { useLive } from '../../state/live';
 import { useOnline } from '../../state/online';
 import { orderQuery } from '../../state/orders';
 import { useUser } from '../../state/session';
-import { Button } from '../../ui/button';
+import { Button, TextButton } from '../../ui/button';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { RegisterPrompt } from '../../ui/register-prompt';
@@ -18,14 +19,19 @@ import { Screen } from '../../ui/screen';
 import { describeError, EmptyState, OfflineNotice, QueryState } from '../../ui/states';
 import { Heading } from '../../ui/text';
 import { OrderCard } from './order-card';
+import { UsualList } from './usual-list';
 
 export function OrdersScreen(): ReactElement {
   const user = useUser();
   const online = useOnline();
   const guestOrders = useGuestOrders();
   return (
-    <Screen title="Orders">
+    <Screen
+      title="Orders"
+      actions={<TextButton label="Ward runs" icon={Users} onPress={() => go('WardRuns')} />}
+    >
       {!online && <OfflineNotice message="These orders may have moved on." />}
+      {user && <UsualList />}
       {user && guestOrders.length > 0 && <Heading>Placed as a guest on this device</Heading>}
       {guestOrders.length > 0 && <OrderList orders={guestOrders} />}
       {user && guestOrders.length > 0 && <Heading>Placed with your account</Heading>}

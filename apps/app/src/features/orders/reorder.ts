@@ -1,21 +1,29 @@
-import type { Order } from '@cafe/contract/orders';
 import type { MenuIndex } from '@cafe/domain/menu';
-import { type Reorder, reorder } from '@cafe/domain/reorder';
+import { describeDropped, type Reorder, reorder } from '@cafe/domain/reorder';
+import type { UsualLine } from '@cafe/domain/usuals';
 import { type UseMutationResult, useMutation } from '@tanstack/react-query';
 import { go } from '../../navigation/go';
 import { cafeName } from '../../state/cafes';
 import { type NamedLine, replaceCart, useCartStore } from '../../state/cart-store';
 import { fetchMenu } from '../../state/menu';
 import { noteLeftOut } from '../../state/reorder-notice';
+import { repeatRun } from '../../state/ward-run';
 import { confirm } from '../../ui/confirm';
 
+/** A past order, or a usual. */
+export interface Repeatable {
+  cafe: { id: string };
+  lines: UsualLine[];
+  wardRunId?: string | null;
+}
+
 /** Resolves with why nothing could be reordered, or else `null`. */
-export function useReorder(order: Order): UseMutationResult<string | null, Error, void> {
+export function useReorder(order: Repeatable): UseMutationResult<string | null, Error, void> {
   return useMutation({ mutationFn: () => startReorder(order) });
 }
 
 export function rebuild(
-  order: Order,
+  order: Repeatable,
   menu: MenuIndex,
 ): Omit<Reorder, 'lines'> & { lines: NamedLine[] } {
   const { lines, dropped } = reorder(menu, order.lines);
@@ -23,11 +31,13 @@ export function rebuild(
   return { lines: named, dropped };
 }
 
-async function startReorder(order: Order): Promise<string | null> {
+async function startReorder(order: Repeatable): Promise<string | null> {
+  if (order.wardRunId) {
+    go('WardRun', { runId: await repeatRun(order.wardRunId) });
+    return null;
+  }
   const { lines, dropped } = rebuild(order, (await fetchMenu(order.cafe.id)).index);
-  const leftOut = dropped
-    .map(({ name, reason }) => (reason.includes(name) ? reason : `${name}: ${reason}`))
-    .join(' ');
+  const leftOut = describeDropped(dropped);
   if (lines.length === 0) return leftOut;
   if (!(await acceptsErasedAlerts(order)) || !(await acceptsLosingCart())) return null;
   replaceCart(order.cafe.id, lines);
@@ -36,7 +46,7 @@ async function startReorder(order: Order): Promise<string | null> {
   return null;
 }
 
-async function acceptsErasedAlerts({ lines }: Order): Promise<boolean> {
+async function acceptsErasedAlerts({ lines }: Repeatable): Promise<boolean> {
   const names = lines.filter((line) => line.allergyAlertErased).map(({ name }) => name);
   if (names.length === 0) return true;
   return await confirm({

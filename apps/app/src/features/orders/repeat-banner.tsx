@@ -1,17 +1,17 @@
 import type { Order } from '@cafe/contract/orders';
-import { resolveLine } from '@cafe/domain/cart';
-import { formatMoney, sum } from '@cafe/domain/money';
+import { formatMoney } from '@cafe/domain/money';
 import { useQuery } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { api } from '../../state/api';
 import { useLive } from '../../state/live';
-import { useMenu } from '../../state/menu';
 import { useUser } from '../../state/session';
 import { Notice } from '../../ui/notice';
-import { summarise } from './describe-order';
-import { rebuild, useReorder } from './reorder';
+import { ConcernNote } from './concern-note';
+import { useReorder } from './reorder';
 import { ReorderProblem } from './reorder-problem';
+import { useRepeatFacts } from './repeat-facts';
+import { summarise } from './summarise';
 
 export function RepeatBanner({ cafeId }: { cafeId: string }): ReactElement | null {
   const user = useUser();
@@ -28,24 +28,22 @@ export function RepeatBanner({ cafeId }: { cafeId: string }): ReactElement | nul
 
 function Repeat({ order, cafeId }: { order: Order; cafeId: string }): ReactElement {
   const reordering = useReorder(order);
-  const menu = useMenu(order.cafe.id).data?.index;
-  const prices = menu
-    ? rebuild(order, menu).lines.map((line) => resolveLine(menu, line)?.totalCents ?? 0)
-    : [];
+  const { totalCents, concern } = useRepeatFacts(order);
   const facts = [
     summarise(order.lines),
     order.cafe.id !== cafeId && `from ${order.cafe.name}`,
-    prices.length === order.lines.length && formatMoney(sum(prices)),
+    totalCents !== null && formatMoney(totalCents),
   ];
   return (
     <>
       <Notice
         tone="primary"
         icon={RefreshCw}
-        title="Repeat last order"
+        title={order.wardRunId ? `Repeat the run for ${order.groupName}` : 'Repeat last order'}
         message={facts.filter(Boolean).join(' · ')}
         onPress={() => reordering.isPending || reordering.mutate()}
       />
+      <ConcernNote concern={concern} />
       <ReorderProblem reordering={reordering} />
     </>
   );

@@ -1,11 +1,16 @@
 import { MINUTE } from '@cafe/domain/duration';
 import { useEffect } from 'react';
 import { forgetOldVisits, useGuest } from '../../state/guest';
+import { forgetOldVisitor } from '../../state/run-visitor';
 
 export function SharedComputerWatcher(): null {
   useEffect(() => {
-    forgetOldVisits();
-    const timer = setInterval(forgetOldVisits, MINUTE);
+    const forget = (): void => {
+      forgetOldVisits();
+      forgetOldVisitor();
+    };
+    forget();
+    const timer = setInterval(forget, MINUTE);
     const stopListening = useGuest.subscribe(forgetOldVisits);
     return () => {
       clearInterval(timer);

@@ -15,5 +15,5 @@ export async function requireFollowable({ db, clock }: Services, order: Order): 
     .executeTakeFirstOrThrow();
   const pickupAt = new Date(order.pickupAt.at);
   if (!mayStillFollow({ status: order.status, pickupAt, changedAt }, clock.now()))
-    throw new Refused('link_expired');
+    throw new Refused('shared_link_expired');
 }

@@ -50,13 +50,13 @@ describe('a shared pickup', () => {
     await site.pass(2 * HOUR - 1);
     expect((await view()).status).toBe('cancelled');
     await site.pass(1);
-    expect((await refusalOf(view())).code).toBe('link_expired');
+    expect((await refusalOf(view())).code).toBe('shared_link_expired');
   });
 
   it('stops a day after the pickup of an order that nobody closed', async () => {
     const { site, view } = await shareOrder();
     await site.pass(DAY + 5 * MINUTE);
-    expect((await refusalOf(view())).code).toBe('link_expired');
+    expect((await refusalOf(view())).code).toBe('shared_link_expired');
   });
 
   it('cannot be made for an unpaid order', async () => {

@@ -114,7 +114,7 @@ describe('paying for a ward run', () => {
     expect((await mei.view()).order).toMatchObject({ number: '0001', status: 'ready' });
     await staff.advance(order.id);
     await site.pass(2 * HOUR);
-    expect(await codeOf(mei.view())).toBe('link_expired');
+    expect(await codeOf(mei.view())).toBe('shared_link_expired');
   });
 
   it('charges nothing for a run that changed after the host saw it, even at the same total', async () => {

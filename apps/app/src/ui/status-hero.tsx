@@ -1,18 +1,24 @@
-import type { Order } from '@cafe/contract/orders';
+import type { PickupProgress } from '@cafe/contract/pickups';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { announce } from '../../platform/accessibility';
-import { Stack } from '../../ui/layout';
-import { ScreenTitle } from '../../ui/screen';
-import { Ink, Text } from '../../ui/text';
-import { makeStyles } from '../../ui/theme';
-import { SPACE } from '../../ui/tokens';
-import { outlook, statusLabel } from './describe-order';
+import { announce } from '../platform/accessibility';
+import { Stack } from './layout';
+import { outlook, statusLabel } from './order-progress';
+import { ScreenTitle } from './screen';
+import { Ink, Text } from './text';
+import { makeStyles } from './theme';
+import { SPACE } from './tokens';
 import { Tracker } from './tracker';
 
-export function StatusHero({ order }: { order: Order }): ReactElement {
+interface StatusHeroProps {
+  order: PickupProgress;
+  /** Goes above the number, for someone who did not place the order. */
+  whose?: string;
+}
+
+export function StatusHero({ order, whose = 'Your order number' }: StatusHeroProps): ReactElement {
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + SPACE.xxl;
   const focused = useIsFocused();
@@ -35,7 +41,7 @@ export function StatusHero({ order }: { order: Order }): ReactElement {
       <Ink value={tracked ? 'onHero' : 'text'}>
         {order.number !== null && (
           <>
-            <Text centred>Your order number</Text>
+            <Text centred>{whose}</Text>
             <Text variant="display" figures maxFontSizeMultiplier={1.3} testID="order-number">
               {order.number}
             </Text>

@@ -5,11 +5,11 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../ui/icon';
-import { Row, Stack } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { makeStyles } from '../../ui/theme';
-import { RADIUS, SPACE } from '../../ui/tokens';
+import { Icon } from './icon';
+import { Row, Stack } from './layout';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { RADIUS, SPACE } from './tokens';
 
 const STEPS = [
   { status: 'received', icon: ReceiptText },

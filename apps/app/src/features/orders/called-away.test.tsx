@@ -1,0 +1,65 @@
+import { Refused } from '@cafe/contract/refusals';
+import { screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { press } from '../../../test/actions';
+import type { Handlers } from '../../../test/fake-api';
+import { renderApp } from '../../../test/render-app';
+import { order } from '../../../test/sample-orders';
+import { CUSTOMER, moment } from '../../../test/samples';
+
+const TOMORROW = moment(7, 0, 7);
+const slots = [
+  { ...moment(10, 15), renumbers: false },
+  { ...TOMORROW, renumbers: true },
+];
+
+function track(api: Handlers) {
+  const usual = {
+    'GET /api/orders/:orderId': order(),
+    'GET /api/orders/:orderId/later-slots': { slots },
+  };
+  return renderApp('/orders/order-1', { session: CUSTOMER, api: { ...usual, ...api } });
+}
+
+test('moving to another day says that the number has changed', async () => {
+  const moved = order({ version: 3, number: '0003', pickupMode: 'scheduled', pickupAt: TOMORROW });
+  const api = await track({
+    'POST /api/orders/:orderId/move': () => {
+      api.handlers['GET /api/orders/:orderId'] = moved;
+      return moved;
+    },
+  });
+  await press('button', 'Running late');
+  await press('button', 'Thu 7 Jan, 7:00 am');
+  expect(await screen.findByText(/yours is now 0003, not 0042/)).toBeOnTheScreen();
+});
+
+test('a refused move keeps the old time, and says why', async () => {
+  await track({ 'POST /api/orders/:orderId/move': () => Promise.reject(new Refused('slot_full')) });
+  await press('button', 'Running late');
+  await press('button', '10:15 am');
+  expect(await screen.findByText('Your pickup is still 9:54 am')).toBeOnTheScreen();
+  expect(screen.getByText(/just filled up/)).toBeOnTheScreen();
+});
+
+test('an order that has been started can be held', async () => {
+  let current = order({ status: 'preparing', canChange: false });
+  await track({
+    'GET /api/orders/:orderId': () => current,
+    'POST /api/orders/:orderId/hold': () => {
+      current = { ...current, version: 4, heldUntil: moment(11, 54) };
+      return current;
+    },
+  });
+  await press('button', 'Running late');
+  await press('button', 'Hold it for me');
+  expect(await screen.findByText('Collect it by 11:54 am.')).toBeOnTheScreen();
+});
+
+test('a pickup is shared as a link to the website', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await track({ 'POST /api/orders/:orderId/share': { link: 'secret' } });
+  await press('button', 'Share pickup');
+  await press('button', 'Share link');
+  expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/http.*\/pickup#secret$/) });
+});

@@ -1,0 +1,59 @@
+import type { Order } from '@cafe/contract/orders';
+import { describeMoment } from '@cafe/domain/moment';
+import { isUnderWay } from '@cafe/domain/order-status';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { type ReactElement, useState } from 'react';
+import { useOnline } from '../../state/online';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { RunningLateDialog } from './running-late-dialog';
+import { SharePickupDialog } from './share-pickup-dialog';
+
+/** For someone who has been called away: come later, or send a colleague. */
+export function PickupActions({ order }: { order: Order }): ReactElement | null {
+  const online = useOnline();
+  const [dialog, setDialog] = useState<'late' | 'share' | null>(null);
+  const [before, setBefore] = useState<Order | null>(null);
+  if (!isUnderWay(order.status)) return null;
+  const { heldUntil, pickupAt, number, asOf } = order;
+  const close = (): void => setDialog(null);
+  const runLate = (): void => {
+    setBefore(order);
+    setDialog('late');
+  };
+  const button = { variant: 'secondary', size: 'small', grow: true, disabled: !online } as const;
+  return (
+    <>
+      {before && before.pickupAt.at !== pickupAt.at && (
+        <Notice
+          tone={before.number === number ? 'primary' : 'warning'}
+          title={`Pickup moved to ${describeMoment(pickupAt, asOf)}`}
+          message={
+            before.number === number
+              ? undefined
+              : `Each day has its own numbers, so yours is now ${number}, not ${before.number}.`
+          }
+          announced
+        />
+      )}
+      {heldUntil && (
+        <Notice
+          tone="primary"
+          icon={Hourglass}
+          title="The cafe has been asked to hold it"
+          message={`Collect it by ${describeMoment(heldUntil, asOf)}.`}
+          announced
+        />
+      )}
+      <Row gap="sm" wrap>
+        {(order.canChange || !heldUntil) && (
+          <Button label="Running late" {...button} onPress={runLate} />
+        )}
+        <Button label="Share pickup" {...button} onPress={() => setDialog('share')} />
+      </Row>
+      {dialog === 'late' && <RunningLateDialog order={order} onClose={close} />}
+      {dialog === 'share' && <SharePickupDialog order={order} onClose={close} />}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { Refused } from '@cafe/contract/refusals';
+import { useQuery } from '@tanstack/react-query';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { api } from '../../state/api';
+import { useLive } from '../../state/live';
+import { useOnline } from '../../state/online';
+import { POLL_EVERY } from '../../state/orders';
+import { useLinkSecret } from '../../state/shared-link';
+import { RowsCard } from '../../ui/card';
+import { LinkState } from '../../ui/link-state';
+import { LineRow, ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { OfflineNotice } from '../../ui/states';
+import { StatusHero } from '../../ui/status-hero';
+import { Text } from '../../ui/text';
+
+export function SharedPickupScreen(): ReactElement {
+  const link = useLinkSecret();
+  const online = useOnline();
+  const query = useQuery({
+    queryKey: ['shared-pickup', link],
+    queryFn: () => api('POST /api/shared-pickups/view', { body: { link } }),
+    refetchInterval: POLL_EVERY,
+  });
+  const pickup = query.data;
+  useLive(pickup?.topic, query.refetch);
+  if (!pickup || query.error instanceof Refused) return <LinkState title="Pickup" query={query} />;
+
+  const { cafe, asOf } = pickup;
+  return (
+    <Screen hero={<StatusHero order={pickup} whose={`Order for ${pickup.name}`} />}>
+      {!online && <OfflineNotice message={`Last known status, from ${asOf.time}.`} />}
+      <RowsCard>
+        <ListRow icon={MapPin} title={cafe.name} detail={cafe.locationHint} />
+      </RowsCard>
+      <RowsCard role="region" aria-label="What to collect">
+        {pickup.lines.map(({ id, quantity, name, optionNames, cupName }) => (
+          <LineRow
+            key={id}
+            quantity={quantity}
+            name={name}
+            options={optionNames}
+            cupName={cupName}
+          />
+        ))}
+      </RowsCard>
+      <Text variant="small" color="muted" centred>
+        Updated {asOf.time}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { Notice } from '../../ui/notice';
+import { describeCups, isUnfinished, openRun, useHostedRuns } from './hosted-runs';
+
+/** Leads a host back to a run that they have not paid for yet. */
+export function OpenRunsBanner(): ReactElement {
+  const runs = useHostedRuns().data?.runs.filter(isUnfinished) ?? [];
+  return (
+    <>
+      {runs.map((run) => (
+        <Notice
+          key={run.id}
+          tone="warning"
+          icon={Users}
+          title={`${run.name} is not ordered yet`}
+          message={describeCups(run)}
+          onPress={() => openRun(run)}
+        />
+      ))}
+    </>
+  );
+}

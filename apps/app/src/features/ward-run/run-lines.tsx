@@ -1,0 +1,90 @@
+import type { RunLine, WardRun } from '@cafe/contract/ward-runs';
+import { lineAllergens } from '@cafe/domain/cart';
+import { formatMoney } from '@cafe/domain/money';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { go } from '../../navigation/go';
+import { announce } from '../../platform/accessibility';
+import type { CartEntry } from '../../state/cart';
+import { useAvoidedAllergens } from '../../state/preferences';
+import { removeFromRun } from '../../state/ward-run';
+import { AllergenNote } from '../../ui/allergens';
+import { AllergyAlertNote } from '../../ui/allergy-alert-note';
+import { Badge } from '../../ui/badge';
+import { RowsCard } from '../../ui/card';
+import { confirm } from '../../ui/confirm';
+import { Row } from '../../ui/layout';
+import { LineActions } from '../../ui/line-actions';
+import { LineRow } from '../../ui/list-row';
+import { FieldError } from '../../ui/text-field';
+import { toastError } from '../../ui/toast-error';
+
+interface RunLinesProps {
+  run: WardRun;
+  entries: CartEntry<RunLine>[];
+}
+
+export function RunLines({ run, entries }: RunLinesProps): ReactElement {
+  return (
+    <RowsCard role="region" aria-label="In this run">
+      {entries.map((entry) => (
+        <Line key={entry.line.id} run={run} entry={entry} />
+      ))}
+    </RowsCard>
+  );
+}
+
+function Line({ run, entry }: { run: WardRun; entry: CartEntry<RunLine> }): ReactElement {
+  const { line, resolved, problems } = entry;
+  const avoided = useAvoidedAllergens();
+  const open = run.stage === 'open';
+  const label = `${line.name} for ${line.cupName}`;
+  const removing = useMutation({
+    mutationFn: () => removeFromRun(run.id, line.id),
+    onSuccess: () => announce(`${label} removed`),
+    onError: toastError,
+  });
+  // The list moves as lines arrive, and nobody can put back what someone else chose.
+  const remove = async (): Promise<void> => {
+    const agreed = await confirm({
+      title: `Remove ${label}?`,
+      message: line.canEdit
+        ? 'You can add it again.'
+        : `${line.cupName} would have to add it again.`,
+      confirmLabel: 'Remove it',
+      cancelLabel: 'Keep it',
+      destructive: true,
+    });
+    if (agreed) removing.mutate();
+  };
+  const edit = (): void => go('RunItem', { runId: run.id, itemId: line.itemId, line: line.id });
+  return (
+    <LineRow
+      quantity={line.quantity}
+      name={line.name}
+      cupName={line.cupName}
+      options={line.optionNames}
+      note={line.note}
+      price={open && resolved ? formatMoney(resolved.totalCents) : undefined}
+    >
+      {resolved && (
+        <AllergenNote warning={lineAllergens(resolved)} avoided={line.canEdit ? avoided : []} />
+      )}
+      <AllergyAlertNote alert={line.allergyAlert} />
+      {line.refunded && (
+        <Row>
+          <Badge label="Refunded: not being made" tone="warning" />
+        </Row>
+      )}
+      {open && problems.map(({ message }) => <FieldError key={message} message={message} />)}
+      {open && line.canRemove && (
+        <LineActions
+          name={label}
+          urgent={problems.length > 0}
+          onEdit={line.canEdit && resolved ? edit : undefined}
+          onRemove={remove}
+        />
+      )}
+    </LineRow>
+  );
+}

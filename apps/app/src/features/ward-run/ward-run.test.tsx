@@ -1,0 +1,106 @@
+import { Refused } from '@cafe/contract/refusals';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { fill, press } from '../../../test/actions';
+import { WALLET } from '../../../test/member-samples';
+import { renderApp } from '../../../test/render-app';
+import { order, placed } from '../../../test/sample-orders';
+import { cup, run } from '../../../test/sample-runs';
+import { CUSTOMER, FLAT_WHITE } from '../../../test/samples';
+import { useCartStore } from '../../state/cart-store';
+
+const VIEW = 'POST /api/ward-runs/view';
+const ADD = 'POST /api/ward-runs/lines/:lineId';
+
+test('a host starts a run and shares its link through the system’s sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const api = await renderApp('/ward-runs?cafe=atrium', {
+    session: CUSTOMER,
+    api: {
+      'GET /api/me/ward-runs': { runs: [] },
+      'POST /api/me/ward-runs': { link: 'secret', dropped: [] },
+      [VIEW]: run({ isHost: true, lines: [] }),
+    },
+  });
+  await fill({ 'Ward or team': 'Ward 5B' });
+  await press('button', 'Start a ward run');
+  await press('button', 'Share link');
+  expect(api.callsTo('POST /api/me/ward-runs')[0].body).toEqual({
+    cafeId: 'atrium',
+    name: 'Ward 5B',
+  });
+  expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/http.*\/run#secret$/) });
+});
+
+test('a cup needs a name, and a lost reply is retried as the same line', async () => {
+  const api = await renderApp('/ward-runs/run-1/items/flat-white', {
+    api: { [VIEW]: run(), [ADD]: () => Promise.reject(new Error('lost')) },
+  });
+  await press('radio', /Almond/);
+  await press('button', /^Add to run/);
+  expect(await screen.findByText('Enter a name, so that the cup finds you.')).toBeOnTheScreen();
+  await fill({ 'Name for the cup': 'Mei' });
+  await press('button', /^Add to run/);
+  await screen.findByText(/We cannot reach the cafes/);
+
+  const added = run({
+    version: 3,
+    lines: [cup('Tom'), cup('Mei', { canEdit: true, canRemove: true })],
+  });
+  Object.assign(api.handlers, { [ADD]: added, [VIEW]: added });
+  await press('button', /^Add to run/);
+  expect(await screen.findByRole('button', { name: 'Edit Flat white for Mei' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /for Tom/ })).toBeNull();
+  const [first, second] = api.callsTo(ADD);
+  expect(second.params).toEqual(first.params);
+  expect(useCartStore.getState().lines).toEqual([]);
+});
+
+test('the host must see a change before paying, and their own cart is left alone', async () => {
+  const api = await renderApp('/ward-runs/run-1/checkout', {
+    session: CUSTOMER,
+    cart: [FLAT_WHITE],
+    api: {
+      [VIEW]: run({ isHost: true }),
+      'GET /api/wallet': {
+        ...WALLET,
+        balanceCents: 5000,
+        lastUsed: { ...WALLET.lastUsed, credit: true },
+      },
+      'POST /api/orders': { ...placed({ wardRunId: 'run-1' }), orderToken: null },
+      'GET /api/orders/:orderId': order({ wardRunId: 'run-1' }),
+    },
+  });
+  await screen.findByRole('button', { name: 'Place order $6.30' });
+  await waitFor(() =>
+    expect([...api.streams].flatMap(({ topics }) => topics)).toContain('run:run-1'),
+  );
+  api.handlers[VIEW] = run({ isHost: true, version: 3, lines: [cup('Tom'), cup('Mei')] });
+  act(() => api.publish('run:run-1'));
+  await screen.findByText('Ward 5B has changed');
+  expect(screen.getByRole('button', { name: 'Place order $6.30' })).toBeDisabled();
+
+  await press('button', 'Show changes');
+  await press('button', 'Place order $12.60');
+  await screen.findByText('0042');
+  expect(api.callsTo('POST /api/orders')[0].body).toMatchObject({
+    wardRun: { id: 'run-1', version: 3 },
+    lines: [],
+    expectedTotalCents: 1260,
+  });
+  expect(useCartStore.getState().lines).toHaveLength(1);
+});
+
+test('a colleague sees the order’s progress and an allergen correction', async () => {
+  const lines = [cup('Tom', { allergensCorrected: true })];
+  const ready = run({ stage: 'ordered', order: order({ status: 'ready' }), lines });
+  await renderApp('/ward-runs/run-1', { api: { [VIEW]: ready } });
+  expect(await screen.findByText('Ward 5B, paid by Priya')).toBeOnTheScreen();
+  expect(screen.getByText('Allergens corrected')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Add/ })).toBeNull();
+});
+
+test('a closed run says so', async () => {
+  await renderApp('/run', { api: { [VIEW]: () => Promise.reject(new Refused('run_closed')) } });
+  expect(await screen.findByText('This ward run has closed without an order.')).toBeOnTheScreen();
+});

@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+import { ROUTES } from '../navigation/routes';
+import { linkFragment, onLinkFragmentChange } from '../platform/link-fragment';
+import { websiteAddress } from '../platform/sharing';
+
+/** The secret goes after `#`, which browsers never send, so that it reaches no log. */
+export function sharedLink(screen: 'JoinRun' | 'SharedPickup', secret: string): string {
+  return `${websiteAddress()}/${ROUTES[screen].path}#${secret}`;
+}
+
+export function useLinkSecret(): string {
+  const [secret, setSecret] = useState(linkFragment);
+  useEffect(() => onLinkFragmentChange(() => setSecret((last) => linkFragment() || last)), []);
+  return secret;
+}
