@@ -11,12 +11,12 @@ export const SCREENS: Screens = {
   PickupTime: async () => (await import('../features/pickup/pickup-screen')).PickupTimeScreen,
   ChangeTime: async () => (await import('../features/pickup/pickup-screen')).ChangeTimeScreen,
   Menu: async () => (await import('./menu-route')).MenuRoute,
-  Item: async () => (await import('../features/menu/item-screen')).ItemScreen,
+  Item: async () => (await import('./item-route')).ItemRoute,
   Allergens: async () => (await import('../features/menu/allergens-screen')).AllergensScreen,
   NotFound: async () => (await import('../features/welcome/not-found-screen')).NotFoundScreen,
 
   // Paying and tracking
-  Checkout: async () => (await import('../features/checkout/checkout-screen')).CheckoutScreen,
+  Checkout: async () => (await import('./checkout-route')).CheckoutRoute,
   PayPalOrder: async () =>
     (await import('../features/checkout/paypal-order-screen')).PayPalOrderScreen,
   Orders: async () => (await import('../features/orders/orders-screen')).OrdersScreen,
@@ -25,14 +25,14 @@ export const SCREENS: Screens = {
   SharedPickup: async () =>
     (await import('../features/shared-pickup/shared-pickup-screen')).SharedPickupScreen,
 
-  // Ward runs
+  // Ward runs. Three load with their plain twins, since the website fetches any code that two
+  // of these files share before its first screen.
   WardRuns: async () => (await import('../features/ward-run/ward-runs-screen')).WardRunsScreen,
   JoinRun: async () => (await import('../features/ward-run/join-run-screen')).JoinRunScreen,
   WardRun: async () => (await import('../features/ward-run/run-screen')).RunScreen,
-  RunMenu: async () => (await import('../features/menu/run-menu-screen')).RunMenuScreen,
-  RunItem: async () => (await import('../features/menu/run-item-screen')).RunItemScreen,
-  RunCheckout: async () =>
-    (await import('../features/checkout/run-checkout-screen')).RunCheckoutScreen,
+  RunMenu: async () => (await import('./menu-route')).MenuRoute,
+  RunItem: async () => (await import('./item-route')).ItemRoute,
+  RunCheckout: async () => (await import('./checkout-route')).CheckoutRoute,
 
   // Account, wallet and rewards
   Wallet: async () => (await import('../features/wallet/wallet-screen')).WalletScreen,

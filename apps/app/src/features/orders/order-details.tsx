@@ -18,15 +18,13 @@ import { SPACE } from '../../ui/tokens';
 import { InvoiceLink } from './invoice-link';
 
 export function PickupDetails({ order }: { order: Order }): ReactElement {
+  const time = describeMoment(order.pickupAt, order.asOf);
+  const name = order.groupName ?? order.customerName;
   const when = order.pickupMode === 'asap' ? 'As soon as possible' : 'At the time you chose';
   return (
     <RowsCard>
       <ListRow icon={MapPin} title={order.cafe.name} detail={order.cafe.locationHint} />
-      <ListRow
-        icon={Clock}
-        title={`${describeMoment(order.pickupAt, order.asOf)} for ${order.groupName ?? order.customerName}`}
-        detail={when}
-      />
+      <ListRow icon={Clock} title={name ? `${time} for ${name}` : time} detail={when} />
     </RowsCard>
   );
 }

@@ -91,7 +91,7 @@ function LaterSlots({ slots, today, disabled, onChoose }: LaterSlotsProps): Reac
   const shown = all ? slots : slots.slice(0, SLOTS_AT_FIRST);
   return (
     <>
-      <Text color="muted">Tap a new pickup time. You cannot move it earlier again.</Text>
+      <Text color="muted">Tap a new time. It cannot be moved back.</Text>
       {[...new Set(shown.map(({ date }) => date))].map((date) => {
         const ofDay = shown.filter((slot) => slot.date === date);
         return (

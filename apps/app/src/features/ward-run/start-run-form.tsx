@@ -14,6 +14,7 @@ import { ChoiceGroup } from '../../ui/choice';
 import { FormField } from '../../ui/form-field';
 import { Notice } from '../../ui/notice';
 import { describeError } from '../../ui/states';
+import { Text } from '../../ui/text';
 import { useSubmit } from '../../ui/use-submit';
 
 interface StartRunFormProps {
@@ -43,6 +44,9 @@ export function StartRunForm({ cafes, cafeId: from, last }: StartRunFormProps): 
           onSubmitEditing={submit}
         />
       </Form>
+      <Text variant="label" aria-hidden>
+        Cafe
+      </Text>
       <ChoiceGroup label="Cafe" kind="radio" layout="chips">
         {cafes.map(({ id, name }) => (
           <Chip
