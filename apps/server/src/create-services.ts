@@ -1,5 +1,6 @@
 import { claimDatabase, loadSettings } from './features/site/settings';
 import { MIGRATIONS } from './migrations/migrations';
+import { reloadBlocks } from './platform/attempt-limits';
 import { createBackground } from './platform/background';
 import type { Database } from './platform/database/database';
 import { migrate } from './platform/database/migrate';
@@ -30,5 +31,8 @@ export async function createServices({ database, mode, ...adapters }: Adapters):
     },
   };
   live.watch(topics.site, () => background.run(site.reload));
-  return { ...adapters, db, signer, background, live, site };
+  const services = { ...adapters, db, signer, background, live, site, blockedUntil: new Map() };
+  live.watch(topics.blocks, () => background.run(() => reloadBlocks(services)));
+  await reloadBlocks(services);
+  return services;
 }

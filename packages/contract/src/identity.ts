@@ -1,4 +1,9 @@
-import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, ROLES } from '@cafe/domain/account';
+import {
+  MAX_DEVICE_TOKENS,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+  ROLES,
+} from '@cafe/domain/account';
 import { z } from 'zod';
 import type { EndpointTable } from './endpoint';
 import { done, email, personName, text, topic } from './fields';
@@ -27,18 +32,28 @@ export type User = z.infer<typeof user>;
 export const session = z.object({ token: z.string(), user });
 export type Session = z.infer<typeof session>;
 
+const signIn = session.extend({
+  /** Keep it after signing out. Sent with a later sign-in, it stops a stranger's guesses from locking this device out. */
+  deviceToken: z.string(),
+});
+export type SignIn = z.infer<typeof signIn>;
+
 export const identityEndpoints = {
   'POST /api/accounts': {
     summary: 'Register, and sign in',
     access: 'anyone',
     body: z.object({ email, password: newPassword, displayName: personName }),
-    response: session,
+    response: signIn,
   },
   'POST /api/sessions': {
     summary: 'Sign in. Send the token back as `Authorization: Bearer`',
     access: 'anyone',
-    body: z.object({ email, password }),
-    response: session,
+    body: z.object({
+      email,
+      password,
+      deviceTokens: z.array(text(100)).max(MAX_DEVICE_TOKENS).default([]),
+    }),
+    response: signIn,
   },
   'POST /api/sessions/current/renew': {
     summary: 'Get a fresh 30-day token for this sign-in',
@@ -56,7 +71,7 @@ export const identityEndpoints = {
     summary: 'Set a new password from a mailed link, ending every other sign-in',
     access: 'anyone',
     body: z.object({ token: text(100), password: newPassword }),
-    response: session,
+    response: signIn,
   },
   'GET /api/me': { summary: 'Your profile', access: 'account', response: user },
   'PUT /api/me': {

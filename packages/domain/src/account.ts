@@ -4,3 +4,10 @@ export type Role = (typeof ROLES)[number];
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 export const MAX_NAME_LENGTH = 60;
+
+export const MAX_DEVICE_TOKENS = 50;
+
+/** A shared computer remembers the people who signed in most recently. */
+export function withDeviceToken(tokens: readonly string[], latest: string): string[] {
+  return [...new Set([latest, ...tokens])].slice(0, MAX_DEVICE_TOKENS);
+}

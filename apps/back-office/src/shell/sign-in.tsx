@@ -1,5 +1,6 @@
 import { createClient } from '@cafe/contract/client';
 import { Refused } from '@cafe/contract/refusals';
+import { withDeviceToken } from '@cafe/domain/account';
 import { Anchor, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { api } from '../api/api';
@@ -9,8 +10,15 @@ import { PageHeader } from '../ui/page';
 import { useSaveForm } from '../ui/use-save-form';
 import { Doorway } from './brand';
 
-async function signIn(body: { email: string; password: string }): Promise<string> {
-  const { token, user } = await api('POST /api/sessions', { body });
+/** The tokens outlast the tab, and say nothing of who signed in. */
+const KNOWN_DEVICE = 'back-office-known-device';
+
+async function signIn(typed: { email: string; password: string }): Promise<string> {
+  const deviceTokens = localStorage.getItem(KNOWN_DEVICE)?.split(' ') ?? [];
+  const { token, user, deviceToken } = await api('POST /api/sessions', {
+    body: { ...typed, deviceTokens },
+  });
+  localStorage.setItem(KNOWN_DEVICE, withDeviceToken(deviceTokens, deviceToken).join(' '));
   if (user.role === 'admin') return token;
   await createClient({ baseUrl: '', sessionToken: () => token })('DELETE /api/sessions/current');
   throw new Refused('forbidden', {

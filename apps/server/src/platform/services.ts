@@ -29,6 +29,8 @@ export interface Services {
   signer: Signer;
   background: Background;
   gateways: Gateways;
+  /** This server's copy of the few limits that failures have used up, by hashed key. */
+  blockedUntil: Map<string, Date>;
   /** Held in memory, since nearly every reply needs the zone, and reloaded when it changes. */
   site: { current(): SiteSettings; reload(): Promise<void> };
 }

@@ -4,6 +4,8 @@ import type { Signer } from './signer';
 export const topics = {
   site: 'site',
   cafes: 'cafes',
+  /** Between servers only. */
+  blocks: 'blocks',
   menu: (cafeId: string): string => `menu:${cafeId}`,
   queue: (cafeId: string): string => `queue:${cafeId}`,
   order: (orderId: string): string => `order:${orderId}`,

@@ -1,8 +1,9 @@
-import type { Session } from '@cafe/contract/identity';
+import type { SignIn } from '@cafe/contract/identity';
 import { getFocusedRouteNameFromRoute, StackActions } from '@react-navigation/native';
 import { navigationRef, replace } from '../../navigation/go';
 import { type ScreenName, tabRoute } from '../../navigation/routes';
 import { startSession } from '../../state/session';
+import { keepDeviceToken } from './known-device';
 
 const SIGN_IN_SCREENS: string[] = [
   'SignIn',
@@ -15,13 +16,14 @@ const SIGN_IN_SCREENS: string[] = [
 const STARTING_POINTS = ['Welcome', tabRoute('Account')];
 
 /** Starts the session, and returns to whichever screen asked for it. */
-export function enter(session: Session): void {
+export function enter({ deviceToken, ...session }: SignIn): void {
   const routes = navigationRef.getRootState()?.routes ?? [];
   const beneath = routes.filter(({ name }) => !SIGN_IN_SCREENS.includes(name)).at(-1);
   const asker = beneath && (getFocusedRouteNameFromRoute(beneath) ?? beneath.name);
   const inTabs = beneath?.name === 'Tabs';
   const resuming = asker !== undefined && !STARTING_POINTS.includes(asker);
 
+  keepDeviceToken(deviceToken);
   startSession(session);
   if (session.user.role === 'staff' && (inTabs || !resuming)) replace('Staff');
   else if (beneath && resuming) {

@@ -6,11 +6,14 @@ import { EmailField, PasswordField } from '../../ui/account-fields';
 import { TextButton } from '../../ui/button';
 import { useSubmit } from '../../ui/use-submit';
 import { enter } from './enter';
+import { deviceTokens } from './known-device';
 import { SignInPage } from './sign-in-page';
 
 export function SignInScreen(): ReactElement {
   const form = useForm({ defaultValues: { email: '', password: '' } });
-  const submission = useSubmit(form, (body) => api('POST /api/sessions', { body }).then(enter));
+  const submission = useSubmit(form, (typed) =>
+    api('POST /api/sessions', { body: { ...typed, deviceTokens: deviceTokens() } }).then(enter),
+  );
   return (
     <SignInPage
       title="Sign in"

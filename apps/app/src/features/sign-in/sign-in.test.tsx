@@ -7,7 +7,7 @@ import { fill, press } from '../../../test/actions';
 import { REWARDS } from '../../../test/member-samples';
 import { renderApp } from '../../../test/render-app';
 import { CUSTOMER, FLAT_WHITE } from '../../../test/samples';
-import { currentRoute } from '../../navigation/go';
+import { currentRoute, go } from '../../navigation/go';
 import { useCartStore } from '../../state/cart-store';
 import { sessionToken, useSession } from '../../state/session';
 import { signOut } from '../../state/sign-out';
@@ -40,6 +40,23 @@ test('signing in opens Pickup Time, keeps the cart and puts the token in the key
   expect(useCartStore.getState().lines).toHaveLength(1);
   expect(await getItemAsync('cafe.person.session')).toContain(CUSTOMER.token);
   expect(await AsyncStorage.getItem('cafe.person.session')).toBeNull();
+});
+
+test('a device shows, at its next sign-in, that it has been used before', async () => {
+  const signedIn = { ...CUSTOMER, deviceToken: 'known' };
+  const network = await renderApp('/sign-in', { api: { 'POST /api/sessions': signedIn } });
+  await fill(CREDENTIALS);
+  await press('button', 'Sign in');
+  await arriveAt('order');
+  await act(signOut);
+  await act(async () => go('SignIn'));
+  await fill(CREDENTIALS);
+  await press('button', 'Sign in');
+  await arriveAt('order');
+  expect(network.callsTo('POST /api/sessions').map(({ body }) => body)).toMatchObject([
+    { deviceTokens: [] },
+    { deviceTokens: ['known'] },
+  ]);
 });
 
 test('staff go to the Staff Queue', async () => {

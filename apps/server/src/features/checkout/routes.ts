@@ -3,6 +3,7 @@ import { Refused } from '@cafe/contract/refusals';
 import { customerMayChange } from '@cafe/domain/order-status';
 import type { Handlers } from '../../platform/http/handlers';
 import { transact } from '../../platform/transaction';
+import { limitOrder } from '../abuse-limits/limit-payments';
 import { cancelOrder } from '../cancellation/cancel-order';
 import { lockOrder } from '../orders/lock-order';
 import { viewOrder } from '../orders/order-view';
@@ -12,8 +13,10 @@ import { placeOrder, recoverOrder } from './place-order';
 import { settleOrderPayment } from './settle-order';
 
 export const checkoutRoutes: Handlers<typeof checkoutEndpoints> = {
-  'POST /api/orders': (services, { account, body, client }) =>
-    placeOrder(services, account, body, client.origin),
+  'POST /api/orders': (services, call) =>
+    limitOrder(services, call, () =>
+      placeOrder(services, call.account, call.body, call.client.origin),
+    ),
 
   'POST /api/orders/recover': (services, { account, body }) =>
     recoverOrder(services, account, body.idempotencyKey),

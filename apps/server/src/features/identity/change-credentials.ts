@@ -1,5 +1,5 @@
 import { Refused, refusedField } from '@cafe/contract/refusals';
-import { HOUR, later, MINUTE } from '@cafe/domain/duration';
+import { later, MINUTE } from '@cafe/domain/duration';
 import { countAttempt } from '../../platform/attempt-limits';
 import type { Account, Client } from '../../platform/http/handlers';
 import type { Services } from '../../platform/services';
@@ -18,8 +18,9 @@ export async function requestPasswordReset(
   client: Client,
 ): Promise<void> {
   await countAttempt(services, [
-    { key: `reset ${email}`, most: 5, windowMs: HOUR },
-    { key: `reset from ${client.address}`, most: 600, windowMs: HOUR },
+    { key: `reset from ${client.address}`, most: 1000, windowMs: 30 * MINUTE },
+    // No longer than a link lasts, so a stranger who uses this up has mailed the owner one that works.
+    { key: `reset ${email}`, most: 3, windowMs: RESET_LINK_MINUTES * MINUTE },
   ]);
   // The reply waits for none of this, so its timing is the same for an unknown email.
   services.background.run(() => mailResetLink(services, email, client.origin));

@@ -48,7 +48,13 @@ describe('registering', () => {
 
   it('refuses short, over-long and common passwords', async () => {
     const site = await startSite();
-    for (const password of ['seven77', 'x'.repeat(129), 'Password1', '12345678']) {
+    for (const password of [
+      'seven77',
+      'x'.repeat(129),
+      'Password1',
+      '12345678',
+      'Hospital-Café 2027!',
+    ]) {
       expect((await refusalOf(register(site, 'ana@example.com', password))).problems).toMatchObject(
         [{ field: 'password' }],
       );

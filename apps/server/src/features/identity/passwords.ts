@@ -8,6 +8,9 @@ import type { Services } from '../../platform/services';
 /** OWASP's figures. The library's default algorithm is Argon2id. */
 const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
+/** The first words that someone would try here. Digits and marks between them add little. */
+const LOCAL_WORDS = /^(admin|barista|cafe|coffee|hospital|password|perth|staff|ward)+$/;
+
 // Hashing shares Node's four worker threads with token checks, so a burst must not take them all.
 const inTurn = pLimit(2);
 
@@ -28,7 +31,9 @@ export async function passwordMatches(
 export async function hashNewPassword(password: string, field: string): Promise<string> {
   // Loaded on first use, since the list is large.
   const { dictionary } = await import('@zxcvbn-ts/language-common');
-  if (dictionary['passwords-common'].includes(password.toLowerCase()))
+  const lowerCase = password.normalize('NFKC').toLowerCase();
+  const letters = lowerCase.normalize('NFD').replace(/\P{Letter}/gu, '');
+  if (dictionary['passwords-common'].includes(lowerCase) || LOCAL_WORDS.test(letters))
     throw refusedField('password_too_common', field);
   return hashPassword(password);
 }

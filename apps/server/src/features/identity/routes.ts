@@ -6,15 +6,17 @@ import {
   completePasswordReset,
   requestPasswordReset,
 } from './change-credentials';
-import { describeSession, describeUser, renewSession } from './sessions';
+import { describeSignIn, describeUser, renewSession } from './sessions';
 import { register, signIn } from './sign-in';
 
 export const identityRoutes: Handlers<typeof identityEndpoints> = {
   'POST /api/accounts': async (services, { body, client }) =>
-    describeSession(services, await register(services, body, client)),
+    describeSignIn(services, await register(services, body, client)),
 
-  'POST /api/sessions': async (services, { body, client }) =>
-    describeSession(services, await signIn(services, body, client)),
+  'POST /api/sessions': async (services, { body, client }) => {
+    const { account, deviceToken } = await signIn(services, body, client);
+    return describeSignIn(services, account, deviceToken);
+  },
 
   'POST /api/sessions/current/renew': (services, { account }) => renewSession(services, account),
 
@@ -29,7 +31,7 @@ export const identityRoutes: Handlers<typeof identityEndpoints> = {
   },
 
   'POST /api/password-resets/complete': async (services, { body }) =>
-    describeSession(services, await completePasswordReset(services, body.token, body.password)),
+    describeSignIn(services, await completePasswordReset(services, body.token, body.password)),
 
   'GET /api/me': async (services, { account }) => describeUser(services, account),
 

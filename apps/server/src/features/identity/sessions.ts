@@ -1,6 +1,6 @@
-import type { Session, User } from '@cafe/contract/identity';
+import type { Session, SignIn, User } from '@cafe/contract/identity';
 import { Refused } from '@cafe/contract/refusals';
-import { DAY, later } from '@cafe/domain/duration';
+import { DAY, HOUR, later } from '@cafe/domain/duration';
 import { jwtVerify, SignJWT } from 'jose';
 import { sql } from 'kysely';
 import type { Account } from '../../platform/http/handlers';
@@ -8,8 +8,12 @@ import type { Services } from '../../platform/services';
 import { signTopic, topics } from '../../platform/topics';
 import type { Tx } from '../../platform/transaction';
 import type { AccountRow } from './accounts';
+import { newDeviceToken } from './known-devices';
 
+/** Without being renewed. */
 const SESSION_LIFE = 30 * DAY;
+const LONGEST_SESSION = 365 * DAY;
+const LONGEST_FOR_A_LIVE_ADMINISTRATOR = 12 * HOUR;
 const ALGORITHM = 'HS256';
 const AUDIENCE = 'hospital-cafe';
 
@@ -17,7 +21,12 @@ export async function startSession(tx: Tx, user: AccountRow): Promise<Account> {
   const sessionId = tx.ids.next('ses');
   await tx.db
     .insertInto('sessions')
-    .values({ id: sessionId, userId: user.id, expiresAt: later(tx.now, SESSION_LIFE) })
+    .values({
+      id: sessionId,
+      userId: user.id,
+      startedAt: tx.now,
+      expiresAt: later(tx.now, SESSION_LIFE),
+    })
     .execute();
   const { id, email, displayName, role, staffCafeId } = user;
   return { id, sessionId, email: email ?? '', displayName, role, staffCafeId };
@@ -59,6 +68,14 @@ export async function describeSession(services: Services, account: Account): Pro
   return { token, user: describeUser(services, account) };
 }
 
+export async function describeSignIn(
+  services: Services,
+  account: Account,
+  deviceToken: string = newDeviceToken(services, account.id),
+): Promise<SignIn> {
+  return { ...(await describeSession(services, account)), deviceToken };
+}
+
 export function describeUser(
   { signer }: Services,
   { id, email, displayName, role, staffCafeId }: Account,
@@ -68,7 +85,7 @@ export function describeUser(
 
 /** The token only names a session. Role and cafe are read afresh, so a change takes effect at once. */
 export async function authenticate(
-  { db, clock, signer }: Services,
+  { db, clock, signer, site }: Services,
   authorization: string,
 ): Promise<Account> {
   const currentDate = clock.now();
@@ -79,10 +96,14 @@ export async function authenticate(
   }).catch(() => {
     throw new Refused('sign_in_required');
   });
+  const forAdministrators =
+    site.current().mode === 'live' ? LONGEST_FOR_A_LIVE_ADMINISTRATOR : LONGEST_SESSION;
   const { rows } = await sql<Account>`
     select users.id, sessions.id as session_id, email, display_name, role, staff_cafe_id
     from sessions join users on users.id = sessions.user_id
     where sessions.id = ${payload.jti} and users.id = ${payload.sub} and expires_at > ${currentDate}
+      and started_at > ${later(currentDate, -LONGEST_SESSION)}
+      and (role <> 'admin' or started_at > ${later(currentDate, -forAdministrators)})
       and deleted_at is null`.execute(db);
   if (!rows[0]) throw new Refused('sign_in_required');
   return rows[0];

@@ -1,10 +1,11 @@
 import { Refused } from '@cafe/contract/refusals';
-import { HOUR, MINUTE } from '@cafe/domain/duration';
+import { HOUR } from '@cafe/domain/duration';
 import { countAttempt, forgiveAttempt } from '../../platform/attempt-limits';
 import type { Account, Client } from '../../platform/http/handlers';
 import type { Services } from '../../platform/services';
 import { transact } from '../../platform/transaction';
 import { insertAccount, lockAccount } from './accounts';
+import { findDeviceToken, signInLimits } from './known-devices';
 import { hashNewPassword, passwordMatches } from './passwords';
 import { startSession } from './sessions';
 
@@ -18,7 +19,6 @@ export async function register(
   { email, password, displayName }: Credentials & { displayName: string },
   client: Client,
 ): Promise<Account> {
-  // A whole hospital shares a few addresses, so limits by address are loose.
   await countAttempt(services, [{ key: `register ${client.address}`, most: 1000, windowMs: HOUR }]);
   const passwordHash = await hashNewPassword(password, 'password');
   return transact(services, async (tx) =>
@@ -31,19 +31,17 @@ export async function register(
 
 export async function signIn(
   services: Services,
-  { email, password }: Credentials,
+  { email, password, deviceTokens }: Credentials & { deviceTokens: string[] },
   client: Client,
-): Promise<Account> {
-  const limits = [
-    { key: `sign-in ${email}`, most: 10, windowMs: 10 * MINUTE },
-    { key: `sign-in from ${client.address}`, most: 1000, windowMs: 10 * MINUTE },
-  ];
-  await countAttempt(services, limits);
+): Promise<{ account: Account; deviceToken?: string }> {
   const user = await services.db
     .selectFrom('users')
     .select(['id', 'passwordHash'])
     .where('email', '=', email)
     .executeTakeFirst();
+  const deviceToken = findDeviceToken(services, user?.id ?? '', deviceTokens);
+  const limits = signInLimits(email, client.address, deviceToken);
+  await countAttempt(services, limits);
   if (!(await passwordMatches(user?.passwordHash, password)) || !user)
     throw new Refused('wrong_credentials');
   await forgiveAttempt(services, limits);
@@ -51,6 +49,6 @@ export async function signIn(
     const account = await lockAccount(tx, user.id);
     // A reset that finished while we were hashing must not leave the old password a session.
     if (account.passwordHash !== user.passwordHash) throw new Refused('wrong_credentials');
-    return startSession(tx, account);
+    return { account: await startSession(tx, account), deviceToken };
   });
 }

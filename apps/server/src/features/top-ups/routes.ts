@@ -1,10 +1,13 @@
 import type { topUpEndpoints } from '@cafe/contract/wallet';
 import type { Handlers } from '../../platform/http/handlers';
+import { limitTopUp } from '../abuse-limits/limit-payments';
 import { confirmTopUp, recoverTopUp, topUp } from './manual-top-up';
 
 export const topUpRoutes: Handlers<typeof topUpEndpoints> = {
-  'POST /api/wallet/top-ups': (services, { account, body, client }) =>
-    topUp(services, account.id, body, client.origin),
+  'POST /api/wallet/top-ups': (services, call) =>
+    limitTopUp(services, call, () =>
+      topUp(services, call.account.id, call.body, call.client.origin),
+    ),
 
   'POST /api/wallet/top-ups/recover': (services, { account, body }) =>
     recoverTopUp(services, account.id, body.idempotencyKey),

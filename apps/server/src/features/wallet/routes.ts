@@ -2,6 +2,7 @@ import type { walletEndpoints } from '@cafe/contract/wallet';
 import type { Handlers } from '../../platform/http/handlers';
 import { transact } from '../../platform/transaction';
 import { lockOpenAccount } from '../identity/accounts';
+import { limitNewCard } from '../payments/card-testing';
 import { switchAutoTopUpOff, switchAutoTopUpOn } from './auto-top-up-setting';
 import { addCard, removeCard } from './cards';
 import { ledgerPage } from './ledger';
@@ -13,8 +14,10 @@ export const walletRoutes: Handlers<typeof walletEndpoints> = {
   'GET /api/wallet/ledger': (services, { account, query }) =>
     ledgerPage(services, account.id, query.before),
 
-  'POST /api/wallet/cards': async (services, { account, body }) => {
-    await addCard(services, account.id, body.card);
+  'POST /api/wallet/cards': async (services, { account, body, client }) => {
+    await limitNewCard(services, account.id, client.address, () =>
+      addCard(services, account.id, body.card),
+    );
     return viewWallet(services, account.id);
   },
 

@@ -4,6 +4,7 @@ import type { BackOfficeTables } from './tables/back-office';
 import type { CatalogueTables } from './tables/catalogue';
 import type { CounterTables } from './tables/counter';
 import type { HospitalTables } from './tables/hospital';
+import type { LimitTables } from './tables/limits';
 import type { MoneyTables } from './tables/money';
 import type { OrderTables } from './tables/orders';
 
@@ -15,6 +16,7 @@ export interface Tables
     OrderTables,
     CounterTables,
     HospitalTables,
+    LimitTables,
     MoneyTables {}
 
 export type Db = Kysely<Tables>;

@@ -7,7 +7,7 @@ export function sendError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { refusal } = error instanceof Refused ? error : classify(error);
+  const { refusal } = error instanceof Refused ? error : classify(error, request);
   if (refusal.code === 'internal_error') request.log.error({ err: error }, 'request failed');
   void reply
     .code(REFUSALS[refusal.code][0])
@@ -15,9 +15,15 @@ export function sendError(
     .send({ error: refusal });
 }
 
-function classify({ statusCode = 500 }: FastifyError): Refused {
+function classify({ statusCode = 500 }: FastifyError, request: FastifyRequest): Refused {
   if (statusCode >= 500) return new Refused('internal_error');
-  if (statusCode === 413) return new Refused('too_large');
+  if (statusCode === 413) {
+    const kilobytes = request.routeOptions.bodyLimit / 1024;
+    const most = kilobytes < 1024 ? `${kilobytes} KB` : `${kilobytes / 1024} MB`;
+    return new Refused('too_large', {
+      message: `That is too large to send. The limit is ${most}.`,
+    });
+  }
   if (statusCode === 403 || statusCode === 404) return new Refused('not_found');
   // The parser's own message quotes the body, which may hold a card number.
   return new Refused('invalid_request', {

@@ -4,8 +4,11 @@ import { Refused } from '@cafe/contract/refusals';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Services } from '../services';
+import { checkInput } from './check-input';
+import { clientAddress } from './client-address';
 import { type Account, type Client, RawReply } from './handlers';
 import { describeEndpoint } from './openapi';
+import { createStreamLimits } from './stream-limits';
 
 export type Authorise = (
   services: Services,
@@ -37,18 +40,25 @@ export function registerEndpoints(http: FastifyInstance, services: Services, api
       (reply) =>
         JSON.stringify(schema.parse(reply)),
   );
-  http.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const { data, error } = schema.safeParse(input);
-    return error ? { error: invalidRequest(error) } : { value: data };
-  });
+  http.setValidatorCompiler<z.ZodType>(
+    ({ schema }) =>
+      (input) =>
+        checkInput(schema, input),
+  );
+
+  const admitStream = createStreamLimits();
 
   for (const [route, endpoint] of Object.entries(api.endpoints)) {
     const [method = '', url = ''] = route.split(' ');
     const handler = api.handlers[route];
     if (!handler) throw new Error(`No handler for ${route}`);
+    const isStream =
+      'contentType' in endpoint.response && endpoint.response.contentType === 'text/event-stream';
     http.route({
       method,
       url,
+      // Fastify answers HEAD by reading the body to its end, and a stream has none.
+      exposeHeadRoute: !isStream,
       bodyLimit: endpoint.upload?.maxBytes,
       schema: describeEndpoint(url, endpoint),
       // Before the body is read, so that a stranger cannot make us buffer an upload.
@@ -68,7 +78,8 @@ export function registerEndpoints(http: FastifyInstance, services: Services, api
           });
         }
         const origin = api.publicUrl ?? `${request.protocol}://${request.host}`;
-        const client: Client = { address: request.ip, origin, headers };
+        const client: Client = { address: clientAddress(request.ip), origin, headers };
+        if (isStream) admitStream(client.address, reply.raw);
         const account = request.getDecorator<Account | null>('account');
         const result = await handler(services, { params, query, body, account, client } as never);
         reply.header('cache-control', 'no-store');
@@ -78,15 +89,4 @@ export function registerEndpoints(http: FastifyInstance, services: Services, api
       },
     });
   }
-}
-
-const MAX_PROBLEMS = 20;
-
-function invalidRequest(error: z.ZodError): Refused {
-  const problems = error.issues.slice(0, MAX_PROBLEMS).map(({ path, code, message }) => ({
-    field: path.join('.'),
-    code,
-    message,
-  }));
-  return new Refused('invalid_request', { problems });
 }

@@ -23,9 +23,8 @@ export interface AccountTables {
     /** A deleted account's email, kept only while it is owed money. */
     payoutContact: string | null;
   };
-  sessions: { id: string; userId: string; expiresAt: Date };
+  sessions: { id: string; userId: string; startedAt: Date; expiresAt: Date };
   passwordResets: { tokenHash: string; userId: string; expiresAt: Date };
-  attemptCounts: { key: string; attempts: number; resetsAt: Date };
   stamps: { orderId: string; userId: string };
   rewards: RewardTerms & {
     id: string;

@@ -1,0 +1,63 @@
+import { type RefusalCode, Refused } from '@cafe/contract/refusals';
+import { HOUR } from '@cafe/domain/duration';
+import {
+  countAttempt,
+  countFailure,
+  isBlocked,
+  isWithin,
+  type Limit,
+} from '../../platform/attempt-limits';
+import type { Services } from '../../platform/services';
+
+const DECLINES: readonly RefusalCode[] = ['payment_declined', 'authentication_required'];
+
+export interface Attempt {
+  /** An account's id, or a guest's mobile number. */
+  person: string;
+  address: string;
+  /** The same for each repeat of one request. */
+  key: string;
+  /** Whether an earlier request with this key has been written down. */
+  isRepeat(): Promise<boolean>;
+}
+
+/** Stops someone from sorting stolen cards by trying each. Only for a card whose number is typed in. */
+export async function limitDeclines<Result>(
+  services: Services,
+  { person, address, key, isRepeat }: Attempt,
+  tryCard: () => Promise<Result>,
+): Promise<Result> {
+  const limits: Limit[] = [
+    { key: `declines ${person}`, most: 5, windowMs: HOUR },
+    { key: `declines from ${address}`, most: 200, windowMs: HOUR },
+  ];
+  if (isBlocked(services, limits) && !(await isRepeat())) throw new Refused('too_many_declines');
+  try {
+    return await tryCard();
+  } catch (error) {
+    const declined = error instanceof Refused && DECLINES.includes(error.refusal.code);
+    // Each repeat hears of the same decline, which counts once.
+    const once = { key: `decline ${person} ${key}`, most: 1, windowMs: HOUR };
+    if (declined && (await isWithin(services, once))) await countFailure(services, limits);
+    throw error;
+  }
+}
+
+/** Saving a card costs nothing and says whether it is live, so the ones that work count too. */
+export function limitNewCard(
+  services: Services,
+  userId: string,
+  address: string,
+  addCard: () => Promise<void>,
+): Promise<void> {
+  const attempt = {
+    person: userId,
+    address,
+    key: services.ids.secret(),
+    isRepeat: async () => false,
+  };
+  return limitDeclines(services, attempt, async () => {
+    await countAttempt(services, [{ key: `add card ${userId}`, most: 20, windowMs: HOUR }]);
+    await addCard();
+  });
+}

@@ -1,0 +1,10 @@
+import ipaddr from 'ipaddr.js';
+
+/** What counts as one address for limits. A single IPv6 subscriber holds a whole /64. */
+export function clientAddress(ip: string): string {
+  if (!ipaddr.isValid(ip)) return 'unknown';
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6
+    ? `${new ipaddr.IPv6([...address.parts.slice(0, 4), 0, 0, 0, 0])}/64`
+    : address.toString();
+}
