@@ -5,7 +5,7 @@ import { handlers } from '@cafe/server/api/handlers';
 import { createBackground } from '@cafe/server/platform/background';
 import { createDb } from '@cafe/server/platform/database/database';
 import type { Db } from '@cafe/server/platform/database/schema';
-import type { Account } from '@cafe/server/platform/http/handlers';
+import { type Account, RawReply } from '@cafe/server/platform/http/handlers';
 import type { Services } from '@cafe/server/platform/services';
 import { CompiledQuery } from 'kysely';
 import { type Network, overBadNetwork } from './bad-network';
@@ -64,13 +64,14 @@ export async function callHandler<R extends Route>(
 ): Promise<Reply<R>> {
   const endpoint: Endpoint = endpoints[route];
   const handler = handlers[route] as (services: Services, call: unknown) => Promise<Reply<R>>;
-  return handler(services, {
+  const reply = await handler(services, {
     account,
     params: input.params,
     query: endpoint.query?.parse(input.query ?? {}),
     body: endpoint.body?.parse(input.body),
     client: { address: `ward-${account?.id}`, origin: 'http://localhost', headers: {} },
   });
+  return reply instanceof RawReply ? JSON.parse(String(reply.body)) : reply;
 }
 
 /** `connection` must be a single connection, so that a transaction's statements all reach it. */

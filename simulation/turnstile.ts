@@ -21,6 +21,8 @@ export function createTurnstile(dice: Dice): Turnstile {
     enter: () => new Promise((admit) => void waiting.push(admit)),
     async step(): Promise<boolean> {
       // Lets everything that can run reach its next wait, so that the choice is among the same steps each time.
+      // A batched read takes a turn to start, hence two.
+      await nextTurn();
       await nextTurn();
       if (jammed || waiting.length === 0) return false;
       const [admit] = waiting.splice(dice.between(0, waiting.length - 1), 1);

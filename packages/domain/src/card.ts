@@ -26,7 +26,10 @@ export interface CardBrand {
 }
 
 export function cardBrand(typedNumber: string): CardBrand | null {
-  const { card } = validate.number(cardDigits(typedNumber));
+  return describeBrand(validate.number(cardDigits(typedNumber)));
+}
+
+function describeBrand({ card }: ReturnType<typeof validate.number>): CardBrand | null {
   if (!card) return null;
   return {
     name: card.niceType,
@@ -42,13 +45,14 @@ export function readCard(
   thisMonth: string | null,
 ): { card: Card } | { problems: CardProblems } {
   const number = cardDigits(input.number);
-  const brand = cardBrand(number);
+  const checked = validate.number(number);
+  const brand = describeBrand(checked);
   const expiry = readExpiry(input.expiry);
   const securityCode = input.securityCode.trim();
   const codeLength = brand?.securityCodeLength ?? 3;
 
   const problems: CardProblems = {};
-  if (!validate.number(number).isValid) {
+  if (!checked.isValid) {
     problems.number = number === '' ? 'Enter your card number.' : 'Check the card number.';
   }
   if (!expiry) problems.expiry = 'Enter the expiry as MM/YY.';

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { endpoints } from '@cafe/contract/endpoints';
 import { MINUTE } from '@cafe/domain/duration';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { closeWhenQuiet } from '../platform/http/close-when-quiet';
 import { sendError } from '../platform/http/errors';
 import { endEventStreams } from '../platform/http/event-stream';
 import { registerOpenApi } from '../platform/http/openapi';
 import { registerEndpoints } from '../platform/http/register-endpoints';
+import { addSecurityHeaders } from '../platform/http/security-headers';
 import { registerWebsites, type Website } from '../platform/http/websites';
 import type { Services } from '../platform/services';
 import { authorise } from './authorise';
@@ -44,21 +44,7 @@ export async function buildHttp(
   http.setErrorHandler(sendError);
   http.addHook('preClose', async () => endEventStreams(services.live));
   closeWhenQuiet(http);
-  await http.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // React Native for Web writes its styles at run time.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-  });
+  addSecurityHeaders(http);
   await http.register(compress, {
     threshold: COMPRESS_ABOVE_BYTES,
     encodings: ['br', 'gzip'],

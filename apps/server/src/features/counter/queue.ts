@@ -1,15 +1,18 @@
-import type { Queue, SoldOut } from '@cafe/contract/counter';
+import { counterEndpoints, type Queue, type SoldOut } from '@cafe/contract/counter';
 import { Refused } from '@cafe/contract/refusals';
 import { later, MINUTE } from '@cafe/domain/duration';
 import type { Moment } from '@cafe/domain/moment';
 import { toMoment } from '@cafe/domain/site-time';
 import { sql } from 'kysely';
+import { batched } from '../../platform/database/batched';
 import type { Row } from '../../platform/database/schema';
+import { RawReply } from '../../platform/http/handlers';
 import type { Services } from '../../platform/services';
 import { signTopic, topics } from '../../platform/topics';
 import { noteScreenSeen } from './attendance';
 import { describeTicket, type TicketRow, ticketOfOrder } from './tickets';
 
+const REPLY = counterEndpoints['GET /api/cafes/:cafeId/queue'].response;
 const CANCELLED_SHOWN_FOR = 30 * MINUTE;
 
 interface QueueRow
@@ -22,11 +25,28 @@ interface QueueRow
   soldOut: (Omit<SoldOut, 'until'> & { until: string | null })[];
 }
 
-/** Every staff screen reloads this at each change, so it is one hand-written statement. */
-export async function viewQueue(
+/** Every screen in a cafe reloads at each change, at the same moment, so they share one reading. */
+export async function viewQueue(services: Services, cafeId: string): Promise<RawReply> {
+  const json = await queueAsJson(services, cafeId);
+  if (json === undefined)
+    throw new Refused('not_found', { message: 'We could not find that cafe.' });
+  return new RawReply(json, { 'content-type': 'application/json; charset=utf-8' });
+}
+
+const queueAsJson = batched((services, cafeIds) =>
+  Promise.all(
+    cafeIds.map(async (cafeId): Promise<[string, Buffer | undefined]> => {
+      const queue = await readQueue(services, cafeId);
+      return [cafeId, queue && Buffer.from(JSON.stringify(REPLY.parse(queue)))];
+    }),
+  ),
+);
+
+/** One hand-written statement. */
+async function readQueue(
   { db, clock, site, signer }: Services,
   cafeId: string,
-): Promise<Queue> {
+): Promise<Queue | undefined> {
   const now = clock.now();
   const { rows } = await sql<QueueRow>`
     with seen as (${noteScreenSeen(cafeId, now)})
@@ -45,7 +65,7 @@ export async function viewQueue(
         where cafe_id = cafes.id and sold_out and not o.archived and not g.archived) gone) as sold_out
     from cafes where id = ${cafeId}`.execute(db);
   const [cafe] = rows;
-  if (!cafe) throw new Refused('not_found', { message: 'We could not find that cafe.' });
+  if (!cafe) return undefined;
 
   const zone = site.current().timeZone;
   const ifComing = (instant: Date | null): Moment | null =>

@@ -1,5 +1,6 @@
 import type { Menu } from '@cafe/domain/menu';
 import { sql } from 'kysely';
+import { batched } from '../../platform/database/batched';
 import type { Db } from '../../platform/database/schema';
 import { topics } from '../../platform/topics';
 import type { Tx } from '../../platform/transaction';
@@ -34,12 +35,11 @@ export async function loadMenu(db: Db, cafeId: string): Promise<VersionedMenu | 
   return rows[0];
 }
 
-export async function menuVersion(db: Db, cafeId: string): Promise<number | undefined> {
-  const { rows } = await sql<{
-    menuVersion: number;
-  }>`select menu_version from cafes where id = ${cafeId}`.execute(db);
-  return rows[0]?.menuVersion;
-}
+export const menuVersion = batched(async ({ db }, cafeIds) => {
+  const { rows } = await sql<{ id: string; menuVersion: number }>`
+    select id, menu_version from cafes where id = any (${cafeIds}::text[])`.execute(db);
+  return rows.map((cafe) => [cafe.id, cafe.menuVersion]);
+});
 
 /** Every change to a menu calls this, which is what keeps each server's copy and each open app fresh. */
 export async function menuChanged(tx: Tx, cafeId: string): Promise<void> {

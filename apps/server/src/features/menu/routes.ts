@@ -1,15 +1,11 @@
 import type { menuEndpoints } from '@cafe/contract/menu';
 import { Refused } from '@cafe/contract/refusals';
 import { type Handlers, RawReply } from '../../platform/http/handlers';
-import { cachedMenu } from './menu-cache';
-import { menuVersion } from './queries';
+import { currentMenu } from './current-menu';
 
 export const menuRoutes: Handlers<typeof menuEndpoints> = {
   'GET /api/cafes/:cafeId/menu': async (services, { params: { cafeId }, client }) => {
-    const version = await menuVersion(services.db, cafeId);
-    if (version === undefined)
-      throw new Refused('not_found', { message: 'We could not find that cafe.' });
-    const { json, gzipped, etag } = await cachedMenu(services, cafeId, version);
+    const { json, gzipped, etag } = await currentMenu(services, cafeId);
     const caching = { etag, 'cache-control': 'no-cache', vary: 'accept-encoding' };
     if (client.headers['if-none-match'] === etag) return new RawReply('', caching, 304);
     const headers = { ...caching, 'content-type': 'application/json; charset=utf-8' };

@@ -32,21 +32,16 @@ export async function insertOrder(
 ): Promise<string> {
   const id = tx.ids.next('ord');
   const start = { version: 1, status: 'pending_payment' } as const;
-  const inserted = await tx.db
-    .insertInto('orders')
-    .values({
-      ...details,
-      ...totals,
-      ...start,
-      id,
-      estimatedReadyAt: details.pickupAt,
-      createdAt: tx.now,
-    })
-    .onConflict((conflict) => conflict.column('idempotencyKey').doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (!inserted) throw new Refused('key_reused');
+  const order = {
+    ...details,
+    ...totals,
+    ...start,
+    id,
+    estimatedReadyAt: details.pickupAt,
+    createdAt: tx.now,
+  };
   await tx.db
+    .with('placed', (db) => db.insertInto('orders').values(order))
     .with('event', (db) =>
       db
         .insertInto('orderEvents')
@@ -61,8 +56,13 @@ export async function insertOrder(
         ...snapshotLine(line),
       })),
     )
-    .execute();
+    .execute()
+    .catch(explainKnownKey);
   return id;
+}
+
+function explainKnownKey(error: { constraint?: string }): never {
+  throw error.constraint === 'orders_idempotency_key_key' ? new Refused('key_reused') : error;
 }
 
 export function snapshotLine(

@@ -4,13 +4,14 @@ import { customerMayChange, formatOrderNumber } from '@cafe/domain/order-status'
 import { keptUntil } from '@cafe/domain/running-late';
 import { toMoment } from '@cafe/domain/site-time';
 import { type RawBuilder, sql } from 'kysely';
+import { batched } from '../../platform/database/batched';
 import type { Row } from '../../platform/database/schema';
 import type { Services } from '../../platform/services';
 import { signTopic, topics } from '../../platform/topics';
 import { describePayment, type PaymentFacts, paymentsOfOrder } from '../payments/payment-view';
 
 /** An order's lines as JSON, for a statement that selects from `orders`. */
-export const linesOfOrder: RawBuilder<OrderLine[]> = sql`(
+const linesOfOrder: RawBuilder<OrderLine[]> = sql`(
   select json_agg(json_build_object(
     'id', id, 'itemId', item_id, 'name', name, 'optionIds', option_ids, 'optionNames', option_names,
     'unitPriceCents', unit_price_cents, 'quantity', quantity, 'note', note, 'cupName', cup_name,
@@ -34,8 +35,15 @@ export async function viewOrders(services: Services, which: RawBuilder<unknown>)
   return rows.map((row) => describeOrder(services, row));
 }
 
+const findOrder = batched(async (services, ids) =>
+  (await viewOrders(services, sql`where id = any (${ids}::text[])`)).map((order) => [
+    order.id,
+    order,
+  ]),
+);
+
 export async function viewOrder(services: Services, orderId: string): Promise<Order> {
-  const [order] = await viewOrders(services, sql`where id = ${orderId}`);
+  const order = await findOrder(services, orderId);
   if (!order) throw new Refused('not_found');
   return order;
 }

@@ -67,7 +67,7 @@ function changeLines(
 
 /** Serving hours wait until the host has chosen a pickup time. */
 async function checkCup(services: Services, cafeId: string, cup: Cup): Promise<NamedCup> {
-  const menu = await currentMenu(services, cafeId);
+  const { index: menu } = await currentMenu(services, cafeId);
   const [problem] = checkLine(menu, cup, null);
   const resolved = resolveLine(menu, cup);
   if (problem || !resolved) throw refusedField('cart_problems', 'line', problem?.message);

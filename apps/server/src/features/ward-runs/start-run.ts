@@ -21,7 +21,7 @@ export async function startRun(
   { cafeId, name }: Pick<Run, 'cafeId' | 'name'>,
   past: readonly StoredLine[] = [],
 ): Promise<StartedRun> {
-  const menu = await currentMenu(services, cafeId);
+  const { index: menu } = await currentMenu(services, cafeId);
   const kept: StoredLine[] = [];
   const dropped: StartedRun['dropped'] = [];
   for (const line of past) {

@@ -44,8 +44,9 @@ export function openPostgres(connectionString: string, log: Log): Database {
     max: POOL_SIZE,
     statement_timeout: STALL_LIMIT_MS,
     idle_in_transaction_session_timeout: STALL_LIMIT_MS,
-    // The compiler takes longer to start than any of our statements takes to run.
-    options: '-c jit=off',
+    // The compiler takes longer to start than any of our statements takes to run. And the default
+    // page cost is for spinning disks: it plans scans that are kept after a small table has grown.
+    options: '-c jit=off -c random_page_cost=1.1',
   });
   // Without listeners, a database restart would end this process. The failed query reports it too.
   pool.on('error', () => {});
