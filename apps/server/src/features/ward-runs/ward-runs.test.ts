@@ -18,8 +18,8 @@ describe('adding to a ward run', () => {
     const [mei, tom] = [visitor(), visitor()];
     await mei.add('mei', { cupName: 'Mei' });
     await tom.add('tom', { cupName: 'Tom' });
-    for (const attempt of [tom.edit('mei'), tom.add('mei'), tom.remove('mei'), asHost.edit('mei')])
-      expect(await codeOf(attempt)).toBe('not_your_line');
+    const attempts = [tom.edit('mei'), tom.add('mei'), tom.remove('mei'), asHost.edit('mei')];
+    expect(await Promise.all(attempts.map(codeOf))).toEqual(Array(4).fill('not_your_line'));
 
     expect((await mei.edit('mei', { cupName: 'Mei', quantity: 2 })).lines).toMatchObject([
       { cupName: 'Mei', quantity: 2, canEdit: true },
