@@ -28,7 +28,6 @@ const sharedPickup = pickupProgress.extend({
     orderLine.pick({ id: true, name: true, optionNames: true, quantity: true, cupName: true }),
   ),
 });
-export type SharedPickup = z.infer<typeof sharedPickup>;
 
 export const runningLateEndpoints = {
   'GET /api/orders/:orderId/later-slots': {
