@@ -28,7 +28,15 @@ async function startLeaver() {
     site,
     customer,
     order,
-    collect: async () => (await addStaff(site, cafe)).advance(order.id, 3),
+    async collect() {
+      const staff = await addStaff(site, cafe);
+      const { params, body } = await staff.seeing(order.id);
+      await staff.api('POST /api/cafes/:cafeId/orders/:orderId/advance', {
+        params,
+        body: { ...body, allergyAcknowledged: true },
+      });
+      await staff.advance(order.id, 2);
+    },
     close: (body = {}) =>
       customer.api('POST /api/me/delete', {
         body: { password: PASSWORD, refundBalance: true, ...body },
