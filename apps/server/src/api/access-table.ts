@@ -1,0 +1,163 @@
+import type { Route } from '@cafe/contract/client';
+
+/**
+ * The records in a call belong to `customer`, or on a ward run's line to `guest`, at the cafe of `staff`.
+ * `removedStaff` holds the token that they had, and `formerStaff` has signed in again since.
+ */
+export const CALLERS = [
+  'nobody',
+  'guest',
+  'otherGuest',
+  'customer',
+  'otherCustomer',
+  'staff',
+  'otherStaff',
+  'removedStaff',
+  'formerStaff',
+  'admin',
+] as const;
+export type Caller = (typeof CALLERS)[number];
+
+/** Tried twice: on a guest's order and on a customer's. */
+export const ITS_OWNER = 'whoever placed the order';
+
+const ANYONE = CALLERS;
+const ANYONE_NOT_REMOVED = CALLERS.filter((caller) => caller !== 'removedStaff');
+const CUSTOMERS: Caller[] = ['customer', 'otherCustomer', 'formerStaff'];
+const SIGNED_IN: Caller[] = [...CUSTOMERS, 'staff', 'otherStaff', 'admin'];
+const THAT_CUSTOMER: Caller[] = ['customer'];
+const COUNTER: Caller[] = ['staff', 'admin'];
+const ADMIN: Caller[] = ['admin'];
+
+/**
+ * What the access test expects, written apart from the contract's own rules so that a slip in either
+ * shows. It is here, where types are checked, so that an endpoint without a line does not compile.
+ */
+export const WHO_MAY_CALL: Record<Route, readonly Caller[] | typeof ITS_OWNER> = {
+  'GET /api/health': ANYONE,
+  'GET /api/site': ANYONE,
+  'GET /api/live': ANYONE,
+  'GET /api/cafes': ANYONE,
+  'GET /api/cafes/:cafeId/menu': ANYONE,
+  'GET /api/images/:imageId': ANYONE,
+  'GET /api/board': ANYONE,
+  'GET /api/paypal-return/order/:id': ANYONE,
+  'GET /api/paypal-return/top-up/:id': ANYONE,
+  'POST /api/accounts': ANYONE,
+  'POST /api/sessions': ANYONE,
+  'POST /api/password-resets': ANYONE,
+  'POST /api/password-resets/complete': ANYONE,
+  'POST /api/invitations/read': ANYONE,
+  'POST /api/invitations/accept': ANYONE,
+  'POST /api/shared-pickups/view': ANYONE,
+
+  'POST /api/orders': ANYONE_NOT_REMOVED,
+  'POST /api/ward-runs/view': ANYONE_NOT_REMOVED,
+  'POST /api/ward-runs/lines/:lineId': ANYONE_NOT_REMOVED,
+
+  'PUT /api/ward-runs/lines/:lineId': ['guest'],
+
+  'POST /api/ward-runs/lines/:lineId/remove': ['guest', 'customer'],
+
+  'GET /api/orders/:orderId': ITS_OWNER,
+  'GET /api/orders/:orderId/invoice': ITS_OWNER,
+  'GET /api/orders/:orderId/notifications': ITS_OWNER,
+  'GET /api/orders/:orderId/later-slots': ITS_OWNER,
+  'POST /api/orders/:orderId/confirm': ITS_OWNER,
+  'POST /api/orders/:orderId/cancel': ITS_OWNER,
+  'POST /api/orders/:orderId/devices': ITS_OWNER,
+  'POST /api/orders/:orderId/move': ITS_OWNER,
+  'POST /api/orders/:orderId/hold': ITS_OWNER,
+  'POST /api/orders/:orderId/share': ITS_OWNER,
+  'DELETE /api/orders/:orderId/share': ITS_OWNER,
+
+  'POST /api/sessions/current/renew': SIGNED_IN,
+  'DELETE /api/sessions/current': SIGNED_IN,
+  'GET /api/me': SIGNED_IN,
+  'PUT /api/me': SIGNED_IN,
+  'POST /api/me/password': SIGNED_IN,
+  'GET /api/me/orders': SIGNED_IN,
+  'GET /api/me/last-order': SIGNED_IN,
+  'GET /api/me/notifications': SIGNED_IN,
+  'POST /api/me/notifications/read': SIGNED_IN,
+  'POST /api/me/devices': SIGNED_IN,
+  'GET /api/me/usuals': SIGNED_IN,
+  'GET /api/me/ward-runs': SIGNED_IN,
+  'POST /api/me/ward-runs': SIGNED_IN,
+  'GET /api/rewards': SIGNED_IN,
+  'GET /api/wallet': SIGNED_IN,
+  'GET /api/wallet/ledger': SIGNED_IN,
+  'POST /api/wallet/cards': SIGNED_IN,
+  'POST /api/wallet/top-ups': SIGNED_IN,
+
+  'POST /api/me/delete': CUSTOMERS,
+
+  'POST /api/orders/recover': THAT_CUSTOMER,
+  'DELETE /api/wallet/cards/:cardId': THAT_CUSTOMER,
+  'PUT /api/wallet/auto-top-up': THAT_CUSTOMER,
+  'POST /api/wallet/top-ups/recover': THAT_CUSTOMER,
+  'POST /api/wallet/top-ups/:topUpId/confirm': THAT_CUSTOMER,
+  'POST /api/me/usuals': THAT_CUSTOMER,
+  'PUT /api/me/usuals/:usualId': THAT_CUSTOMER,
+  'DELETE /api/me/usuals/:usualId': THAT_CUSTOMER,
+  'POST /api/me/ward-runs/:runId/repeat': THAT_CUSTOMER,
+  'POST /api/me/ward-runs/:runId/close': THAT_CUSTOMER,
+
+  'GET /api/cafes/:cafeId/queue': COUNTER,
+  'POST /api/cafes/:cafeId/order-search': COUNTER,
+  'POST /api/cafes/:cafeId/orders/:orderId/advance': COUNTER,
+  'POST /api/cafes/:cafeId/orders/:orderId/undo': COUNTER,
+  'POST /api/cafes/:cafeId/orders/:orderId/no-show': COUNTER,
+  'POST /api/cafes/:cafeId/orders/:orderId/cancel': COUNTER,
+  'POST /api/cafes/:cafeId/orders/:orderId/lines/:lineId/refund': COUNTER,
+  'PUT /api/cafes/:cafeId/sold-out': COUNTER,
+  'PUT /api/cafes/:cafeId/pause': COUNTER,
+  'PUT /api/cafes/:cafeId/delay': COUNTER,
+
+  'GET /api/me/second-factor': ADMIN,
+  'POST /api/me/second-factor': ADMIN,
+  'POST /api/me/second-factor/code': ADMIN,
+  'GET /api/admin/site': ADMIN,
+  'PUT /api/admin/site': ADMIN,
+  'GET /api/admin/setup': ADMIN,
+  'GET /api/admin/audit': ADMIN,
+  'POST /api/admin/rewards': ADMIN,
+  'GET /api/admin/team': ADMIN,
+  'PUT /api/admin/team/:userId': ADMIN,
+  'DELETE /api/admin/team/:userId': ADMIN,
+  'POST /api/admin/invitations': ADMIN,
+  'DELETE /api/admin/invitations/:invitationId': ADMIN,
+  'GET /api/admin/customers': ADMIN,
+  'GET /api/admin/customers/:userId': ADMIN,
+  'GET /api/admin/customers/:userId/orders': ADMIN,
+  'GET /api/admin/customers/:userId/ledger': ADMIN,
+  'GET /api/admin/orders': ADMIN,
+  'GET /api/admin/orders/:orderId': ADMIN,
+  'GET /api/admin/orders/:orderId/invoice': ADMIN,
+  'POST /api/admin/orders/:orderId/refund': ADMIN,
+  'POST /api/admin/orders/:orderId/close': ADMIN,
+  'GET /api/admin/attention': ADMIN,
+  'POST /api/admin/refunds/:refundId/paid-out': ADMIN,
+  'GET /api/admin/today': ADMIN,
+  'GET /api/admin/report': ADMIN,
+  'GET /api/admin/report/:tableId/csv': ADMIN,
+  'GET /api/admin/cafes': ADMIN,
+  'POST /api/admin/cafes': ADMIN,
+  'PUT /api/admin/cafes/:cafeId': ADMIN,
+  'POST /api/admin/photos': ADMIN,
+  'GET /api/admin/cafes/:cafeId/menu': ADMIN,
+  'GET /api/admin/cafes/:cafeId/menu/export': ADMIN,
+  'POST /api/admin/cafes/:cafeId/menu/categories': ADMIN,
+  'PUT /api/admin/cafes/:cafeId/menu/categories/:id': ADMIN,
+  'POST /api/admin/cafes/:cafeId/menu/items': ADMIN,
+  'PUT /api/admin/cafes/:cafeId/menu/items/:id': ADMIN,
+  'POST /api/admin/cafes/:cafeId/menu/option-groups': ADMIN,
+  'PUT /api/admin/cafes/:cafeId/menu/option-groups/:id': ADMIN,
+  'PUT /api/admin/cafes/:cafeId/menu/archive/:id': ADMIN,
+  'PUT /api/admin/cafes/:cafeId/menu/sold-out/:id': ADMIN,
+  'PUT /api/admin/cafes/:cafeId/menu/order': ADMIN,
+  'POST /api/admin/cafes/:cafeId/menu/import-preview': ADMIN,
+  'POST /api/admin/cafes/:cafeId/menu/import': ADMIN,
+  'POST /api/admin/cafes/:cafeId/menu/copy-preview': ADMIN,
+  'POST /api/admin/cafes/:cafeId/menu/copy': ADMIN,
+};

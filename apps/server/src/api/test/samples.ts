@@ -1,0 +1,48 @@
+import type { Route } from '@cafe/contract/client';
+import { endpoints } from '@cafe/contract/endpoints';
+import type { TestSite } from '../../test/test-site';
+import type { Caller } from '../access-table';
+import { CUSTOMER_SAMPLES } from './customer-samples';
+import { MENU_SAMPLES } from './menu-samples';
+import { type Request, send, setScene } from './scene';
+import { WORK_SAMPLES } from './work-samples';
+
+const SAMPLES = { ...CUSTOMER_SAMPLES, ...WORK_SAMPLES, ...MENU_SAMPLES };
+const ROUTES_A_SITE = 6;
+
+export const ROUTES = Object.keys(endpoints) as Route[];
+
+/** Starting a site for each endpoint is slow, and one site for them all grows slow to watch. */
+export const BATCHES = ROUTES.filter((_, position) => position % ROUTES_A_SITE === 0).map(
+  (first, batch) => ({
+    first,
+    routes: ROUTES.slice(batch * ROUTES_A_SITE, (batch + 1) * ROUTES_A_SITE),
+  }),
+);
+
+/** A request that would succeed for its rightful caller, on records made for it alone. */
+export async function prepare(
+  site: TestSite,
+  route: Route,
+  caller: Caller,
+  owner?: 'guest' | 'customer',
+) {
+  const sample = SAMPLES[route];
+  if (!sample) throw new Error(`Add a sample request for ${route}`);
+  const scene = setScene(site, caller, owner);
+  const request = await sample(scene);
+  return {
+    scene,
+    request,
+    /** Gives the function that sends it, or a variation on it, as `who`. */
+    async as(who: Caller) {
+      const credentials = await scene.credentials(who);
+      const { body } = request;
+      const onDevice = body instanceof Object && 'deviceKey' in body;
+      const own = onDevice
+        ? { ...request, body: { ...body, deviceKey: scene.deviceKeyOf(who) } }
+        : request;
+      return (sent: Request = own) => send(site.baseUrl, route, sent, credentials);
+    },
+  };
+}

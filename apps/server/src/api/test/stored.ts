@@ -1,0 +1,38 @@
+import { sql } from 'kysely';
+import type { Db } from '../../platform/database/schema';
+
+/** Gives a function that reads one value from each table, by its name. `row` is a whole row as text. */
+async function readEveryTable(db: Db, aggregate: string, except: string[]) {
+  const { rows: tables } = await sql<{ name: string }>`
+    select tablename as name from pg_tables where schemaname = 'public'`.execute(db);
+  const statement = tables
+    .filter(({ name }) => !except.includes(name))
+    .map(
+      ({ name }) =>
+        `select '${name}' as name, ${aggregate} as value from (select t::text as row from ${name} t) rows`,
+    )
+    .join(' union all ');
+  return async () => {
+    const { rows } = await sql.raw<{ name: string; value: unknown }>(statement).execute(db);
+    return Object.fromEntries(rows.map(({ name, value }) => [name, String(value ?? '')]));
+  };
+}
+
+/** The tables in which any column of any row matches. */
+export async function tablesHolding(db: Db, pattern: RegExp) {
+  const contents = await (await readEveryTable(db, "string_agg(row, ' ')", []))();
+  return Object.keys(contents)
+    .filter((name) => pattern.test(contents[name] ?? ''))
+    .sort();
+}
+
+/** Gives a function that names the tables changed since it last ran. Counts of attempts are meant to change. */
+export async function watchTables(db: Db) {
+  const read = await readEveryTable(db, 'sum(hashtext(row))', ['attempt_counts']);
+  let before = await read();
+  return async () => {
+    const [earlier, now] = [before, await read()];
+    before = now;
+    return Object.keys(now).filter((name) => now[name] !== earlier[name]);
+  };
+}

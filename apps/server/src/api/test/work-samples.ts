@@ -1,0 +1,175 @@
+import { HOUR, later } from '@cafe/domain/duration';
+import { TOTP } from 'otpauth';
+import { randomIds } from '../../platform/ids';
+import { daily } from '../../test/test-cafe';
+import { PASSWORD } from '../../test/test-people';
+import { newEmail, nothing, theCafe, theOrder } from './customer-samples';
+import type { Samples, Scene } from './scene';
+
+const REPORT = { report: 'sales', from: '2027-01-01', to: '2027-01-31' };
+
+const atCafe = (body: unknown) => async (scene: Scene) => ({ ...(await theCafe(scene)), body });
+const theCustomer = async ({ customer }: Scene) => ({ params: { userId: (await customer()).id } });
+
+/** The order once it has gone through `stages`, as staff name it. */
+async function seen({ staff, order }: Scene, stages: number, more: object = {}) {
+  const [{ advance, seeing }, { id }] = [await staff(), await order()];
+  await advance(id, stages);
+  const { params, body } = await seeing(id);
+  return { params, body: { ...body, ...more } };
+}
+
+const cafeSettings = () => ({
+  name: `Cafe ${randomIds.secret()}`,
+  locationHint: 'Level 2',
+  hours: daily('00:00', '24:00'),
+  exceptions: [{ date: '2027-01-26', periods: [{ open: '08:00', close: '12:00' }] }],
+  prepMinutesBase: 5,
+  minutesPerOrder: 2,
+  slotCap: 5,
+  isOpen: true,
+});
+
+async function invite({ admin, cafe }: Scene) {
+  const { api } = await admin();
+  const body = { email: newEmail(), role: 'staff', staffCafeId: (await cafe()).id } as const;
+  const { link } = await api('POST /api/admin/invitations', { body });
+  const { invitations } = await api('GET /api/admin/team');
+  return {
+    token: link.split('#')[1],
+    id: invitations.find(({ email }) => email === body.email)?.id ?? '',
+  };
+}
+
+export const WORK_SAMPLES: Samples = {
+  'GET /api/cafes/:cafeId/queue': async (scene) => (await scene.order()) && theCafe(scene),
+  'POST /api/cafes/:cafeId/order-search': atCafe({ text: 'Lee' }),
+  'POST /api/cafes/:cafeId/orders/:orderId/advance': (scene) =>
+    seen(scene, 0, { allergyAcknowledged: true }),
+  'POST /api/cafes/:cafeId/orders/:orderId/undo': (scene) => seen(scene, 1),
+  'POST /api/cafes/:cafeId/orders/:orderId/no-show': (scene) => seen(scene, 2),
+  'POST /api/cafes/:cafeId/orders/:orderId/cancel': (scene) =>
+    seen(scene, 0, { reason: 'No milk' }),
+  'POST /api/cafes/:cafeId/orders/:orderId/lines/:lineId/refund': async (scene) => {
+    const { params, body } = await seen(scene, 0, { reason: 'No milk' });
+    return { params: { ...params, lineId: (await scene.order()).lines[0]?.id ?? '' }, body };
+  },
+  'PUT /api/cafes/:cafeId/sold-out': async (scene) =>
+    atCafe({ kind: 'item', id: await scene.item(), soldOut: 'today' })(scene),
+  'PUT /api/cafes/:cafeId/pause': atCafe({ forMinutes: 10 }),
+  'PUT /api/cafes/:cafeId/delay': atCafe({ extraMinutes: 10, forMinutes: 30 }),
+
+  'GET /api/me/second-factor': nothing,
+  'POST /api/me/second-factor': () => ({ body: { password: PASSWORD } }),
+  'POST /api/me/second-factor/code': async ({ admin, site }) => {
+    const { secret } = await (await admin()).api('POST /api/me/second-factor', {
+      body: { password: PASSWORD },
+    });
+    return {
+      body: {
+        code: new TOTP({ secret }).generate({ timestamp: site.services.clock.now().getTime() }),
+      },
+    };
+  },
+
+  'GET /api/admin/site': nothing,
+  'PUT /api/admin/site': async ({ admin }) => ({
+    body: await (await admin()).api('GET /api/admin/site'),
+  }),
+  'GET /api/admin/setup': nothing,
+  'GET /api/admin/audit': () => ({
+    query: { area: 'people', search: 'a', until: '2027-01-06', before: '9' },
+  }),
+  'POST /api/admin/rewards': async ({ customer }) => ({
+    body: {
+      idempotencyKey: randomIds.secret(),
+      userId: (await customer()).id,
+      prize: { kind: 'percent_off', value: 10 },
+      validDays: 30,
+    },
+  }),
+  'GET /api/admin/cafes': nothing,
+  'POST /api/admin/cafes': () => ({ body: cafeSettings() }),
+  'PUT /api/admin/cafes/:cafeId': (scene) =>
+    atCafe({ ...cafeSettings(), version: 1, decision: { action: 'keep', orderIds: ['ord_1'] } })(
+      scene,
+    ),
+
+  'GET /api/admin/team': nothing,
+  'PUT /api/admin/team/:userId': async ({ staff, otherCafe }) => ({
+    params: { userId: (await staff()).id },
+    body: { staffCafeId: (await otherCafe()).id },
+  }),
+  'DELETE /api/admin/team/:userId': async ({ staff }) => ({
+    params: { userId: (await staff()).id },
+  }),
+  'POST /api/admin/invitations': async ({ cafe }) => ({
+    body: { email: newEmail(), role: 'staff', staffCafeId: (await cafe()).id },
+  }),
+  'DELETE /api/admin/invitations/:invitationId': async (scene) => ({
+    params: { invitationId: (await invite(scene)).id },
+  }),
+  'POST /api/invitations/read': async (scene) => ({ body: { token: (await invite(scene)).token } }),
+  'POST /api/invitations/accept': async (scene) => ({
+    body: { token: (await invite(scene)).token, displayName: 'Ana', password: PASSWORD },
+  }),
+
+  'GET /api/admin/customers': async ({ customer }) => ({
+    query: { search: 'Lee', before: (await customer()).id },
+  }),
+  'GET /api/admin/customers/:userId': theCustomer,
+  'GET /api/admin/customers/:userId/orders': async (scene) => ({
+    ...(await theCustomer(scene)),
+    query: { before: 'ord_1' },
+  }),
+  'GET /api/admin/customers/:userId/ledger': async (scene) => ({
+    ...(await theCustomer(scene)),
+    query: { before: '100' },
+  }),
+
+  'GET /api/admin/orders': async ({ cafe }) => ({
+    query: {
+      q: 'Lee',
+      from: REPORT.from,
+      to: REPORT.to,
+      cafeId: (await cafe()).id,
+      status: 'received',
+      before: 'ord_1',
+    },
+  }),
+  'GET /api/admin/orders/:orderId': theOrder,
+  'GET /api/admin/orders/:orderId/invoice': theOrder,
+  'POST /api/admin/orders/:orderId/refund': async (scene) => ({
+    ...(await seen(scene, 3, { amountCents: 100, reason: 'Cold' })),
+    ...(await theOrder(scene)),
+  }),
+  'POST /api/admin/orders/:orderId/close': async (scene) => {
+    const { db, clock } = scene.site.services;
+    const { params } = await theOrder(scene);
+    await db
+      .updateTable('orders')
+      .set({ pickupAt: later(clock.now(), -3 * HOUR) })
+      .where('id', '=', params.orderId)
+      .execute();
+    return { ...(await seen(scene, 0, { outcome: 'cancelled', reason: 'Never made' })), params };
+  },
+  'GET /api/admin/attention': nothing,
+  'POST /api/admin/refunds/:refundId/paid-out': async ({ site, order }) => {
+    site.cardFaults.add('refund', 'refused');
+    const { id: orderId } = await (await order()).cancel();
+    const { id } = await site.db
+      .selectFrom('refunds')
+      .select('id')
+      .where('orderId', '=', orderId)
+      .executeTakeFirstOrThrow();
+    return { params: { refundId: id }, body: { reference: 'EFT 1' } };
+  },
+  'GET /api/admin/today': nothing,
+  'GET /api/admin/report': async ({ cafe }) => ({
+    query: { ...REPORT, cafeId: (await cafe()).id },
+  }),
+  'GET /api/admin/report/:tableId/csv': () => ({
+    params: { tableId: 'sales-by-day' },
+    query: REPORT,
+  }),
+};
