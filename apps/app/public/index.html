@@ -23,6 +23,14 @@
       [tabindex="-1"]:focus-visible:not(input, textarea) { outline: none; box-shadow: none; }
       #announcements { position: absolute; top: 0; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }
 
+      .screens { position: relative; z-index: 0; flex: 1; }
+      .screen { position: absolute; inset: 0; display: flex; flex-direction: column; contain: strict; }
+      .screen[aria-hidden="true"] { display: none; }
+      /* A covered screen keeps its layout, so going back to a long menu is quick. */
+      @supports (content-visibility: hidden) {
+        .screen[aria-hidden="true"] { z-index: -1; display: flex; content-visibility: hidden; }
+      }
+
       /* The Welcome screen's layout, painted before the code arrives. */
       #splash { position: fixed; inset: 0; display: flex; padding: 16px; background: var(--page); color: var(--text); font: 1rem / 1.375rem Figtree, system-ui, sans-serif; text-align: center; }
       #splash > div { display: grid; grid-template: 1fr 54px 54px / 1fr 1fr; gap: 12px; width: 100%; max-width: 400px; height: 100%; margin: auto; }

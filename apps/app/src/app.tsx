@@ -7,6 +7,7 @@ import { loadFonts } from './platform/fonts';
 import { queryClient } from './state/query-cache';
 import { keepState, loadState } from './state/start';
 import { ConfirmHost } from './ui/confirm';
+import { Theme } from './ui/theme';
 import { ToastHost } from './ui/toast';
 
 export function App(): ReactElement | null {
@@ -22,9 +23,11 @@ export function App(): ReactElement | null {
     <SafeAreaProvider>
       <QueryClientProvider client={queryClient}>
         <StatusBar />
-        <Navigator />
-        <ToastHost />
-        <ConfirmHost />
+        <Theme>
+          <Navigator />
+          <ToastHost />
+          <ConfirmHost />
+        </Theme>
       </QueryClientProvider>
     </SafeAreaProvider>
   );

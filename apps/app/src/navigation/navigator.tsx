@@ -1,4 +1,3 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DarkTheme,
   DefaultTheme,
@@ -6,25 +5,24 @@ import {
   type ParamListBase,
   type RouteProp,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 import { hideSplash } from '../platform/lifecycle';
 import { watchReleases } from '../platform/releases';
 import { CrashBoundary } from '../ui/crash-boundary';
+import { AboveTabBar } from '../ui/screen';
 import { Loading } from '../ui/states';
 import { useBreakpoint, useColors } from '../ui/theme';
 import { DARK } from '../ui/tokens';
 import { currentRoute, navigationRef } from './go';
 import { lazyComponent } from './lazy-component';
 import { createLinking, screensIn } from './linking';
+import { Stack, Tabs } from './navigators';
 import { ROUTES, type Route, type ScreenName, TAB_NAMES, type TabName, tabRoute } from './routes';
 import { SCREENS } from './screens';
 import { BottomBar, TopBar } from './tab-bars';
 import { WATCHERS } from './watchers';
 
-const Stack = createNativeStackNavigator();
-const Tabs = createBottomTabNavigator();
 const NO_HEADER = { headerShown: false };
 const NO_PARAMS = {};
 
@@ -86,13 +84,15 @@ const watchers = Object.entries(WATCHERS).map(([name, load]) => {
 function TabNavigator(): ReactElement {
   const computer = useBreakpoint() === 'computer';
   return (
-    <Tabs.Navigator
-      backBehavior="fullHistory"
-      screenOptions={NO_HEADER}
-      tabBar={({ state }) => !computer && <BottomBar current={state.routes[state.index]?.name} />}
-    >
-      {tabScreens}
-    </Tabs.Navigator>
+    <AboveTabBar value={!computer}>
+      <Tabs.Navigator
+        backBehavior="fullHistory"
+        screenOptions={NO_HEADER}
+        tabBar={({ state }) => !computer && <BottomBar current={state.routes[state.index]?.name} />}
+      >
+        {tabScreens}
+      </Tabs.Navigator>
+    </AboveTabBar>
   );
 }
 

@@ -1,3 +1,1 @@
-import type { ImageSource } from 'expo-image';
-
-export const APP_MARK: ImageSource = require('../../assets/icon.png');
+export const APP_MARK: string = require('../../assets/icon.png');

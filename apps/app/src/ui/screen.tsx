@@ -1,7 +1,14 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ReactElement, type ReactNode, type Ref, use, useCallback, useRef } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+  useCallback,
+  useRef,
+} from 'react';
 import { KeyboardAvoidingView, type Text as NativeText, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { focusScreen } from '../platform/accessibility';
@@ -29,13 +36,16 @@ interface ScreenProps {
   children?: ReactNode;
 }
 
+/** The tab bar clears the phone's home bar itself. */
+export const AboveTabBar = createContext(false);
+
 export function Screen(props: ScreenProps): ReactElement {
   const { title, onBack, actions, hero, footer, children } = props;
   const { width = 'column', scroll = true, scrollRef } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const computer = useBreakpoint() === 'computer';
-  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined && !computer;
+  const aboveTabBar = use(AboveTabBar);
   const column = [styles.column, width !== 'full' && { maxWidth: WIDTH[width] }];
   const safeArea = {
     paddingTop: hero || computer ? 0 : insets.top,

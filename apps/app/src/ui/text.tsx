@@ -1,7 +1,7 @@
 import { createContext, type ReactElement, type Ref, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 import { textSize, typeface } from '../platform/fonts';
-import { useColors } from './theme';
+import { makeStyles } from './theme';
 import type { ColorName } from './tokens';
 
 /** With large text turned on, these would otherwise break words or be cut short. */
@@ -27,6 +27,10 @@ const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
 });
 
+const useInks = makeStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
@@ -43,7 +47,7 @@ export const Ink = createContext<ColorName>('text');
 
 export function Text(props: TextProps): ReactElement {
   const { variant = 'body', color, level, centred, figures, style, ...rest } = props;
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
@@ -52,7 +56,7 @@ export function Text(props: TextProps): ReactElement {
       style={[
         styles.base,
         variants[variant],
-        { color: colors[color ?? use(Ink)] },
+        inks[color ?? use(Ink)],
         centred && styles.centred,
         figures && styles.figures,
         style,

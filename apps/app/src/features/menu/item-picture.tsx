@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { API_ADDRESS } from '../../platform/api-address';
+import { Picture } from '../../platform/picture';
 import { Icon } from '../../ui/icon';
 import { makeStyles } from '../../ui/theme';
 
@@ -18,12 +18,7 @@ export function ItemPicture({ url, size, style }: ItemPictureProps): ReactElemen
   return (
     <View aria-hidden style={[styles.ground, style]}>
       {url ? (
-        <Image
-          source={`${API_ADDRESS}${url}?size=${size}`}
-          accessibilityLabel=""
-          loading="lazy"
-          style={StyleSheet.absoluteFill}
-        />
+        <Picture source={`${API_ADDRESS}${url}?size=${size}`} lazy={size === 'small'} />
       ) : (
         <Icon icon={Utensils} color="hero" size={size === 'small' ? 28 : 56} />
       )}

@@ -1,9 +1,9 @@
 import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { type ReactElement, useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { go } from '../../navigation/go';
 import { APP_MARK } from '../../platform/app-mark';
+import { Picture } from '../../platform/picture';
 import { prefetchCafes } from '../../state/cafes';
 import { useUser } from '../../state/session';
 import { Button } from '../../ui/button';
@@ -31,13 +31,9 @@ export function WelcomeScreen(): ReactElement | null {
     <Screen>
       <Stack style={[styles.page, !computer && styles.tall]}>
         <Stack align="center" style={styles.pitch}>
-          <Image
-            source={APP_MARK}
-            accessibilityLabel=""
-            aria-hidden
-            loading="eager"
-            style={styles.mark}
-          />
+          <View style={styles.mark}>
+            <Picture source={APP_MARK} />
+          </View>
           <Text variant="heading" color="primary">
             Hospital Cafes
           </Text>
@@ -60,5 +56,5 @@ const styles = StyleSheet.create({
   page: { width: '100%', maxWidth: 400, margin: 'auto' },
   tall: { flexGrow: 1 },
   pitch: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.xl },
-  mark: { width: 144, height: 144, borderRadius: 36, marginBottom: SPACE.md },
+  mark: { width: 144, height: 144, borderRadius: 36, overflow: 'hidden', marginBottom: SPACE.md },
 });

@@ -1,0 +1,15 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+export interface PictureProps {
+  /** An address, or on a phone a bundled file. */
+  source: string;
+  /** Fetched only when it is about to scroll into view. */
+  lazy?: boolean;
+}
+
+/** Covers the view that holds it. Screen readers skip it. */
+export function Picture({ source }: PictureProps): ReactElement {
+  return <Image source={source} aria-hidden style={StyleSheet.absoluteFill} />;
+}
