@@ -1,16 +1,8 @@
-import type { Page } from '@playwright/test';
 import { createAdministrator } from '../../apps/server/src/features/team/command-line';
 import { cafeNamed } from '../api-orders';
 import { openOffice } from '../office';
-import { expect, test } from '../site';
-
-async function shoot(page: Page, name: string, shows: string) {
-  await expect(page.getByRole('main').getByText(shows).first()).toBeVisible();
-  await page.waitForLoadState('networkidle');
-  await page.screenshot({ path: `docs/screenshots/office-${name}.png`, animations: 'disabled' });
-}
-
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+import { test } from '../site';
+import { shoot } from './shoot';
 
 test('the sample site @computer', async ({ page, site }) => {
   const { id } = await cafeNamed(site.api, 'Courtyard Kitchen');
@@ -22,7 +14,7 @@ test('the sample site @computer', async ({ page, site }) => {
     ['reports', 'reports', 'Net sales'],
   ] as const) {
     await page.goto(`/admin/${path}`);
-    await shoot(page, name, shows);
+    await shoot(page, `office-${name}`, shows);
   }
 });
 
@@ -37,6 +29,6 @@ test.describe(() => {
     };
     await createAdministrator(site.services, manager);
     await openOffice(page, '/', manager.email, manager.password);
-    await shoot(page, 'checklist', '0 of 5 done');
+    await shoot(page, 'office-checklist', '0 of 5 done');
   });
 });
