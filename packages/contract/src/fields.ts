@@ -41,7 +41,15 @@ export const idempotencyKey = z
   .string()
   .regex(/^[\w-]{21,64}$/, 'Send 21 to 64 random URL-safe characters.');
 
-export const instant = z.iso.datetime({ offset: true }).transform((iso) => new Date(iso));
+/** PostgreSQL has no year 0000, which the formats allow. */
+const THIS_MILLENNIUM = z.startsWith('2', 'Enter a date in the years 2000 to 2999.');
+
+export const calendarDate = z.iso.date('Enter a date as YYYY-MM-DD.').check(THIS_MILLENNIUM);
+
+export const instant = z.iso
+  .datetime({ offset: true })
+  .check(THIS_MILLENNIUM)
+  .transform((iso) => new Date(iso));
 
 export const moment = z
   .object({ at: z.string(), time: z.string(), date: z.string(), minuteOfDay: z.int() })

@@ -1,7 +1,7 @@
 import { AUDIT_AREAS } from '@cafe/domain/audit';
 import { z } from 'zod';
 import type { EndpointTable } from '../endpoint';
-import { moment, text } from '../fields';
+import { calendarDate, moment, text } from '../fields';
 
 const area = z.enum(AUDIT_AREAS);
 
@@ -25,7 +25,7 @@ export const auditEndpoints = {
       area: area.optional(),
       search: text(254).default(''),
       /** The last day to show, in the site's zone. */
-      until: z.iso.date().optional(),
+      until: calendarDate.optional(),
       before: z
         .string()
         .regex(/^\d{1,15}$/)

@@ -7,11 +7,7 @@ import {
 import { CANCEL_REASONS, ORDER_STATUSES } from '@cafe/domain/order-status';
 import { z } from 'zod';
 import type { EndpointTable } from '../endpoint';
-import { cents, done, id, pageQuery, text } from '../fields';
-
-export const calendarDate = z.iso
-  .date('Enter a date as YYYY-MM-DD.')
-  .startsWith('2', 'Enter a date from the year 2000 on.');
+import { calendarDate, cents, done, id, pageQuery, text } from '../fields';
 
 /** In the site's zone, with the year: "Wed 6 Jan 2027, 9:54 am". */
 const dateTime = z.string();

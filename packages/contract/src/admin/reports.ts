@@ -2,8 +2,7 @@ import { MAX_REPORT_DAYS, REPORT_NAMES } from '@cafe/domain/books';
 import { DAY } from '@cafe/domain/duration';
 import { z } from 'zod';
 import type { EndpointTable } from '../endpoint';
-import { id } from '../fields';
-import { calendarDate } from './orders';
+import { calendarDate, id } from '../fields';
 
 /** Both dates are included, and are in the site's zone. */
 const reportQuery = z
