@@ -1,6 +1,7 @@
 import type { PlacedOrder } from '@cafe/contract/checkout';
-import { type Refusal, type RefusalCode, Refused } from '@cafe/contract/refusals';
+import { type Refusal, Refused } from '@cafe/contract/refusals';
 import { SECOND } from '@cafe/domain/duration';
+import { isTurnedDown } from '@cafe/domain/turned-down';
 import { api } from '../../state/api';
 import { useCartStore } from '../../state/cart-store';
 import { useSession } from '../../state/session';
@@ -10,13 +11,6 @@ import { approveAtPayPal, PAYMENT_TIMEOUT } from './follow-up';
 import { canPlace, enter, usePhase } from './phase';
 import { keepToken, settle } from './settle';
 
-/** Each of these means that the key made an order, which is now closed. */
-const TURNED_DOWN: readonly RefusalCode[] = [
-  'payment_declined',
-  'authentication_required',
-  'payment_unavailable',
-  'paypal_not_completed',
-];
 const RESEND_FOR = 30 * SECOND;
 const RESEND_PAUSE = 2 * SECOND;
 const CANNOT_STORE =
@@ -56,7 +50,8 @@ async function submit(key: string, draft: Draft, customer: Customer): Promise<vo
 
   const { refusal } = reply;
   if (refusal.code === 'key_reused') return enter({ name: 'confirming', key });
-  if (TURNED_DOWN.includes(refusal.code)) await retireKey(key);
+  // The key made an order, which is now closed.
+  if (isTurnedDown(refusal.code)) await retireKey(key);
   // After a resend, the first request may yet arrive, so the key still counts as sent.
   else if (isCurrent(key) && usePhase.getState().name === 'sending') {
     await useAttempt.setState(before);

@@ -25,7 +25,8 @@ export async function settle(key: string, order: Order): Promise<void> {
     }
     return;
   }
-  if (order.cancellation) showFailure(order, describeCancellation(order.cancellation));
+  if (order.cancellation)
+    showFailure(order, describeCancellation(order.cancellation, order.payments));
   else {
     // The cart goes before the key, so that no tab ever holds this cart with a fresh key.
     if (isCurrent(key)) takeFromCart(order);

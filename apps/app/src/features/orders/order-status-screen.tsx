@@ -53,7 +53,9 @@ function OrderStatus({ order }: { order: Order }): ReactElement {
         <OfflineNotice message={`Last known status, from ${asOf.time} on ${asOf.date}.`} />
       )}
       <AllergenCorrection lines={order.lines} />
-      {cancellation && <Notice tone="warning" message={describeCancellation(cancellation)} />}
+      {cancellation && (
+        <Notice tone="warning" message={describeCancellation(cancellation, order.payments)} />
+      )}
       {!isFinished(order.status) && order.status !== 'ready' && <NotifyMe />}
       <PickupDetails order={order} />
       <PickupActions order={order} />

@@ -1,4 +1,5 @@
 import type { CancelReason } from '@cafe/domain/order-status';
+import { isTurnedDown } from '@cafe/domain/turned-down';
 import type { Tx } from '../../platform/transaction';
 import { notifyAboutOrder } from '../notifications/notify';
 import { changeOrder } from '../orders/change-order';
@@ -14,15 +15,6 @@ export interface Cancellation {
   note?: string;
   actorId?: string | null;
 }
-
-/** The customer saw these happen at checkout, so a notification would only repeat the screen. */
-const SEEN_AT_CHECKOUT: readonly CancelReason[] = [
-  'payment_declined',
-  'authentication_required',
-  'payment_unavailable',
-  'paypal_not_completed',
-  'payment_abandoned',
-];
 
 /** Every way that an order ends early comes through here, and gives back all that the order took. */
 export async function cancelOrder(
@@ -46,6 +38,8 @@ export async function cancelOrder(
     await returnReward(tx, order.id, reason === 'by_cafe' || reason === 'cannot_be_made');
     await takeBackStamp(tx, order.id, reason !== 'by_customer');
   }
-  if (!SEEN_AT_CHECKOUT.includes(reason)) await notifyAboutOrder(tx, order);
+  // The customer saw these happen at checkout, so a notification would only repeat the screen.
+  const seen = isTurnedDown(reason) || reason === 'payment_abandoned';
+  if (!seen) await notifyAboutOrder(tx, order);
   return order;
 }

@@ -1,5 +1,6 @@
 import type { OrderRequest, PlacedOrder } from '@cafe/contract/checkout';
 import { Refused } from '@cafe/contract/refusals';
+import { doubtAbout, isTurnedDown } from '@cafe/domain/turned-down';
 import type { Db, Row } from '../../platform/database/schema';
 import type { Account } from '../../platform/http/handlers';
 import type { Services } from '../../platform/services';
@@ -8,7 +9,6 @@ import { orderToken } from '../orders/ownership';
 import { attemptPayment } from '../payments/call-gateway';
 import { recheckPaymentChoice, returnUrlFor } from '../payments/payment-choice';
 import { pendingGatewayPayment } from '../payments/queries';
-import { refuseIfTurnedDown } from '../payments/record-verdict';
 import { balanceOf } from '../wallet/ledger';
 import { fingerprint, type RecordedOrder, recordOrder } from './record-order';
 import { settleOrderPayment } from './settle-order';
@@ -32,7 +32,9 @@ export async function placeOrder(
     await settleOrderPayment(services, charge.payment, verdict);
   }
   const placed = await describePlacedOrder(services, orderId, userId);
-  refuseIfTurnedDown(placed.order.cancellation?.reason);
+  const { cancellation, payments } = placed.order;
+  if (cancellation && isTurnedDown(cancellation.reason))
+    throw new Refused(cancellation.reason, { message: doubtAbout(payments) });
   return placed;
 }
 

@@ -63,6 +63,25 @@ describe('an idempotency key', () => {
     }
   });
 
+  it('never says "not charged" while an earlier charge under it may have gone through', async () => {
+    const { site, cafe, api } = await startCafe();
+    const body = await orderBody(cafe, 500);
+    site.cardFaults.add('charge', 'slow_request');
+    await api('POST /api/orders', { body });
+    const { card } = site.services.gateways;
+    site.services.gateways.card = {
+      ...card,
+      charge: async () => ({ kind: 'declined', reason: 'unavailable' }),
+    };
+    const refused = { code: 'payment_unavailable', message: expect.stringContaining('refunded') };
+    expect(await refusalOf(api('POST /api/orders', { body }))).toMatchObject(refused);
+
+    await site.cardFaults.deliverSlowRequests();
+    await site.pass(MINUTE);
+    expect(await site.statement()).toMatchObject([{ chargedCents: 500, refundedCents: 500 }]);
+    expect(await refusalOf(api('POST /api/orders', { body }))).toMatchObject(refused);
+  });
+
   it('keeps to a decline', async () => {
     const { site, cafe, api } = await startCafe();
     const body = await orderBody(cafe, 500, { payment: byCard(CARDS.declined) });

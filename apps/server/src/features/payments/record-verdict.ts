@@ -1,5 +1,3 @@
-import { Refused } from '@cafe/contract/refusals';
-import type { CancelReason } from '@cafe/domain/order-status';
 import type { Tx } from '../../platform/transaction';
 import type { Verdict } from './call-gateway';
 import { closePayment, type PaymentRow } from './queries';
@@ -40,15 +38,4 @@ export async function recordVerdict(
     await tx.db.updateTable('payments').set({ savedCardId }).where('id', '=', payment.id).execute();
   }
   return true;
-}
-
-/** A request whose payment was turned down is refused; one that ended any other way just reports it. */
-export function refuseIfTurnedDown(reason: CancelReason | null | undefined): void {
-  switch (reason) {
-    case 'payment_declined':
-    case 'authentication_required':
-    case 'payment_unavailable':
-    case 'paypal_not_completed':
-      throw new Refused(reason);
-  }
 }

@@ -2,6 +2,7 @@ import { Refused, refusedField } from '@cafe/contract/refusals';
 import type { TopUp, TopUpRequest } from '@cafe/contract/wallet';
 import { SECOND } from '@cafe/domain/duration';
 import { formatMoney, sum } from '@cafe/domain/money';
+import { isTurnedDown } from '@cafe/domain/turned-down';
 import type { Db } from '../../platform/database/schema';
 import type { Services } from '../../platform/services';
 import { transact } from '../../platform/transaction';
@@ -21,7 +22,6 @@ import {
   type PaymentRow,
   pendingPaymentsOf,
 } from '../payments/queries';
-import { refuseIfTurnedDown } from '../payments/record-verdict';
 import { checkTopUpAmount } from '../wallet/auto-top-up-setting';
 import { balanceOf } from '../wallet/ledger';
 import { settleTopUp } from './settle-top-up';
@@ -52,7 +52,8 @@ export async function topUp(
     );
   }
   const settled = await getPayment(services.db, payment.id);
-  if (settled.status === 'failed') refuseIfTurnedDown(settled.failure);
+  if (settled.status === 'failed' && isTurnedDown(settled.failure))
+    throw new Refused(settled.failure);
   return describeTopUp(services.db, userId, settled);
 }
 
