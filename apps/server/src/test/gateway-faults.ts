@@ -1,6 +1,6 @@
 import type { PaymentGateway } from '../gateways/payment/gateway';
 
-type Operation = 'charge' | 'lookUp' | 'refund' | 'removeCard';
+type Operation = 'prepare' | 'charge' | 'lookUp' | 'refund' | 'removeCard';
 
 /** `slow_request` times out for us, and reaches the gateway only at `deliverSlowRequests`. */
 type Fault = 'lost_request' | 'lost_reply' | 'slow_request' | 'refused';
@@ -36,6 +36,10 @@ export function withFaults(gateway: PaymentGateway): {
   return {
     gateway: {
       ...gateway,
+      prepare: async (request) => {
+        const outcome = await send('prepare', () => gateway.prepare(request));
+        return outcome.kind === 'prepared' ? outcome : { kind: 'unavailable' };
+      },
       charge: (charge, source) => send('charge', () => gateway.charge(charge, source)),
       lookUp: (charge) => send('lookUp', () => gateway.lookUp(charge)),
       removeCard: async (cardRef) =>

@@ -72,6 +72,18 @@ describe('auto top-up', () => {
     },
   );
 
+  it.each([
+    ['is back', 1, on(2250)],
+    ['is still down', 2, off(250)],
+  ])('retries once when the gateway could not be reached at all, and %s', async (_, times, end) => {
+    const { site, spend, state } = await startWallet(600);
+    site.cardFaults.add('prepare', 'lost_request', times);
+    await spend(350);
+    expect(await state()).toEqual(on(250));
+    await site.pass(MINUTE);
+    expect(await state()).toEqual(end);
+  });
+
   it('switches off when the retry fails too, and credits a later success once', async () => {
     const { site, spend, state } = await startWallet(600);
     site.cardFaults.add('charge', 'slow_request', 2);

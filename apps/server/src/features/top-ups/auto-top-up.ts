@@ -58,6 +58,10 @@ async function runAutoTopUp(services: Services, payment: PaymentRow): Promise<vo
   const verdict = mayCharge
     ? await attemptPayment(services, payment, savedCardPayer(card, false))
     : await askAboutPayment(services, payment);
+  // A gateway that could not even be reached gets its one retry too.
+  const unsent = verdict.kind === 'failed' && verdict.chargesAccountedFor === 0;
+  if (unsent && services.clock.now() < later(payment.createdAt, RETRY_AFTER)) return;
+
   const retryLeft = mayCharge && payment.chargesSent + 1 < MAX_CHARGES;
   const outOfTries = verdict.kind === 'undecided' && !retryLeft && payment.chargeableUntil !== null;
   await settleTopUp(services, payment, outOfTries ? givenUp('payment_unavailable') : verdict);
