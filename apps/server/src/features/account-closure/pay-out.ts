@@ -2,6 +2,7 @@ import { spreadRefund } from '@cafe/domain/tender';
 import { type RawBuilder, sql } from 'kysely';
 import type { Services } from '../../platform/services';
 import { type Tx, transact } from '../../platform/transaction';
+import { workThrough } from '../../platform/work-through';
 import { type AccountRow, lockAccount } from '../identity/accounts';
 import { recordRefund } from '../payments/refunds';
 import { postToLedger } from '../wallet/ledger';
@@ -35,17 +36,9 @@ export async function payOutBalance(
   }
 }
 
-/** Pays out credit that reached an account after it was deleted, and forgets its contact once nothing is owed. */
+/** Forgets a deleted account's contact once nothing is owed, and pays out credit that has reached it since. */
 export async function payOutClosedAccounts(services: Services): Promise<void> {
   const closed = sql<boolean>`deleted_at is not null`;
-  const owed = await services.db
-    .selectFrom('users')
-    .select('id')
-    .where(closed)
-    .where(sql<boolean>`balance_cents > 0`)
-    .execute();
-  for (const { id } of owed)
-    await transact(services, async (tx) => payOutBalance(tx, await lockAccount(tx, id)));
   await services.db
     .updateTable('users')
     .set({ payoutContact: null })
@@ -53,4 +46,14 @@ export async function payOutClosedAccounts(services: Services): Promise<void> {
     .where('payoutContact', 'is not', null)
     .where(sql<boolean>`balance_cents = 0 and not ${hasUnfinishedRefund}`)
     .execute();
+
+  const owed = await services.db
+    .selectFrom('users')
+    .select('id')
+    .where(closed)
+    .where(sql<boolean>`balance_cents > 0`)
+    .execute();
+  await workThrough(owed, ({ id }) =>
+    transact(services, async (tx) => payOutBalance(tx, await lockAccount(tx, id))),
+  );
 }

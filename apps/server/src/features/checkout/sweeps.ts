@@ -1,9 +1,9 @@
 import { later, SECOND } from '@cafe/domain/duration';
 import { PAYMENT_WINDOW } from '@cafe/domain/order-status';
 import { sql } from 'kysely';
-import { finishAll } from '../../platform/database/retry-queue';
 import type { Services } from '../../platform/services';
 import { transact } from '../../platform/transaction';
+import { workThrough } from '../../platform/work-through';
 import { cancelOrder } from '../cancellation/cancel-order';
 import { lockOrder } from '../orders/lock-order';
 import { askAboutPayment } from '../payments/call-gateway';
@@ -11,7 +11,6 @@ import { drainPayments } from '../payments/queries';
 import { settleOrderPayment } from './settle-order';
 
 const ASK_EVERY = 10 * SECOND;
-const EXPIRE_AT_ONCE = 100;
 
 export function followUpOrderPayments(services: Services): Promise<void> {
   return drainPayments(services, 'order', ASK_EVERY, async (payment) =>
@@ -26,15 +25,12 @@ export async function expireUnpaidOrders(services: Services): Promise<void> {
     .select('id')
     .where(sql<boolean>`status = 'pending_payment'`)
     .where('createdAt', '<=', later(services.clock.now(), -PAYMENT_WINDOW))
-    .limit(EXPIRE_AT_ONCE)
     .execute();
-  await finishAll(
-    overdue.map(({ id }) =>
-      transact(services, async (tx) => {
-        const order = await lockOrder(tx, id);
-        if (order.status === 'pending_payment')
-          await cancelOrder(tx, order, { reason: 'payment_expired' });
-      }),
-    ),
+  await workThrough(overdue, ({ id }) =>
+    transact(services, async (tx) => {
+      const order = await lockOrder(tx, id);
+      if (order.status === 'pending_payment')
+        await cancelOrder(tx, order, { reason: 'payment_expired' });
+    }),
   );
 }

@@ -6,6 +6,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Mail } from '../../gateways/mail/mailer';
 import type { Row } from '../../platform/database/schema';
 import type { Services } from '../../platform/services';
+import { workThrough } from '../../platform/work-through';
 
 /** A staff screen asks for its queue several times a minute, so this rides out a restart or a reload. */
 const UNATTENDED_AFTER = 2 * MINUTE;
@@ -58,17 +59,16 @@ export async function unattendedCafes({ db, clock, site }: Services): Promise<Un
 /** Mails the administrators once for each cafe, and not again until a screen has connected there. */
 export async function mailAboutUnattendedCafes(services: Services): Promise<void> {
   const { db, site } = services;
-  for (const cafe of await unattendedCafes(services)) {
-    if (!(await claimMail(services, cafe.id))) continue;
-    if (!(await mailAdministrators(services, warningAbout(cafe, site.current().timeZone))))
-      continue;
+  await workThrough(await unattendedCafes(services), async (cafe) => {
+    if (!(await claimMail(services, cafe.id))) return;
+    if (!(await mailAdministrators(services, warningAbout(cafe, site.current().timeZone)))) return;
     await db
       .updateTable('attendance')
       .set({ mailed: true })
       .where('cafeId', '=', cafe.id)
       .where('mailTriedAt', 'is not', null)
       .execute();
-  }
+  });
 }
 
 /** Only one server gets the claim. It lapses, so that mail which did not go is tried again. */

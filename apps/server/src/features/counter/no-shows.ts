@@ -1,8 +1,8 @@
 import { Refused } from '@cafe/contract/refusals';
-import { later } from '@cafe/domain/duration';
-import { ABANDONED_AFTER } from '@cafe/domain/estimate';
+import { keptUntil } from '@cafe/domain/running-late';
 import type { Services } from '../../platform/services';
 import { type Tx, transact } from '../../platform/transaction';
+import { workThrough } from '../../platform/work-through';
 import { notifyAboutOrder } from '../notifications/notify';
 import { changeOrder } from '../orders/change-order';
 import { type LockedOrder, lockOrder } from '../orders/lock-order';
@@ -21,12 +21,11 @@ export async function closeNoShow(
   return closed;
 }
 
-/** The two hours run from the pickup time, or from a later request to hold it. */
 export function hasWaitedTooLong(
   { pickupAt, heldAt }: Pick<LockedOrder, 'pickupAt' | 'heldAt'>,
   now: Date,
 ): boolean {
-  return now >= later(heldAt && heldAt > pickupAt ? heldAt : pickupAt, ABANDONED_AFTER);
+  return now >= keptUntil(pickupAt, heldAt);
 }
 
 export async function closeNoShows(services: Services): Promise<void> {
@@ -35,11 +34,12 @@ export async function closeNoShows(services: Services): Promise<void> {
     .select(['id', 'pickupAt', 'heldAt'])
     .where('status', '=', 'ready')
     .execute();
-  for (const { id } of ready.filter((order) => hasWaitedTooLong(order, services.clock.now()))) {
-    await transact(services, async (tx) => {
+  const overdue = ready.filter((order) => hasWaitedTooLong(order, services.clock.now()));
+  await workThrough(overdue, ({ id }) =>
+    transact(services, async (tx) => {
       const order = await lockOrder(tx, id);
       if (order.status === 'ready' && hasWaitedTooLong(order, tx.now))
         await closeNoShow(tx, order, null);
-    });
-  }
+    }),
+  );
 }

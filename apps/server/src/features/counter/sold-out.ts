@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Services } from '../../platform/services';
 import { topics } from '../../platform/topics';
 import { type Tx, transact } from '../../platform/transaction';
+import { workThrough } from '../../platform/work-through';
 import { getCafe } from '../cafes/queries';
 import { menuChanged } from '../menu/queries';
 
@@ -38,8 +39,8 @@ export async function bringBackSoldOut(services: Services): Promise<void> {
     select cafe_id from menu_items where sold_out_until <= ${now}
     union select cafe_id from options join option_groups g on g.id = group_id
       where sold_out_until <= ${now}`.execute(services.db);
-  for (const { cafeId } of rows) {
-    await transact(services, async (tx) => {
+  await workThrough(rows, ({ cafeId }) =>
+    transact(services, async (tx) => {
       await announceChange(tx, cafeId);
       await sql`
         with items as (
@@ -48,8 +49,8 @@ export async function bringBackSoldOut(services: Services): Promise<void> {
         update options set sold_out = false, sold_out_until = null
         where sold_out_until <= ${now}
           and group_id in (select id from option_groups where cafe_id = ${cafeId})`.execute(tx.db);
-    });
-  }
+    }),
+  );
 }
 
 /** Comes before the change itself, so that the cafe's row is always the first lock on its menu. */
