@@ -1,9 +1,9 @@
 import { Refused } from '@cafe/contract/refusals';
-import { allocate, fractionOf, sum } from '@cafe/domain/money';
+import { allocate, fractionOf, gstIn, sum } from '@cafe/domain/money';
 import { spreadRefund } from '@cafe/domain/tender';
 import type { Tx } from '../../platform/transaction';
 import type { LockedOrder } from '../orders/lock-order';
-import { paymentsFor } from '../payments/queries';
+import { keptOf, paymentsFor } from '../payments/queries';
 import { type RefundDetails, recordRefund } from '../payments/refunds';
 import { postToLedger } from '../wallet/ledger';
 
@@ -17,15 +17,12 @@ export async function refundOrder(
   refund: OrderRefund,
 ): Promise<number> {
   const paid = (await paymentsFor(tx.db, order.id)).filter(({ status }) => status === 'succeeded');
-  const keptCents = sum(paid.map((payment) => payment.amountCents - payment.refundedCents));
+  const keptCents = keptOf(paid);
   const { reason, note = '', amountCents = keptCents } = refund;
   if (amountCents > keptCents) throw new Refused('refund_too_large');
   if (amountCents === 0) return keptCents;
 
-  const gstKept = await gstStillKept(tx, order);
-  const fairGst = fractionOf(gstKept, amountCents, keptCents);
-  const gstCents =
-    amountCents === keptCents ? gstKept : Math.min(gstKept, refund.gstCents ?? fairGst);
+  const gstCents = await gstToReturn(tx, order, { ...refund, amountCents }, keptCents);
   const parts = spreadRefund(paid, amountCents);
   const gstShares = allocate(
     gstCents,
@@ -51,13 +48,25 @@ export async function returnCredit(
   if (userId) await postToLedger(tx, { userId, deltaCents: cents, reason: 'refund', refId: id });
 }
 
-/** An order that never became a sale collected no GST. */
-async function gstStillKept(tx: Tx, order: LockedOrder): Promise<number> {
+async function gstToReturn(
+  tx: Tx,
+  order: LockedOrder,
+  { amountCents, gstCents }: OrderRefund & { amountCents: number },
+  keptCents: number,
+): Promise<number> {
+  // An order that never became a sale collected no GST.
   if (order.paidAt === null) return 0;
-  const refunds = await tx.db
+  const earlier = await tx.db
     .selectFrom('refunds')
-    .select('gstCents')
+    .select(['gstCents', 'reason'])
     .where('orderId', '=', order.id)
     .execute();
-  return order.gstCents - sum(refunds.map(({ gstCents }) => gstCents));
+  const gstKept = order.gstCents - sum(earlier.map((refund) => refund.gstCents));
+  if (amountCents === keptCents) return gstKept;
+  if (gstCents === undefined) return fractionOf(gstKept, amountCents, keptCents);
+
+  // Goodwill came off every line alike, so a line's own GST could leave more than the rest can hold.
+  const afterGoodwill = earlier.some(({ reason }) => reason === 'goodwill');
+  const least = afterGoodwill ? gstKept - gstIn(keptCents - amountCents) : 0;
+  return Math.min(gstKept, Math.max(gstCents, least));
 }

@@ -126,6 +126,30 @@ describe('refunding a line', () => {
     });
   });
 
+  it('after a goodwill refund, keeps no more GST than the money kept can hold', async () => {
+    const { site, cafe, refund } = await openCounter();
+    const lines = [
+      { itemId: await cafe.addItem(1100), quantity: 1 },
+      { itemId: await cafe.addItem(400, { gstFree: true }), quantity: 1 },
+    ];
+    const order = await (await addCustomer(site)).order(cafe, 1500, { lines });
+    await transact(site.services, async (tx) =>
+      refundOrder(tx, await lockOrder(tx, order.id), { reason: 'goodwill', amountCents: 990 }),
+    );
+    await refund(order, 1);
+    // 110 is kept, with 10 of the order's 100 of GST.
+    expect(
+      await site.db
+        .selectFrom('refunds')
+        .select(['reason', 'gstCents'])
+        .orderBy('reason')
+        .execute(),
+    ).toEqual([
+      { reason: 'goodwill', gstCents: 66 },
+      { reason: 'line', gstCents: 24 },
+    ]);
+  });
+
   it('never returns more than the cafe still has', async () => {
     const { site, staff, order, refund } = await sell({ lines: [500, 700], total: 1200 });
     await transact(site.services, async (tx) =>

@@ -1,5 +1,4 @@
 import { Refused } from '@cafe/contract/refusals';
-import { sum } from '@cafe/domain/money';
 import { earnsStamp } from '@cafe/domain/rewards';
 import { isStillToMake, netCents } from '@cafe/domain/ticket-lines';
 import type { Tx } from '../../platform/transaction';
@@ -7,10 +6,10 @@ import { refundOrder } from '../cancellation/refund-order';
 import { notifyAboutOrder } from '../notifications/notify';
 import { changeOrder } from '../orders/change-order';
 import type { LockedOrder } from '../orders/lock-order';
-import { paymentsFor } from '../payments/queries';
+import { type LineRow, orderLines } from '../orders/order-lines';
+import { keptOf, paymentsFor } from '../payments/queries';
 import { returnReward } from '../rewards/rewards';
 import { takeBackStamp } from '../rewards/stamps';
-import { type LineRow, orderLines } from './order-lines';
 
 interface LineRefund {
   lineId: string;
@@ -25,7 +24,7 @@ export async function refundLine(
   { lineId, reason, actorId }: LineRefund,
 ): Promise<LockedOrder & { refundedCents: number; rewardReturned: boolean }> {
   if (order.status === 'cancelled') throw new Refused('action_not_possible');
-  const lines = await orderLines(tx, order.id);
+  const lines = await orderLines(tx.db, order.id);
   const line = lines.find(({ id }) => id === lineId);
   if (!line) throw new Refused('not_found');
   if (line.refunded) throw new Refused('line_already_refunded');
@@ -42,7 +41,7 @@ export async function refundLine(
   const changed = await changeOrder(tx, order, { actorId, note });
 
   // An administrator may already have given part of this order back.
-  const refundedCents = Math.min(netCents(line), await refundableCents(tx, order.id));
+  const refundedCents = Math.min(netCents(line), keptOf(await paymentsFor(tx.db, order.id)));
   const keptCents = await refundOrder(tx, changed, {
     reason: 'line',
     note: reason,
@@ -54,11 +53,6 @@ export async function refundLine(
   if (!earnsStamp(tx.site.rewardRules, keptCents)) await takeBackStamp(tx, order.id, true);
   await notifyAboutOrder(tx, changed, 'An item was refunded');
   return { ...changed, refundedCents, rewardReturned };
-}
-
-async function refundableCents(tx: Tx, orderId: string): Promise<number> {
-  const paid = (await paymentsFor(tx.db, orderId)).filter(({ status }) => status === 'succeeded');
-  return sum(paid.map((payment) => payment.amountCents - payment.refundedCents));
 }
 
 /** A free item comes back with the line that it paid for, and a percentage only with the last line. */

@@ -6,7 +6,7 @@ import type { Tx } from '../../platform/transaction';
 
 export function pauseOrders(tx: Tx, cafeId: string, forMinutes: number): Promise<void> {
   const pausedUntil = forMinutes > 0 ? later(tx.now, forMinutes * MINUTE) : null;
-  return changeCafe(tx, cafeId, { pausedUntil });
+  return setPace(tx, cafeId, { pausedUntil });
 }
 
 export function delayOrders(
@@ -15,13 +15,13 @@ export function delayOrders(
   { extraMinutes, forMinutes }: { extraMinutes: number; forMinutes: number },
 ): Promise<void> {
   const delayed = extraMinutes > 0 && forMinutes > 0;
-  return changeCafe(tx, cafeId, {
+  return setPace(tx, cafeId, {
     delayMinutes: delayed ? extraMinutes : 0,
     delayUntil: delayed ? later(tx.now, forMinutes * MINUTE) : null,
   });
 }
 
-async function changeCafe(tx: Tx, cafeId: string, change: RowChange<'cafes'>): Promise<void> {
+async function setPace(tx: Tx, cafeId: string, change: RowChange<'cafes'>): Promise<void> {
   await tx.db
     .updateTable('cafes')
     .set(change)

@@ -5,8 +5,8 @@ import { type Tx, transact } from '../../platform/transaction';
 import { notifyAboutOrder } from '../notifications/notify';
 import { changeOrder } from '../orders/change-order';
 import { type LockedOrder, lockOrder } from '../orders/lock-order';
+import { orderLines } from '../orders/order-lines';
 import { hasWaitedTooLong } from './no-shows';
-import { orderLines } from './order-lines';
 
 /** Acts on one of the cafe's paid orders, provided that it is still as the staff member saw it. */
 export function workOrder<Result>(
@@ -56,5 +56,5 @@ export async function undoStage(tx: Tx, order: LockedOrder, actorId: string): Pr
 }
 
 async function hasAllergyAlert(tx: Tx, orderId: string): Promise<boolean> {
-  return (await orderLines(tx, orderId)).some(needsAcknowledging);
+  return (await orderLines(tx.db, orderId)).some(needsAcknowledging);
 }

@@ -4,6 +4,7 @@ import { later } from '@cafe/domain/duration';
 import { ABANDONED_AFTER } from '@cafe/domain/estimate';
 import { formatMoney } from '@cafe/domain/money';
 import { earnsStamp } from '@cafe/domain/rewards';
+import { isStillToMake } from '@cafe/domain/ticket-lines';
 import type { Account } from '../../platform/http/handlers';
 import type { Tx } from '../../platform/transaction';
 import { recordAudit } from '../audit/record-audit';
@@ -40,8 +41,7 @@ export async function closeOverdueOrder(
   closing: Closing,
 ): Promise<void> {
   let order = await lockAsSeen(tx, orderId, closing.version);
-  const unfinished = order.status === 'received' || order.status === 'preparing';
-  if (!unfinished || tx.now < later(order.pickupAt, ABANDONED_AFTER))
+  if (!isStillToMake(order.status) || tx.now < later(order.pickupAt, ABANDONED_AFTER))
     throw new Refused('not_overdue');
 
   if (closing.outcome === 'cancelled') {

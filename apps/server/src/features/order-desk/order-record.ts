@@ -1,12 +1,12 @@
 import type { OrderRecord } from '@cafe/contract/admin/orders';
 import { Refused } from '@cafe/contract/refusals';
-import { sum } from '@cafe/domain/money';
 import { formatOrderNumber } from '@cafe/domain/order-status';
 import { readSnapshot } from '../../platform/database/read-snapshot';
 import type { Db } from '../../platform/database/schema';
 import type { Services } from '../../platform/services';
+import { orderLines } from '../orders/order-lines';
 import { paymentLabel } from '../payments/payment-view';
-import { paymentsFor } from '../payments/queries';
+import { keptOf, paymentsFor } from '../payments/queries';
 import { describeDateTime } from './date-time';
 
 type When = (instant: Date) => string;
@@ -25,35 +25,24 @@ export function loadOrderRecord(services: Services, orderId: string): Promise<Or
       .executeTakeFirst();
     if (!order) throw new Refused('not_found');
     const payments = await paymentsFor(db, orderId);
-    const paid = payments.filter(({ status }) => status === 'succeeded');
     return {
       ...order,
       number: order.number === null ? null : formatOrderNumber(order.number),
       phone: order.guestPhone,
       pickupAt: when(order.pickupAt),
       paidAt: order.paidAt && when(order.paidAt),
-      keptCents: sum(paid.map((payment) => payment.amountCents - payment.refundedCents)),
+      keptCents: keptOf(payments),
       payments: payments.map((payment) => ({
         ...payment,
         label: paymentLabel(payment),
         reference: payment.captureRef ?? payment.providerRef,
         at: when(payment.settledAt ?? payment.createdAt),
       })),
-      lines: await linesOf(db, orderId),
+      lines: await orderLines(db, orderId),
       refunds: await refundsOf(db, orderId, when),
       events: await eventsOf(db, orderId, when),
     };
   });
-}
-
-async function linesOf(db: Db, orderId: string): Promise<OrderRecord['lines']> {
-  const lines = await db
-    .selectFrom('orderLines')
-    .selectAll()
-    .where('orderId', '=', orderId)
-    .orderBy('position')
-    .execute();
-  return lines.map((line) => ({ ...line, refunded: line.refundedAt !== null }));
 }
 
 async function refundsOf(db: Db, orderId: string, when: When): Promise<OrderRecord['refunds']> {

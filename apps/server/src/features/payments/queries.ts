@@ -1,4 +1,5 @@
 import { later, SECOND } from '@cafe/domain/duration';
+import { sum } from '@cafe/domain/money';
 import { type CancelReason, PAYMENT_WINDOW } from '@cafe/domain/order-status';
 import { sql } from 'kysely';
 import { drain } from '../../platform/database/retry-queue';
@@ -46,6 +47,12 @@ export function paymentsFor(db: Db, orderId: string): Promise<PaymentRow[]> {
     .where('orderId', '=', orderId)
     .orderBy(sql`method = 'credit'`)
     .execute();
+}
+
+/** What has been paid and not refunded. */
+export function keptOf(payments: readonly PaymentRow[]): number {
+  const paid = payments.filter(({ status }) => status === 'succeeded');
+  return sum(paid.map((payment) => payment.amountCents - payment.refundedCents));
 }
 
 export async function pendingGatewayPayment(

@@ -1,13 +1,13 @@
-import type { Row } from '../../platform/database/schema';
-import type { Tx } from '../../platform/transaction';
+import type { Db, Row } from '../../platform/database/schema';
 
 export type LineRow = Row<'orderLines'> & { refunded: boolean };
 
-export async function orderLines(tx: Tx, orderId: string): Promise<LineRow[]> {
-  const lines = await tx.db
+export async function orderLines(db: Db, orderId: string): Promise<LineRow[]> {
+  const lines = await db
     .selectFrom('orderLines')
     .selectAll()
     .where('orderId', '=', orderId)
+    .orderBy('position')
     .execute();
   return lines.map((line) => ({ ...line, refunded: line.refundedAt !== null }));
 }
