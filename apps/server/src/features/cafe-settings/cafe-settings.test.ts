@@ -1,6 +1,7 @@
+import { SECOND } from '@cafe/domain/duration';
 import { describe, expect, test } from 'vitest';
 import { addCafe, daily } from '../../test/test-cafe';
-import { addAccount, addCustomer, guest } from '../../test/test-people';
+import { addAccount, addCustomer, BY_PAYPAL, guest } from '../../test/test-people';
 import { perth, refusalOf, startSite } from '../../test/test-site';
 
 const SETTINGS = {
@@ -131,4 +132,14 @@ describe('a change that strands paid orders', () => {
     });
     expect((await order.now()).status).toBe('received');
   });
+});
+
+test('an order that is being paid for is cancelled when its pickup falls outside new hours', async () => {
+  const { site, cafe, change } = await start();
+  const order = await guest(site).order(cafe, 500, { ...at('15:00'), payment: BY_PAYPAL });
+  expect(await change(EARLY_CLOSE)).toEqual({ saved: true, stranded: [] });
+  await site.payPal.approve(order.approvalUrl ?? '');
+  await site.pass(30 * SECOND);
+  expect(await order.now()).toMatchObject({ status: 'cancelled', number: null });
+  expect(await site.statement()).toEqual([]);
 });

@@ -23,7 +23,8 @@ export async function changeCafe(
   { version, decision, ...settings }: CafeChange,
 ): Promise<{ saved: boolean; stranded: StrandedOrder[] }> {
   const cafe = await lockCafeAt(tx, cafeId, version);
-  const orders = await lockStrandedOrders(tx, cafe, settings);
+  const affected = await lockStrandedOrders(tx, cafe, settings);
+  const orders = affected.filter(({ paidAt }) => paidAt !== null);
   const stranded = orders.map((order) => ({
     ...order,
     number: formatOrderNumber(order.number ?? 0),
@@ -33,10 +34,11 @@ export async function changeCafe(
     return { saved: false, stranded };
 
   await updateCafe(tx, actor, cafe, settings);
-  if (stranded.length === 0) return { saved: true, stranded };
   const cancelling = decision?.action === 'cancel';
-  for (const order of cancelling ? orders : [])
+  // An unpaid order always goes, or it could be paid a moment later with nobody told of it.
+  for (const order of affected.filter(({ paidAt }) => cancelling || paidAt === null))
     await cancelOrder(tx, order, { reason: 'by_cafe', note: NOTE_TO_CUSTOMER, actorId: actor.id });
+  if (stranded.length === 0) return { saved: true, stranded };
   await recordAudit(tx, actor, {
     area: 'orders',
     summary: `${cancelling ? 'Cancelled and refunded' : 'Kept'} orders outside the new hours of ${settings.name}`,
@@ -47,7 +49,7 @@ export async function changeCafe(
   return { saved: true, stranded };
 }
 
-/** Paid, unmade orders whose pickup is within the old hours and not the new, soonest first. */
+/** Unmade orders whose pickup is within the old hours and not the new, soonest first. */
 async function lockStrandedOrders(
   tx: Tx,
   cafe: Row<'cafes'>,
@@ -60,7 +62,7 @@ async function lockStrandedOrders(
     .selectFrom('orders')
     .select(['id', 'pickupAt'])
     .where('cafeId', '=', cafe.id)
-    .where('status', 'in', ['received', 'preparing'])
+    .where('status', 'in', ['pending_payment', 'received', 'preparing'])
     .where('pickupAt', '>', later(tx.now, -ABANDONED_AFTER))
     // Two cafes changing at once lock their customers in the same order.
     .orderBy('userId')
