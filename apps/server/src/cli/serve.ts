@@ -6,6 +6,7 @@ import { connectPostgres } from '../platform/database/postgres';
 import { randomIds as ids } from '../platform/ids';
 import { createLog } from '../platform/log';
 import { StartupError } from '../platform/startup-error';
+import { keepToOnePayPal } from '../serve/keep-to-one-paypal';
 import { registerReadiness } from '../serve/readiness';
 import { createRealGateways } from '../serve/real-gateways';
 import { logRequests } from '../serve/request-log';
@@ -20,6 +21,7 @@ export async function runServe(): Promise<void> {
   const gateways = createRealGateways(settings, clock, log);
   const database = await connectPostgres(settings.DATABASE_URL, log);
   const services = await createServices({ database, mode: 'live', gateways, clock, ids, log });
+  await keepToOnePayPal(services.db, settings.PAYPAL_URL);
 
   const http = await buildHttp(services, {
     publicUrl: settings.PUBLIC_URL,

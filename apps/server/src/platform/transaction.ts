@@ -7,7 +7,7 @@ type Task = (services: Services) => Promise<unknown> | undefined;
 
 /**
  * It has no gateways, so nothing inside a transaction can call one.
- * Locks are taken in this order: account, ward run, order, payment, slot, number counter.
+ * Locks are taken in this order: cafe, account, ward run, order, payment, slot, number counter.
  */
 export interface Tx {
   db: Transaction<Tables>;

@@ -8,7 +8,7 @@ import { randomIds } from '../platform/ids';
 import { digest } from '../platform/signer';
 import { auditBooks } from '../test/audit-books';
 import { bananaOrder, orderBanana } from '../test/order-banana';
-import { PASSWORD } from '../test/test-people';
+import { byCard, PASSWORD } from '../test/test-people';
 import { PATIENTLY, runCommand } from '../test/test-process';
 import { refusalOf } from '../test/test-site';
 import { prepareLiveSite, watch } from './test/live-site';
@@ -141,6 +141,28 @@ test('practice money and real money never share a database', async () => {
     status: 1,
     output: expect.stringContaining('This database belongs to a live site'),
   });
+});
+
+test('a card payment is still refunded after card payments are switched off', async () => {
+  const site = await prepareLiveSite();
+  const before = await site.serve({ CARD_PAYMENTS: 'on' });
+  await site.openKiosk(before);
+  const { own } = await orderBanana(before.api, byCard());
+  const after = await site.serve();
+  expect((await after.api('POST /api/orders/:orderId/cancel', own)).payments).toMatchObject([
+    { method: 'card', status: 'refunded' },
+  ]);
+});
+
+test('credit bought at one PayPal is never served with another', async () => {
+  const site = await prepareLiveSite();
+  await site.serve();
+  // The same stand-in by another name, so that no test is ever pointed at PayPal itself.
+  const elsewhere = site.launch({
+    PAYPAL_URL: site.payPal.baseUrl.replace('127.0.0.1', 'localhost'),
+  });
+  expect(await elsewhere.prints(/(Ready|This database took .*)/)).toContain('from 127.0.0.1');
+  expect((await elsewhere.exited).status).toBe(1);
 });
 
 test('an older program refuses a newer schema', async () => {

@@ -17,9 +17,10 @@ export function createRealGateways(settings: Settings, clock: Clock, log: Log): 
     clock,
     log,
   });
+  const card = createPayPalCardGateway(payPal);
   return {
     paypal: createPayPalGateway(payPal),
-    card: settings.CARD_PAYMENTS ? createPayPalCardGateway(payPal) : null,
+    ...(settings.CARD_PAYMENTS ? { card } : { card: null, formerCard: card }),
     mail: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
     push: createRemotePushSender({
       clock,

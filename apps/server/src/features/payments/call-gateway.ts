@@ -29,7 +29,7 @@ export async function attemptPayment(
   payment: PaymentRow,
   { source, returnUrl }: { source?: CardSource; returnUrl?: string },
 ): Promise<Verdict> {
-  const gateway = gatewayFor(services, payment);
+  const gateway = payment.method === 'credit' ? null : services.gateways[payment.method];
   if (!gateway || !isChargeable(payment, services.clock.now()))
     return askAboutPayment(services, payment);
   if (payment.providerRef !== null) {
@@ -142,6 +142,8 @@ export const DECLINE_REASONS = {
   unavailable: 'payment_unavailable',
 } as const;
 
+/** For following up and refunding, which go on after a way of paying is switched off. */
 export function gatewayFor({ gateways }: Services, { method }: PaymentRow): Gateway | null {
-  return method === 'credit' ? null : gateways[method];
+  if (method === 'card') return gateways.card ?? gateways.formerCard ?? null;
+  return method === 'paypal' ? gateways.paypal : null;
 }

@@ -58,7 +58,7 @@ async function sendRefund(
 ): Promise<void> {
   const payment = await getPayment(services.db, paymentId);
   const gateway = gatewayFor(services, payment);
-  // A gateway that has been switched off may hold an earlier attempt, so the refund keeps waiting.
+  // A gateway that is missing may hold an earlier attempt, so the refund keeps waiting.
   if (!gateway || payment.captureRef === null) return;
   const outcome = await gateway.refund({
     refundId: id,

@@ -81,7 +81,8 @@ export function retryCardRemovals(services: Services): Promise<void> {
 }
 
 async function removeAtGateway({ db, gateways }: Services, card: SavedCard): Promise<void> {
-  if ((await gateways.card?.removeCard(card.providerCardRef)) === 'removed') {
+  const gateway = gateways.card ?? gateways.formerCard;
+  if ((await gateway?.removeCard(card.providerCardRef)) === 'removed') {
     await db.deleteFrom('savedCards').where('id', '=', card.id).execute();
   }
 }
