@@ -6,6 +6,7 @@ import { closeNoShows } from './features/counter/no-shows';
 import { bringBackSoldOut } from './features/counter/sold-out';
 import { eraseOldDetails } from './features/erasure/erase-old-details';
 import { forgetExpiredCredentials } from './features/identity/sessions';
+import { forgetUnusedImages } from './features/menu/images';
 import { checkPushReceipts, retryPushes } from './features/notifications/push';
 import { retryRefunds } from './features/payments/refunds';
 import { retryCardRemovals } from './features/payments/saved-cards';
@@ -36,5 +37,6 @@ export const JOBS: Record<string, Job> = {
   forgetOldHolds: { everySeconds: 600, run: forgetOldHolds },
   eraseOldDetails: { everySeconds: 600, run: eraseOldDetails },
   eraseOldRuns: { everySeconds: 3600, run: eraseOldRuns },
+  forgetUnusedImages: { everySeconds: 3600, run: forgetUnusedImages },
   forgetExpiredCredentials: { everySeconds: 3600, run: forgetExpiredCredentials },
 };

@@ -1,3 +1,4 @@
+import { HOUR } from '@cafe/domain/duration';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { refusalOf } from '../../test/test-site';
@@ -45,4 +46,19 @@ test('what is not a usable photo is refused with the cause', async () => {
     expect((await refusalOf(upload(file))).message).toContain(cause);
   }
   expect(await site.db.selectFrom('images').select('id').execute()).toEqual([]);
+});
+
+test('a photo goes once no item has used it for a day', async () => {
+  const { upload, site, addItem } = await startUploading();
+  const send = async (colour: string) => upload(await plain(40, 40, colour).png().toBuffer());
+  const photos = [await send('red'), await send('green'), await send('blue')];
+  const statuses = () =>
+    Promise.all(photos.map(async ({ imageUrl }) => (await fetch(site.baseUrl + imageUrl)).status));
+  await site.pass(0);
+  await site.pass(HOUR);
+  await addItem('Pie', photos[0]);
+  await send('green');
+  expect(await statuses()).toEqual([200, 200, 200]);
+  await site.pass(23 * HOUR);
+  expect(await statuses()).toEqual([200, 200, 404]);
 });

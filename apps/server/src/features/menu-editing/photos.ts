@@ -48,6 +48,7 @@ export async function checkPhotoIsStored(tx: Tx, imageUrl: string | null): Promi
     .selectFrom('images')
     .select('id')
     .where('id', '=', imageIdOf(imageUrl))
+    .forKeyShare()
     .executeTakeFirst();
   if (!stored) throw refusedField('invalid_request', 'imageUrl', 'Upload the photo again.');
 }
