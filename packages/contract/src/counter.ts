@@ -9,8 +9,6 @@ const MAX_DELAY_MINUTES = 60;
 
 const ticketLine = orderLine.omit({ allergyAlertErased: true }).extend({
   discountCents: z.int(),
-  /** The menu's allergens changed after it was ordered, and `allergens` has the correction. */
-  allergensCorrected: z.boolean(),
 });
 export type TicketLine = z.infer<typeof ticketLine>;
 

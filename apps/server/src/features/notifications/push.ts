@@ -36,23 +36,14 @@ export async function pushNotification(services: Services, notification: Pending
     }),
   );
   if (outcomes.includes('retry') && notification.attempts < MAX_RETRIES) return;
-  await services.db
-    .updateTable('notifications')
-    .set({ nextAttemptAt: null })
-    .where('id', '=', id)
-    .execute();
+  await stopPushing(services, id);
 }
 
 export function retryPushes(services: Services): Promise<void> {
   return drain(services, { table: 'notifications' }, async (notification) => {
     // "Being prepared" must never arrive after "Ready".
-    if (await isSuperseded(services, notification)) {
-      await services.db
-        .updateTable('notifications')
-        .set({ nextAttemptAt: null })
-        .where('id', '=', notification.id)
-        .execute();
-    } else await pushNotification(services, notification);
+    if (await isSuperseded(services, notification)) await stopPushing(services, notification.id);
+    else await pushNotification(services, notification);
   });
 }
 
@@ -73,6 +64,10 @@ export async function checkPushReceipts({ db, clock, gateways }: Services): Prom
   if (due.length === 0) return;
   const dead = await gateways.push.deadReceipts(due.flatMap(({ receiptId }) => receiptId ?? []));
   if (dead.length > 0) await db.deleteFrom('pushDevices').where('receiptId', 'in', dead).execute();
+}
+
+async function stopPushing({ db }: Services, id: string): Promise<void> {
+  await db.updateTable('notifications').set({ nextAttemptAt: null }).where('id', '=', id).execute();
 }
 
 async function awaitReceipt(
