@@ -1,10 +1,11 @@
 import { defineConfig } from 'vitest/config';
 import { findPostgres } from './apps/server/src/test/postgres-cluster.ts';
 
-const patient = { testTimeout: 180_000, hookTimeout: 180_000 };
-const server = { ...patient, include: ['apps/server/src/**/*.test.ts'] };
+// Files share a process, so that each does not pay again for the imports and a new database.
+const shared = { isolate: false, testTimeout: 180_000, hookTimeout: 180_000 };
+const server = { ...shared, include: ['apps/server/src/**/*.test.ts'] };
 
-const rules = { ...patient, name: 'rules', include: ['packages/*/src/**/*.test.ts'] };
+const rules = { ...shared, name: 'rules', include: ['packages/*/src/**/*.test.ts'] };
 const onEmbedded = { ...server, name: 'embedded', exclude: ['**/*.postgres.test.ts'] };
 const onPostgres = {
   ...server,

@@ -60,7 +60,7 @@ export async function checkOut(
       : { mode: 'scheduled', at: someSlot(world) },
     lines,
     expectedTotalCents: totalCents,
-    guest: { name: 'Sam', phone: '0412345678' },
+    guest: { name: 'Sam', phone: `04123456${dice.between(10, 99)}` },
     rewardId: reward?.id,
     creditCents: splitTender(totalCents, wallet && dice.chance(0.8) ? wallet.balanceCents : 0, 1)
       .creditCents,

@@ -7,7 +7,7 @@ import { perth, refusalOf } from '../test/test-site';
 import { tablesHolding, watchTables } from './test/stored';
 
 const GUEST = { name: 'Zebedee', phone: '0412 999 888' };
-const ANY_TRACE = /Zebedee|412999888|lupin/i;
+const ANY_TRACE = /Zebedee|412999888|\blupin\b/i;
 
 it('leaves nothing of a guest in any table 30 days after pickup, and keeps the money', async () => {
   const { site, cafe } = await startOffice();

@@ -1,5 +1,5 @@
 import { PGlite } from '@electric-sql/pglite';
-import { afterAll, inject } from 'vitest';
+import { inject } from 'vitest';
 import type { Database } from '../platform/database/database';
 import { wrapPglite } from '../platform/database/embedded';
 import { openPostgres } from '../platform/database/postgres';
@@ -11,9 +11,8 @@ export const postgresUrl = inject('postgresUrl');
 
 let pglite: Database | undefined;
 let databaseUrl: string | undefined;
-afterAll(() => pglite?.close());
 
-/** This test file's database, emptied. */
+/** This test process's database, emptied. */
 export async function emptyDatabase(): Promise<Database> {
   const database = await connect();
   await emptyTables(database.db);

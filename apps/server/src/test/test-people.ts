@@ -49,7 +49,7 @@ export async function orderBody(
 }
 
 /** A guest when `token` is null. */
-export function customerWith(site: TestSite, token: string | null) {
+function customerWith(site: TestSite, token: string | null) {
   const api = site.as(token);
   return {
     api,
