@@ -21,6 +21,8 @@ beforeAll(async () => {
 }, 180_000);
 
 afterAll(async () => {
+  vi.useRealTimers();
+  vi.restoreAllMocks();
   await database.close();
   fs.rmSync(folder, { recursive: true });
 });
