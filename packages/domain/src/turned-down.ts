@@ -16,8 +16,12 @@ export function isTurnedDown(reason: string | null): reason is (typeof TURNED_DO
  * What to say in place of "You have not been charged" when a payment was turned down, but an
  * earlier try at it has gone through or still could.
  */
-export function doubtAbout(payments: readonly { status: string }[]): string | undefined {
-  return payments.some(({ status }) => status !== 'failed')
+export function doubtAbout(
+  reason: CancelReason,
+  payments: readonly { status: string }[],
+): string | undefined {
+  const saysNotCharged = isTurnedDown(reason) && reason !== 'paypal_not_completed';
+  return saysNotCharged && payments.some(({ status }) => status !== 'failed')
     ? 'That payment was not completed. If any money was taken, it will be refunded.'
     : undefined;
 }

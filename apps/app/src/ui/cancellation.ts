@@ -1,7 +1,7 @@
 import type { Order } from '@cafe/contract/orders';
 import { REFUSALS } from '@cafe/contract/refusals';
 import type { CancelReason } from '@cafe/domain/order-status';
-import { doubtAbout, isTurnedDown } from '@cafe/domain/turned-down';
+import { doubtAbout } from '@cafe/domain/turned-down';
 
 const IF_CHARGED = 'If the payment goes through after all, it will be refunded.';
 
@@ -21,8 +21,7 @@ export function describeCancellation(
   { reason, note }: NonNullable<Order['cancellation']>,
   payments: Order['payments'],
 ): string {
-  const doubt = isTurnedDown(reason) ? doubtAbout(payments) : undefined;
   // A newer server may give a reason that this release has no words for.
-  const words = doubt ?? REASONS[reason] ?? 'This order was cancelled.';
+  const words = doubtAbout(reason, payments) ?? REASONS[reason] ?? 'This order was cancelled.';
   return note ? `${words} Reason: ${note}` : words;
 }

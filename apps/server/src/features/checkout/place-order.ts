@@ -34,7 +34,7 @@ export async function placeOrder(
   const placed = await describePlacedOrder(services, orderId, userId);
   const { cancellation, payments } = placed.order;
   if (cancellation && isTurnedDown(cancellation.reason))
-    throw new Refused(cancellation.reason, { message: doubtAbout(payments) });
+    throw new Refused(cancellation.reason, { message: doubtAbout(cancellation.reason, payments) });
   return placed;
 }
 
