@@ -74,6 +74,14 @@ test('check 7: Repeat last order opens Checkout with the same lines at current p
   await orderReceived(page);
 });
 
+test('on a new device, a repeat is three taps from signing in', async ({ page }) => {
+  await signIn(page);
+  await expect(radio(page, 'Atrium Espresso')).toBeChecked();
+  for (const name of ['See the menu', 'Repeat last order', 'Place order'])
+    await button(page, name).click();
+  await orderReceived(page);
+});
+
 test('check 9: $2 of credit and a saved card pay for a $5 cart', async ({ page, site }) => {
   const customer = await site.apiAs('customer@example.com');
   const { balanceCents } = await customer('GET /api/wallet');

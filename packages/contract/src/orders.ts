@@ -80,7 +80,7 @@ export const orderEndpoints = {
   'GET /api/me/last-order': {
     summary: 'The order to repeat: your latest paid one at this cafe, or else anywhere',
     access: 'account',
-    query: z.object({ cafeId: id }),
+    query: z.object({ cafeId: id.optional() }),
     response: z.object({ order: order.nullable() }),
   },
 } as const satisfies EndpointTable;

@@ -1,11 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { go, goBack, replace } from '../../navigation/go';
 import type { ScreenProps } from '../../navigation/routes';
+import { api } from '../../state/api';
 import { useCartStore } from '../../state/cart-store';
+import { useUser } from '../../state/session';
 import { PickupForm } from './pickup-form';
 
 export function PickupTimeScreen(): ReactElement {
-  const lastCafeId = useCartStore((cart) => cart.cafeId);
+  const lastCafeId = useLastCafeId();
   return (
     <PickupForm
       title="Where and when?"
@@ -14,6 +17,18 @@ export function PickupTimeScreen(): ReactElement {
       onChosen={(cafeId) => go('Menu', { cafeId })}
     />
   );
+}
+
+/** The last cafe used on this device or, just after signing in, by this account. */
+function useLastCafeId(): string | null {
+  const onDevice = useCartStore((cart) => cart.cafeId);
+  const user = useUser();
+  const { data } = useQuery({
+    queryKey: ['last-cafe', user?.id],
+    queryFn: () => api('GET /api/me/last-order', { query: {} }),
+    enabled: user !== null && onDevice === null,
+  });
+  return onDevice ?? data?.order?.cafe.id ?? null;
 }
 
 /** Opened over Menu or Checkout, and returns there unless the cafe changes. */

@@ -30,7 +30,7 @@ export const orderRoutes: Handlers<typeof orderEndpoints> = {
     const newestFirst = sql`order by created_at desc, id desc limit 1`;
     const [order = null] = await viewOrders(
       services,
-      sql`where id = coalesce((${latest} and cafe_id = ${query.cafeId} ${newestFirst}), (${latest} ${newestFirst}))`,
+      sql`where id = coalesce((${latest} and cafe_id = ${query.cafeId ?? null} ${newestFirst}), (${latest} ${newestFirst}))`,
     );
     return { order };
   },
