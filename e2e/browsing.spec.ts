@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { cafeNamed } from './api-orders';
+import { openTab } from './members';
 import { expect, test } from './site';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
@@ -87,6 +88,18 @@ test('each screen has an address, and Back, Forward and reload work @both', asyn
   await button(page, 'Add to cart').click();
   await expect(page).toHaveURL(`/cafes/${id}`);
   await expect(cartButton(page)).toBeVisible();
+});
+
+test('Back returns to the last tab before it goes up within this one', async ({ page }) => {
+  await openMenu(page);
+  await openTab(page, 'Wallet');
+  await expect(title(page)).toHaveText('Wallet');
+  await openTab(page, 'Order');
+  await expect(title(page)).toHaveText('Atrium Espresso');
+  for (const heading of ['Wallet', 'Atrium Espresso', 'Where and when?']) {
+    await page.goBack();
+    await expect(title(page)).toHaveText(heading);
+  }
 });
 
 test('the menu and the cart survive an offline reload', async ({ page, context, site }) => {

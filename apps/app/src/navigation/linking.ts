@@ -1,4 +1,9 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getStateFromPath,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { linkPrefixes } from '../platform/lifecycle';
 import { ROUTES, type ScreenName, TAB_HOMES, TAB_NAMES, type TabName, tabRoute } from './routes';
 import { SCREENS } from './screens';
@@ -24,4 +29,10 @@ export function createLinking(): LinkingOptions<ParamListBase> {
     Tabs: { screens: Object.fromEntries(tabs) },
   };
   return { prefixes: linkPrefixes(), config: { screens } };
+}
+
+/** The tab that an address leads to, if any. */
+export function tabAt(path: string): TabName | undefined {
+  const state = getStateFromPath(path, createLinking().config);
+  return state && ROUTES[findFocusedRoute(state)?.name as ScreenName]?.tab;
 }

@@ -8,9 +8,22 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { tabAt } from './linking';
+import { ROUTES, type ScreenName } from './routes';
+
+/** When the browser's Back has led to another tab, a tab's stack leaves it to the tabs' router. */
+const BrowserStackRouter: typeof StackRouter = (options) => {
+  const router = StackRouter(options);
+  const getStateForAction: typeof router.getStateForAction = (state, action, config) => {
+    const tab = ROUTES[state.routeNames[0] as ScreenName]?.tab;
+    const left = action.type === 'GO_BACK' && tab && (tabAt(location.pathname) ?? tab) !== tab;
+    return left ? null : router.getStateForAction(state, action, config);
+  };
+  return { ...router, getStateForAction };
+};
 
 function StackNavigator(props: { children: ReactNode }): ReactElement {
-  const { state, descriptors, render } = useNavigationBuilder(StackRouter, props);
+  const { state, descriptors, render } = useNavigationBuilder(BrowserStackRouter, props);
   return render(<Screens state={state} descriptors={descriptors} />);
 }
 
