@@ -10,33 +10,34 @@ import { useOnline } from '../../state/online';
 import { useUser } from '../../state/session';
 import { useSite } from '../../state/site';
 import { useWallet } from '../../state/wallet';
+import { Button } from '../../ui/button';
 import { Columns } from '../../ui/columns';
 import { RegisterPrompt } from '../../ui/register-prompt';
 import { Screen } from '../../ui/screen';
 import { OfflineNotice, QueryState } from '../../ui/states';
 import { Ink, Text } from '../../ui/text';
-import { makeStyles } from '../../ui/theme';
+import { makeStyles, useBreakpoint } from '../../ui/theme';
 import { RADIUS, SPACE } from '../../ui/tokens';
 import { UnreadNotices } from '../../ui/unread-notices';
 import { AutoTopUp } from './auto-top-up';
 import { History } from './history';
 import { SavedCards } from './saved-cards';
+import { TopUpDialog } from './top-up-dialog';
 import { TopUpSection } from './top-up-section';
+import { useTopUp } from './use-top-up';
 
 export function WalletScreen(): ReactElement {
   const user = useUser();
   const siteQuery = useSite();
   const walletQuery = useWallet();
   useRefreshOnArrival('wallet');
+  if (user && siteQuery.data && walletQuery.data)
+    return <OpenWallet userId={user.id} site={siteQuery.data} wallet={walletQuery.data} />;
   return (
     <Screen title="Wallet" width="page">
       {user ? (
         <QueryState query={walletQuery}>
-          {(wallet) => (
-            <QueryState query={siteQuery}>
-              {(site) => <Contents userId={user.id} site={site} wallet={wallet} />}
-            </QueryState>
-          )}
+          {() => <QueryState query={siteQuery}>{() => null}</QueryState>}
         </QueryState>
       ) : (
         <RegisterPrompt
@@ -49,19 +50,29 @@ export function WalletScreen(): ReactElement {
   );
 }
 
-function Contents(props: { userId: string; site: Site; wallet: Wallet }): ReactElement {
+function OpenWallet(props: { userId: string; site: Site; wallet: Wallet }): ReactElement {
   const { userId, site, wallet } = props;
   const online = useOnline();
   const canAutoTopUp = site.takesCards && wallet.topUpAmountsCents.length > 0;
+  const computer = useBreakpoint() === 'computer';
+  const topUp = useTopUp(site, wallet);
+  const action = topUp.offered && (
+    <Button
+      label="Top up"
+      trailing={formatMoney(topUp.amountCents)}
+      disabled={topUp.blocked}
+      onPress={() => topUp.setConfirming(true)}
+    />
+  );
   return (
-    <>
+    <Screen title="Wallet" width="page" footer={!computer && action}>
       {!online && <OfflineNotice message="This is your last known balance." />}
       <UnreadNotices />
       <Columns
         first={
           <>
             <Balance cents={wallet.balanceCents} />
-            <TopUpSection {...props} />
+            <TopUpSection wallet={wallet} topUp={topUp} action={computer && action} />
             {(canAutoTopUp || wallet.autoTopUp.enabled) && <AutoTopUp wallet={wallet} />}
             {(site.takesCards || wallet.cards.length > 0) && (
               <SavedCards wallet={wallet} canAdd={site.takesCards} />
@@ -70,7 +81,14 @@ function Contents(props: { userId: string; site: Site; wallet: Wallet }): ReactE
         }
         second={<History userId={userId} />}
       />
-    </>
+      {topUp.confirming && (
+        <TopUpDialog
+          {...props}
+          amountCents={topUp.amountCents}
+          onClose={() => topUp.setConfirming(false)}
+        />
+      )}
+    </Screen>
   );
 }
 
