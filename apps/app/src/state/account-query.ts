@@ -9,11 +9,18 @@ import { useUser } from './session';
 export function useAccountQuery<Data>(
   name: string,
   queryFn: () => Promise<Data>,
+  pollEvery?: number,
 ): UseQueryResult<Data> {
   const user = useUser();
   const queryKey = [name, user?.id];
   useLive(user?.topic, () => refreshQuery(queryKey));
-  return useQuery({ queryKey, queryFn, enabled: user !== null });
+  return useQuery({
+    queryKey,
+    queryFn,
+    enabled: user !== null,
+    refetchInterval: pollEvery,
+    refetchIntervalInBackground: true,
+  });
 }
 
 /** Resolves once whatever shows it is up to date. */

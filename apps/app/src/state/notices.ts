@@ -1,10 +1,17 @@
 import type { Notification } from '@cafe/contract/notifications';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { refreshAccountQuery, useAccountQuery } from './account-query';
 import { api } from './api';
 
+export function useNotifications(
+  pollEvery?: number,
+): UseQueryResult<{ notifications: Notification[] }> {
+  return useAccountQuery('notices', () => api('GET /api/me/notifications'), pollEvery);
+}
+
 /** The notifications that belong to no order, newest first. */
 export function useNotices(): Notification[] {
-  const { data } = useAccountQuery('notices', () => api('GET /api/me/notifications'));
+  const { data } = useNotifications();
   return data?.notifications.filter(({ orderId }) => orderId === null) ?? [];
 }
 

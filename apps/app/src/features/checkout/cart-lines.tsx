@@ -1,17 +1,7 @@
-import { lineAllergens } from '@cafe/domain/cart';
-import { formatMoney } from '@cafe/domain/money';
 import type { ReactElement } from 'react';
-import { go } from '../../navigation/go';
 import type { CartEntry } from '../../state/cart';
-import { addLine, removeLine } from '../../state/cart-store';
-import { useAvoidedAllergens } from '../../state/preferences';
-import { AllergenNote } from '../../ui/allergens';
-import { AllergyAlertNote } from '../../ui/allergy-alert-note';
 import { RowsCard } from '../../ui/card';
-import { LineActions } from '../../ui/line-actions';
-import { LineRow } from '../../ui/list-row';
-import { FieldError } from '../../ui/text-field';
-import { showToast } from '../../ui/toast';
+import { CartLine } from '../../ui/cart-line';
 
 interface CartLinesProps {
   cafeId: string;
@@ -25,40 +15,5 @@ export function CartLines({ cafeId, entries }: CartLinesProps): ReactElement {
         <CartLine key={entry.line.id} cafeId={cafeId} entry={entry} />
       ))}
     </RowsCard>
-  );
-}
-
-function CartLine({ cafeId, entry }: { cafeId: string; entry: CartEntry }): ReactElement {
-  const { line, resolved, problems } = entry;
-  const avoided = useAvoidedAllergens();
-  const name = resolved?.entry.item.name ?? line.name;
-  const edit = (): void => go('Item', { cafeId, itemId: line.itemId, line: line.id });
-  const remove = (): void => {
-    removeLine(line.id);
-    showToast(`${name} removed`, { label: 'Undo', onPress: () => addLine(line) });
-  };
-  return (
-    <LineRow
-      quantity={line.quantity}
-      name={name}
-      cupName={line.cupName}
-      options={resolved?.options.map((option) => option.name) ?? []}
-      note={line.note}
-      price={resolved ? formatMoney(resolved.totalCents) : undefined}
-    >
-      {resolved && <AllergenNote warning={lineAllergens(resolved)} avoided={avoided} />}
-      <AllergyAlertNote alert={line.allergyAlert} />
-      {problems.map(({ message }) => (
-        <FieldError key={message} message={message} />
-      ))}
-      {line.cupName === undefined && (
-        <LineActions
-          name={name}
-          urgent={problems.length > 0}
-          onEdit={resolved ? edit : undefined}
-          onRemove={remove}
-        />
-      )}
-    </LineRow>
   );
 }

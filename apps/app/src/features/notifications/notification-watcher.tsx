@@ -6,7 +6,7 @@ import { go } from '../../navigation/go';
 import { onAlertTapped } from '../../platform/notifications';
 import { api } from '../../state/api';
 import { useGuest } from '../../state/guest';
-import { useLive } from '../../state/live';
+import { useNotifications } from '../../state/notices';
 import { aboutOrder, POLL_EVERY, useOrder } from '../../state/orders';
 import { useSession } from '../../state/session';
 import { useAlerts } from './use-alerts';
@@ -37,14 +37,7 @@ export function NotificationWatcher(): ReactElement {
 }
 
 function AccountAlerts({ session }: { session: Session }): null {
-  const records = useQuery({
-    queryKey: ['alerts', session.user.id],
-    queryFn: () => api('GET /api/me/notifications'),
-    refetchInterval: POLL_EVERY,
-    refetchIntervalInBackground: true,
-  });
-  useLive(session.user.topic, records.refetch);
-  useAlerts(records, true);
+  useAlerts(useNotifications(POLL_EVERY), true);
   usePush(session.token, (body) => api('POST /api/me/devices', { body }));
   return null;
 }

@@ -1,5 +1,5 @@
-import { printAsync } from 'expo-print';
 import { useEffect, useEffectEvent } from 'react';
+import { printHtml } from '../../platform/print';
 
 export interface PrintablePageProps {
   title: string;
@@ -11,6 +11,6 @@ export interface PrintablePageProps {
 export function PrintablePage({ html, onClose }: PrintablePageProps): null {
   const close = useEffectEvent(onClose);
   // iOS rejects when the sheet is closed without printing.
-  useEffect(() => void printAsync({ html }).then(close, close), [html]);
+  useEffect(() => void printHtml(html).then(close, close), [html]);
   return null;
 }

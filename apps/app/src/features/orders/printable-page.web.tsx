@@ -1,5 +1,6 @@
 import Printer from 'lucide-react-native/icons/printer';
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
+import { printHtml } from '../../platform/print';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
 import { RADIUS } from '../../ui/tokens';
@@ -7,23 +8,17 @@ import type { PrintablePageProps } from './printable-page';
 
 const FRAME = { width: '100%', height: '62vh', border: 0, borderRadius: RADIUS.picture };
 
-/** The frame may print but not run scripts. */
+/** Shows the page first, in a frame that cannot run scripts. */
 export function PrintablePage({ title, html, onClose }: PrintablePageProps): ReactElement {
-  const frame = useRef<HTMLIFrameElement>(null);
-  const print = (): void => frame.current?.contentWindow?.print();
   return (
     <Dialog
       title={title}
       onClose={onClose}
-      footer={<Button label="Print or save as PDF" icon={Printer} onPress={print} />}
+      footer={
+        <Button label="Print or save as PDF" icon={Printer} onPress={() => printHtml(html)} />
+      }
     >
-      <iframe
-        ref={frame}
-        title={title}
-        srcDoc={html}
-        sandbox="allow-same-origin allow-modals"
-        style={FRAME}
-      />
+      <iframe title={title} srcDoc={html} sandbox="allow-same-origin" style={FRAME} />
     </Dialog>
   );
 }
