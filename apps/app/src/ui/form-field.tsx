@@ -1,4 +1,5 @@
 import { Refused } from '@cafe/contract/refusals';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import {
   type FieldValues,
@@ -20,8 +21,11 @@ interface FormFieldProps<Values extends FieldValues>
 export function FormField<Values extends FieldValues>(props: FormFieldProps<Values>): ReactElement {
   const { control, name, rules, format, ...rest } = props;
   const { field, fieldState } = useController({ control, name, rules });
+  // A covered screen stays in the page, where two fields would answer to "Email".
+  const label = useIsFocused() ? rest.label : undefined;
   return (
     <TextField
+      aria-label={label}
       ref={field.ref}
       value={field.value}
       onChangeText={(typed) => field.onChange(format ? format(typed) : typed)}
