@@ -1,10 +1,14 @@
+import { loadSampleSite } from '../../apps/server/src/demo/load-sample-site';
 import { createAdministrator } from '../../apps/server/src/features/team/command-line';
 import { cafeNamed } from '../api-orders';
 import { openOffice } from '../office';
 import { test } from '../site';
 import { shoot } from './shoot';
 
+test.use({ sampleData: false });
+
 test('the sample site @computer', async ({ page, site }) => {
+  await loadSampleSite(site.services, { history: true });
   const { id } = await cafeNamed(site.api, 'Courtyard Kitchen');
   await openOffice(page);
   for (const [name, path, shows] of [
@@ -18,17 +22,13 @@ test('the sample site @computer', async ({ page, site }) => {
   }
 });
 
-test.describe(() => {
-  test.use({ sampleData: false });
-
-  test('a new site @computer', async ({ page, site }) => {
-    const manager = {
-      email: 'robyn@example.com',
-      displayName: 'Robyn',
-      password: 'three quiet herons',
-    };
-    await createAdministrator(site.services, manager);
-    await openOffice(page, '/', manager.email, manager.password);
-    await shoot(page, 'office-checklist', '0 of 5 done');
-  });
+test('a new site @computer', async ({ page, site }) => {
+  const manager = {
+    email: 'robyn@example.com',
+    displayName: 'Robyn',
+    password: 'three quiet herons',
+  };
+  await createAdministrator(site.services, manager);
+  await openOffice(page, '/', manager.email, manager.password);
+  await shoot(page, 'office-checklist', '0 of 5 done');
 });
