@@ -4,7 +4,7 @@ import { cafeNamed, FLAT_WHITE, placeOrder, type Wanted } from './api-orders';
 import { expect, type Site } from './site';
 import { signIn, title } from './steps';
 
-const BARISTA = 'atrium@example.com';
+export const BARISTA = 'atrium@example.com';
 export const TABLET = { viewport: { width: 1180, height: 820 }, hasTouch: true };
 export const OAT_FLAT_WHITE: Wanted = { item: 'Flat white', options: ['Large', 'Oat'] };
 
