@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { HOUR } from '@cafe/domain/duration';
 import { cafeNamed, FLAT_WHITE, placeOrder } from './api-orders';
 import {
   advanceElsewhere,
@@ -11,7 +12,7 @@ import {
   ticket,
 } from './counter';
 import { expect, test } from './site';
-import { button, field, radio, title, words } from './steps';
+import { button, field, radio, title, words, workerInControl } from './steps';
 
 test.describe('on a tablet', { tag: '@computer' }, () => {
   test.use(TABLET);
@@ -162,3 +163,27 @@ for (const colorScheme of ['light', 'dark'] as const) {
     expect(await violations()).toEqual([]);
   });
 }
+
+test('an idle queue moves to a new release once its cafe has closed @computer', async ({
+  page,
+  site,
+}) => {
+  await page.clock.install();
+  await openCounter(page);
+  await workerInControl(page);
+  await page.evaluate(async () => {
+    document.body.dataset.release = 'old';
+    const { installing } = await navigator.serviceWorker.register('/service-worker.js?next');
+    await new Promise((resolve) => installing?.addEventListener('statechange', resolve));
+  });
+  await page.clock.fastForward(2 * HOUR);
+  await expect(page.getByText('● Live')).toBeVisible();
+  await expect(page.locator('body')).toHaveAttribute('data-release', 'old');
+
+  await site.pass(5 * HOUR);
+  await expect(async () => {
+    await page.clock.fastForward(HOUR);
+    await expect(page.locator('body')).not.toHaveAttribute('data-release', { timeout: 2000 });
+  }).toPass();
+  await expect(page).toHaveURL('/staff');
+});

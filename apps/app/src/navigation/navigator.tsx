@@ -18,6 +18,7 @@ import { currentRoute, navigationRef } from './go';
 import { lazyComponent } from './lazy-component';
 import { createLinking, screensIn } from './linking';
 import { Stack, Tabs } from './navigators';
+import { mayReload } from './reloading';
 import { ROUTES, type Route, type ScreenName, TAB_NAMES, type TabName, tabRoute } from './routes';
 import { SCREENS } from './screens';
 import { BottomBar, TopBar } from './tab-bars';
@@ -32,7 +33,7 @@ type Loader = () => Promise<ComponentType<{ params: object }>>;
 const ORDERING_PATH: ScreenName[] = ['PickupTime', 'Menu', 'Item', 'Checkout', 'OrderStatus'];
 
 const preloads = new Map<ScreenName, () => Promise<unknown>>();
-const releases = watchReleases(() => currentRoute()?.reloadable === true);
+const releases = watchReleases(mayReload);
 
 async function preloadOrderingPath(): Promise<void> {
   for (const name of ORDERING_PATH) await preloads.get(name)?.();

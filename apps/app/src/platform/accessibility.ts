@@ -8,7 +8,7 @@ export function announce(message: string): void {
   AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 }
 
-export function moveFocusTo(target: HostInstance | null): void {
+function moveFocusTo(target: HostInstance | null): void {
   if (target) AccessibilityInfo.sendAccessibilityEvent(target, 'focus');
 }
 

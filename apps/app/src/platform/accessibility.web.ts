@@ -23,7 +23,7 @@ function addToLiveRegion(message: string): void {
   setTimeout(() => line.remove(), ANNOUNCEMENT_LIFE_MS);
 }
 
-export function moveFocusTo(target: HTMLElement | null): void {
+function moveFocusTo(target: HTMLElement | null): void {
   if (!target) return;
   if (target.tabIndex < 0) target.tabIndex = -1;
   target.focus({ preventScroll: true });

@@ -3,7 +3,7 @@ import { onForeground } from './foreground';
 
 /**
  * Installs the service worker, and reloads into a new release at a moment when nothing can be
- * lost: on a screen that allows it, and before anyone has touched that screen.
+ * lost: on a screen that allows it, and that nobody has touched in the last hour.
  */
 export function watchReleases(mayReload: () => boolean): { onScreenChange: () => void } {
   // Browsers offer service workers only over HTTPS or on localhost.
@@ -12,18 +12,21 @@ export function watchReleases(mayReload: () => boolean): { onScreenChange: () =>
   let registration: ServiceWorkerRegistration | undefined;
   let controlled = workers.controller !== null;
   let outdated = false;
-  let touched = false;
+  let touchedAt = 0;
 
   const moveOn = (): void => {
-    if (touched || !mayReload()) return;
+    if (Date.now() - touchedAt < HOUR || !mayReload()) return;
     if (outdated) location.reload();
     else registration?.waiting?.postMessage('take-over');
   };
   const onScreenChange = (): void => {
-    touched = false;
+    touchedAt = 0;
     moveOn();
   };
-  const lookForRelease = (): void => void registration?.update().catch(() => undefined);
+  const lookForRelease = (): void => {
+    moveOn();
+    registration?.update().catch(() => undefined);
+  };
   const watchInstall = (): void =>
     registration?.installing?.addEventListener('statechange', moveOn);
 
@@ -31,7 +34,7 @@ export function watchReleases(mayReload: () => boolean): { onScreenChange: () =>
     addEventListener(
       event,
       () => {
-        touched = true;
+        touchedAt = Date.now();
       },
       { capture: true, passive: true },
     );

@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { go } from '../../navigation/go';
+import { useReloadable } from '../../navigation/reloading';
 import { refreshCafes, useCafes } from '../../state/cafes';
 import { useUser } from '../../state/session';
 import { Badge } from '../../ui/badge';
@@ -32,6 +33,7 @@ export function CounterHeader({ queue, connection, onOpen }: CounterHeaderProps)
   const phone = breakpoint === 'phone';
   const admin = useUser()?.role === 'admin';
   const quote = useQuote(queue);
+  useReloadableWhenShut(queue);
   const soldOut = queue.soldOut.length === 0 ? 'Sold out' : `Sold out (${queue.soldOut.length})`;
   const pause = queue.pausedUntil ? 'Resume' : 'Pause';
   const tools: { tool: Tool; name: string; short: string; on?: boolean }[] = [
@@ -83,6 +85,12 @@ function useQuote({ cafeId, tickets }: HeldQueue): string | undefined {
     asked.current = workload;
   }, [workload]);
   return asap?.available ? `${asap.minutes} min` : undefined;
+}
+
+/** A reload turns the chime off until the next tap, so it waits until no order can be due. */
+function useReloadableWhenShut({ cafeId, tickets }: HeldQueue): void {
+  const asap = useCafes().data?.cafes.find(({ id }) => id === cafeId)?.asap;
+  useReloadable(tickets.length === 0 && asap?.available === false && asap.reason === 'closed');
 }
 
 const useStyles = makeStyles((colors) => ({
