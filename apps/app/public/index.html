@@ -14,8 +14,8 @@
     <link rel="preload" href="/fonts/figtree.woff2" as="font" type="font/woff2" crossorigin>
     <style>
       @font-face { font-family: Figtree; font-weight: 300 900; font-display: swap; src: url("/fonts/figtree.woff2") format("woff2"); }
-      :root { --page: #faf7f2; --text: #1e2622; --muted: #57625c; --primary: #14573f; --tint: #ece7dd; }
-      @media (prefers-color-scheme: dark) { :root { --page: #121614; --text: #f1eee7; --muted: #aab4ae; --primary: #86d3ac; --tint: #2b332f; } }
+      :root { --page: #faf7f2; --text: #1e2622; --muted: #57625c; --primary: #14573f; --on-primary: #ffffff; --card: #ffffff; }
+      @media (prefers-color-scheme: dark) { :root { --page: #121614; --text: #f1eee7; --muted: #aab4ae; --primary: #86d3ac; --on-primary: #0b2419; --card: #1c221f; } }
       html, body, #root { height: 100%; margin: 0; }
       body { overflow: hidden; background: var(--page); }
       #root { display: flex; }
@@ -34,7 +34,12 @@
       /* The Welcome screen's layout, painted before the code arrives. */
       #splash { position: fixed; inset: 0; display: flex; padding: 16px; background: var(--page); color: var(--text); font: 1rem / 1.375rem Figtree, system-ui, sans-serif; text-align: center; }
       #splash > div { display: grid; grid-template: 1fr 54px 54px / 1fr 1fr; gap: 12px; width: 100%; max-width: 400px; height: 100%; margin: auto; }
-      #splash > div > div { border-radius: 14px; background: var(--tint); }
+      #root:has(main) + #splash { display: none; }
+      #splash button { visibility: hidden; border: 1px solid var(--primary); border-radius: 14px; background: var(--card); color: var(--primary); font: 700 1.0625rem Figtree, system-ui, sans-serif; }
+      #splash section + button { background: var(--primary); color: var(--on-primary); }
+      #splash.live button { visibility: visible; }
+      #splash [aria-busy="true"] { opacity: 0.7; }
+      #splash [aria-busy="true"]::after { content: "…"; }
       #splash > div > :nth-child(-n + 2) { grid-column: span 2; }
       #splash section { display: grid; gap: 12px; place-content: center; justify-items: center; padding: 24px 0; }
       #splash img { margin-bottom: 12px; border-radius: 36px; }
@@ -56,7 +61,9 @@
           <p class="pitch">Pay from wherever you are, and collect when it is ready. You do not need an account.</p>
           <noscript>Turn on JavaScript to order.</noscript>
         </section>
-        <div></div><div></div><div></div>
+        <button type="button" value="PickupTime">Continue as guest</button>
+        <button type="button" value="SignIn">Sign in</button>
+        <button type="button" value="Register">Register</button>
       </div>
     </div>
     <div id="announcements" aria-live="polite"></div>

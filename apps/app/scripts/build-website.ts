@@ -20,6 +20,22 @@ function exportApp(): void {
   });
 }
 
+/** A file of its own, since the content security policy allows no inline script. */
+async function addSplashScript(): Promise<void> {
+  const { metafile } = await build({
+    entryPoints: [join(APP, 'src/splash/main.ts')],
+    absWorkingDir: DIST,
+    outdir: 'assets',
+    entryNames: 'splash-[hash]',
+    bundle: true,
+    minify: true,
+    metafile: true,
+  });
+  const script = `<script src="/${Object.keys(metafile.outputs)[0]}" async></script>`;
+  const page = join(DIST, 'index.html');
+  await writeFile(page, (await readFile(page, 'utf8')).replace('<script ', `${script}<script `));
+}
+
 async function buildServiceWorker(): Promise<void> {
   const { manifestEntries } = await getManifest({
     globDirectory: DIST,
@@ -51,6 +67,7 @@ async function compress(path: string): Promise<void> {
 async function buildWebsite(): Promise<void> {
   exportApp();
   await rm(join(DIST, 'metadata.json'));
+  await addSplashScript();
   await buildServiceWorker();
   const files = await readdir(DIST, { recursive: true });
   await Promise.all(

@@ -5,7 +5,7 @@ import {
   type ParamListBase,
   type RouteProp,
 } from '@react-navigation/native';
-import { type ComponentType, type ReactElement, useState } from 'react';
+import { type ComponentType, type ReactElement, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { hideSplash } from '../platform/lifecycle';
 import { watchReleases } from '../platform/releases';
@@ -14,7 +14,7 @@ import { AboveTabBar } from '../ui/screen';
 import { Loading } from '../ui/states';
 import { useBreakpoint, useColors } from '../ui/theme';
 import { DARK } from '../ui/tokens';
-import { currentRoute, navigationRef } from './go';
+import { currentRoute, go, navigationRef } from './go';
 import { lazyComponent } from './lazy-component';
 import { createLinking, screensIn } from './linking';
 import { Stack, Tabs } from './navigators';
@@ -45,8 +45,13 @@ async function finishOpening(): Promise<void> {
   await preloads
     .get(first)?.()
     .catch(() => undefined);
-  requestAnimationFrame(hideSplash);
+  requestAnimationFrame(() => {
+    const chosen = hideSplash();
+    if (chosen) go(chosen as 'PickupTime' | 'SignIn' | 'Register');
+  });
   if (Platform.OS === 'web') await preloadOrderingPath().catch(() => undefined);
+  // Last, since it downloads every other screen over the same Wi-Fi.
+  releases.install();
 }
 
 function stackScreen(name: ScreenName): ReactElement {
@@ -102,12 +107,16 @@ export function Navigator(): ReactElement {
   const computer = useBreakpoint() === 'computer';
   const [linking] = useState(createLinking);
   const [route, setRoute] = useState<Route>();
-  const base = colors === DARK ? DarkTheme : DefaultTheme;
+  // A new theme would redraw every navigator on each move.
+  const theme = useMemo(() => {
+    const base = colors === DARK ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.page } };
+  }, [colors]);
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
-      theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
+      theme={theme}
       documentTitle={{ formatter: (options) => `${options?.title ?? 'Order'} · Hospital Cafes` }}
       onReady={() => {
         setRoute(currentRoute());

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { ChangeTimeScreen, PickupTimeScreen } from '../features/pickup/pickup-screen';
 import { WelcomeScreen } from '../features/welcome/welcome-screen';
 import type { ScreenName, ScreenProps } from './routes';
 
@@ -8,8 +9,8 @@ type Screens = { [Name in ScreenName]?: () => Promise<ComponentType<ScreenProps<
 export const SCREENS: Screens = {
   // Browsing
   Welcome: async () => WelcomeScreen,
-  PickupTime: async () => (await import('../features/pickup/pickup-screen')).PickupTimeScreen,
-  ChangeTime: async () => (await import('../features/pickup/pickup-screen')).ChangeTimeScreen,
+  PickupTime: async () => PickupTimeScreen,
+  ChangeTime: async () => ChangeTimeScreen,
   Menu: async () => (await import('./menu-route')).MenuRoute,
   Item: async () => (await import('./item-route')).ItemRoute,
   Allergens: async () => (await import('../features/menu/allergens-screen')).AllergensScreen,

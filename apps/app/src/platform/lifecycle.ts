@@ -4,8 +4,10 @@ import * as SplashScreen from 'expo-splash-screen';
 
 void SplashScreen.preventAutoHideAsync();
 
-export function hideSplash(): void {
+/** A phone's splash has no buttons, so it never names a screen to open. */
+export function hideSplash(): string | undefined {
   SplashScreen.hide();
+  return undefined;
 }
 
 export function restartApp(): void {

@@ -1,13 +1,15 @@
 import { HOUR } from '@cafe/domain/duration';
 import { onForeground } from './foreground';
+import type { Releases } from './releases';
 
 /**
  * Installs the service worker, and reloads into a new release at a moment when nothing can be
  * lost: on a screen that allows it, and that nobody has touched in the last hour.
  */
-export function watchReleases(mayReload: () => boolean): { onScreenChange: () => void } {
+export function watchReleases(mayReload: () => boolean): Releases {
   // Browsers offer service workers only over HTTPS or on localhost.
-  if (__DEV__ || !('serviceWorker' in navigator)) return { onScreenChange: () => undefined };
+  if (__DEV__ || !('serviceWorker' in navigator))
+    return { install: () => undefined, onScreenChange: () => undefined };
   const workers = navigator.serviceWorker;
   let registration: ServiceWorkerRegistration | undefined;
   let controlled = workers.controller !== null;
@@ -47,15 +49,16 @@ export function watchReleases(mayReload: () => boolean): { onScreenChange: () =>
   });
   onForeground(lookForRelease);
   setInterval(lookForRelease, HOUR);
-  workers.register('/service-worker.js').then(
-    (registered) => {
-      registration = registered;
-      registration?.addEventListener('updatefound', watchInstall);
-      watchInstall();
-      moveOn();
-    },
-    // Without a worker the site still works, though not after an offline reload.
-    () => undefined,
-  );
-  return { onScreenChange };
+  const install = (): void =>
+    void workers.register('/service-worker.js').then(
+      (registered) => {
+        registration = registered;
+        registration?.addEventListener('updatefound', watchInstall);
+        watchInstall();
+        moveOn();
+      },
+      // Without a worker the site still works, though not after an offline reload.
+      () => undefined,
+    );
+  return { install, onScreenChange };
 }

@@ -1,4 +1,5 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { Category } from '@cafe/domain/menu';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '../../ui/chip';
 import { Row } from '../../ui/layout';
@@ -6,13 +7,18 @@ import { makeStyles, useBreakpoint } from '../../ui/theme';
 import { SPACE, TARGET } from '../../ui/tokens';
 import type { Section } from './sections';
 
+const CHIPS_A_WINDOW = 8;
+
 interface CategoryChipsProps {
   sections: readonly Section[];
+  /** Otherwise those beyond the edge of the window are left out. */
+  whole: boolean;
   current: string | undefined;
   onChoose: (categoryId: string) => void;
 }
 
-export function CategoryChips({ sections, current, onChoose }: CategoryChipsProps): ReactElement {
+export function CategoryChips(props: CategoryChipsProps): ReactElement {
+  const { sections, whole, current, onChoose } = props;
   const styles = useStyles();
   // A mouse cannot swipe, so a computer wraps the chips instead.
   const wrap = useBreakpoint() === 'computer';
@@ -26,17 +32,17 @@ export function CategoryChips({ sections, current, onChoose }: CategoryChipsProp
     });
   }, [current]);
 
+  const shown = whole || wrap ? sections : sections.slice(0, CHIPS_A_WINDOW);
   const list = sections.length > 0 && (
     <View ref={row}>
       <Row role="tablist" aria-label="Categories" gap="sm" wrap={wrap} style={styles.chips}>
-        {sections.map(({ category: { id, name } }) => (
-          <Chip
-            key={id}
-            ref={(chip) => void chips.current.set(id, chip)}
-            role="tab"
-            label={name}
-            selected={id === current}
-            onPress={() => onChoose(id)}
+        {shown.map(({ category }) => (
+          <CategoryChip
+            key={category.id}
+            category={category}
+            selected={category.id === current}
+            views={chips.current}
+            onChoose={onChoose}
           />
         ))}
       </Row>
@@ -59,6 +65,26 @@ export function CategoryChips({ sections, current, onChoose }: CategoryChipsProp
     </View>
   );
 }
+
+interface CategoryChipProps {
+  category: Category;
+  selected: boolean;
+  views: Map<string | undefined, View | null>;
+  onChoose: (categoryId: string) => void;
+}
+
+const CategoryChip = memo(function CategoryChip(props: CategoryChipProps): ReactElement {
+  const { category, selected, views, onChoose } = props;
+  return (
+    <Chip
+      ref={(view) => void views.set(category.id, view)}
+      role="tab"
+      label={category.name}
+      selected={selected}
+      onPress={() => onChoose(category.id)}
+    />
+  );
+});
 
 const useStyles = makeStyles((colors) => ({
   bar: { backgroundColor: colors.page },

@@ -15,17 +15,18 @@ import { useOnline } from '../../state/online';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { EmptyState, OfflineNotice } from '../../ui/states';
+import { useBreakpoint } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
+import { blocksAround, blocksOf, nearbyBlocks } from './blocks';
 import { CategoryChips } from './category-chips';
 import { FiltersDialog } from './filters-dialog';
+import { MenuBlock } from './menu-block';
 import { MenuHeader } from './menu-header';
-import { MenuSection } from './menu-section';
-import { firstItems, menuSections, nearbyCategories } from './sections';
+import { menuSections } from './sections';
+import { useBlockScroll } from './use-block-scroll';
 import type { CafeVisit } from './use-cafe-visit';
-import { useSectionScroll } from './use-section-scroll';
 
-/** Enough to fill a window. The rest of a long menu follows without holding up the first paint. */
-const ITEMS_AT_FIRST = 10;
+const ITEMS_A_WINDOW = 8;
 const CHIPS_PLACE = [1];
 
 interface MenuBrowserProps {
@@ -40,10 +41,15 @@ export function MenuBrowser({ menu, visit, banners }: MenuBrowserProps): ReactEl
   const [diets, setDiets] = useState<DietaryTag[]>([]);
   const [filtering, setFiltering] = useState(false);
   const matching = useMemo(() => menuSections(menu, search, diets), [menu, search, diets]);
-  const opening = useMemo(() => firstItems(matching, ITEMS_AT_FIRST), [matching]);
-  const sections = useDeferredValue(matching, opening);
-  const scroll = useSectionScroll(matching.map(({ category }) => category.id));
-  const drawn = nearbyCategories(matching, useDeferredValue(scroll.current));
+  const blocks = useMemo(() => blocksOf(matching), [matching]);
+  const scroll = useBlockScroll(blocks);
+
+  // Opening, searching and jumping each paint one window of cards first. The rest follow.
+  const filter = [search, ...diets].join();
+  const settled = useDeferredValue<string | null>(filter, null) === filter;
+  const windowful = useBreakpoint() === 'phone' ? ITEMS_A_WINDOW : 2 * ITEMS_A_WINDOW;
+  const inView = blocksAround(blocks, settled ? scroll.current?.id : undefined, 0, windowful);
+  const nearby = nearbyBlocks(blocks, useDeferredValue(scroll.current?.id));
 
   const narrowed = search.trim() !== '' || diets.length > 0;
   const found = matching.flatMap(({ items }) => items).length;
@@ -80,18 +86,23 @@ export function MenuBrowser({ menu, visit, banners }: MenuBrowserProps): ReactEl
           )}
           {search === '' && banners}
         </Stack>
-        <CategoryChips sections={matching} current={scroll.current} onChoose={scroll.jumpTo} />
-        {sections.map((section) => (
-          <View key={section.category.id} onLayout={scroll.measureSection(section.category.id)}>
-            <MenuSection
-              cafeId={menu.cafeId}
-              section={section}
-              drawn={drawn.has(section.category.id)}
-              pickupMinute={visit.pickup?.minuteOfDay ?? null}
-            />
-          </View>
+        <CategoryChips
+          sections={matching}
+          whole={settled}
+          current={scroll.current?.category.id}
+          onChoose={scroll.jumpTo}
+        />
+        {(settled ? blocks : [...inView]).map((block) => (
+          <MenuBlock
+            key={block.id}
+            cafeId={menu.cafeId}
+            block={block}
+            drawn={inView.has(block) || nearby.has(block)}
+            pickupMinute={visit.pickup?.minuteOfDay ?? null}
+            onMeasure={scroll.measureBlock}
+          />
         ))}
-        {sections.length === 0 && (
+        {blocks.length === 0 && (
           <EmptyState
             icon={SearchX}
             title={narrowed ? 'Nothing matches' : 'Nothing on this menu yet'}

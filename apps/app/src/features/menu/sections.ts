@@ -1,8 +1,5 @@
 import type { Category, DietaryTag, Menu, MenuItem } from '@cafe/domain/menu';
 
-const DRAWN_WHOLE_UP_TO = 100;
-const NEARBY_ITEMS = 24;
-
 export interface Section {
   category: Category;
   items: MenuItem[];
@@ -25,34 +22,6 @@ export function menuSections(menu: Menu, search: string, diets: readonly Dietary
       ),
     }))
     .filter(({ items }) => items.length > 0);
-}
-
-/** The sections cut off after `count` items. */
-export function firstItems(sections: readonly Section[], count: number): Section[] {
-  let left = count;
-  return sections.flatMap(({ category, items }) => {
-    const kept = items.slice(0, left);
-    left -= kept.length;
-    return kept.length > 0 ? [{ category, items: kept }] : [];
-  });
-}
-
-/**
- * The categories worth drawing: all of an ordinary menu, and of a very long one those near the
- * current category. Hundreds of cards would slow every tap.
- */
-export function nearbyCategories(
-  sections: readonly Section[],
-  current: string | undefined,
-): Set<string> {
-  const ids = sections.flatMap(({ category, items }) => items.map(() => category.id));
-  if (ids.length <= DRAWN_WHOLE_UP_TO || current === undefined) return new Set(ids);
-  return new Set(
-    ids.slice(
-      Math.max(0, ids.indexOf(current) - NEARBY_ITEMS),
-      ids.lastIndexOf(current) + NEARBY_ITEMS,
-    ),
-  );
 }
 
 /** So that "Caffè" finds "caffe", and a phone's curly apostrophe finds a straight one. */
