@@ -35,6 +35,11 @@ function getMenu(cafeId: string): Promise<CafeMenu> {
   return api('GET /api/cafes/:cafeId/menu', { params: { cafeId } });
 }
 
+const indexed = new WeakMap<CafeMenu, IndexedMenu>();
+
+/** Once for each reply, however many parts of the screen ask. */
 function withIndex(menu: CafeMenu): IndexedMenu {
-  return { ...menu, index: indexMenu(menu) };
+  const result = indexed.get(menu) ?? { ...menu, index: indexMenu(menu) };
+  indexed.set(menu, result);
+  return result;
 }

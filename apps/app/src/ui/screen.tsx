@@ -5,6 +5,7 @@ import {
   type ReactElement,
   type ReactNode,
   type Ref,
+  startTransition,
   use,
   useCallback,
   useRef,
@@ -102,7 +103,9 @@ export function ScreenTitle(props: TextProps & { children: string }): ReactEleme
   const heading = useRef<NativeText>(null);
   const navigation = useNavigation();
   const title = props.children;
-  useFocusEffect(useCallback(() => navigation.setOptions({ title }), [navigation, title]));
+  useFocusEffect(
+    useCallback(() => startTransition(() => navigation.setOptions({ title })), [navigation, title]),
+  );
   useFocusEffect(useCallback(() => focusScreen(heading.current), []));
   return <Text ref={heading} variant="title" level={1} {...props} />;
 }

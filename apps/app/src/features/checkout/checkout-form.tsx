@@ -1,6 +1,6 @@
 import type { Cafe } from '@cafe/contract/cafes';
 import type { Site } from '@cafe/contract/site';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { goBackOr } from '../../navigation/go';
 import type { Cart } from '../../state/cart';
@@ -37,6 +37,8 @@ export function CheckoutForm({ cafe, cart, site }: CheckoutFormProps): ReactElem
   const { bill, cardForm, guestForm } = checkout;
   const phase = usePhase();
   const computer = useBreakpoint() === 'computer';
+  // On a phone the payment fields are further down, so the order need not wait for them.
+  const whole = useDeferredValue(true, computer);
   const leftOut = useReorderNotice();
   const { run } = cart;
   const onBack = (): void =>
@@ -70,7 +72,7 @@ export function CheckoutForm({ cafe, cart, site }: CheckoutFormProps): ReactElem
   const payment = (
     <Stack style={frozen}>
       {guestForm && <GuestFields form={guestForm} />}
-      <PaymentMethods bill={bill} cardForm={cardForm} site={site} />
+      {whole && <PaymentMethods bill={bill} cardForm={cardForm} site={site} />}
     </Stack>
   );
   const button = <PlaceOrderButton cart={cart} checkout={checkout} />;
@@ -97,10 +99,14 @@ export function CheckoutForm({ cafe, cart, site }: CheckoutFormProps): ReactElem
     <Screen {...frame} footer={button}>
       {order}
       {payment}
-      <Stack style={styles.amounts}>
-        <Amounts price={bill.price} />
-      </Stack>
-      <PrivacyNotice />
+      {whole && (
+        <>
+          <Stack style={styles.amounts}>
+            <Amounts price={bill.price} />
+          </Stack>
+          <PrivacyNotice />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import type { Section } from './sections';
 
 /** Even, so that cards still pair up across a break. */
-const ITEMS_A_BLOCK = 10;
+const ITEMS_A_BLOCK = 6;
 const DRAWN_WHOLE_UP_TO = 100;
-const NEARBY_ITEMS = 24;
+const NEARBY_ITEMS = 25;
 
 /** A run of a category's items, drawn together. The first takes the category's id and heading. */
 export interface Block extends Section {

@@ -26,7 +26,7 @@ import { menuSections } from './sections';
 import { useBlockScroll } from './use-block-scroll';
 import type { CafeVisit } from './use-cafe-visit';
 
-const ITEMS_A_WINDOW = 8;
+const ITEMS_A_WINDOW = 6;
 const CHIPS_PLACE = [1];
 
 interface MenuBrowserProps {

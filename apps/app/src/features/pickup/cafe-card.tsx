@@ -1,5 +1,5 @@
 import type { Cafe } from '@cafe/contract/cafes';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -10,13 +10,17 @@ const NO_BREAK_SPACE = '\u00a0';
 interface CafeCardProps {
   cafe: Cafe;
   checked: boolean;
-  onPress: () => void;
+  onChoose: (cafeId: string) => void;
 }
 
-export function CafeCard({ cafe, checked, onPress }: CafeCardProps): ReactElement {
+export const CafeCard = memo(function CafeCard({
+  cafe,
+  checked,
+  onChoose,
+}: CafeCardProps): ReactElement {
   const { asap } = cafe;
   return (
-    <RadioCard checked={checked} onPress={onPress}>
+    <RadioCard checked={checked} onPress={() => checked || onChoose(cafe.id)}>
       <Row spread wrap gap="xs">
         <Text variant="strong">{cafe.name}</Text>
         <StateBadge asap={asap} />
@@ -34,7 +38,7 @@ export function CafeCard({ cafe, checked, onPress }: CafeCardProps): ReactElemen
       )}
     </RadioCard>
   );
-}
+});
 
 function StateBadge({ asap }: Pick<Cafe, 'asap'>): ReactElement {
   if (asap.available) return <Badge tone="primary" label={`Open · about ${asap.minutes} min`} />;

@@ -86,7 +86,7 @@ export function PickupForm(props: PickupFormProps): ReactElement {
                         key={each.id}
                         cafe={each}
                         checked={each === cafe}
-                        onPress={() => chooseCafe(each.id)}
+                        onChoose={chooseCafe}
                       />
                     ))}
                   </ChoiceGroup>

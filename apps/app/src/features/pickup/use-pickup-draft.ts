@@ -1,6 +1,6 @@
 import type { Cafe } from '@cafe/contract/cafes';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 import { ASAP, type PickupChoice, useCartStore } from '../../state/cart-store';
 import { prefetchMenu } from '../../state/menu';
 import { isOffered } from '../../state/pickup';
@@ -19,7 +19,10 @@ interface PickupDraft {
 export function usePickupDraft(cafes: readonly Cafe[], startCafeId: string | null): PickupDraft {
   const cart = useCartStore();
   const [picked, setPicked] = useState<{ cafeId?: string; choice?: PickupChoice }>({});
-  useFocusEffect(useCallback(() => () => setPicked({}), []));
+  // Not urgent, as the screen that opens must not wait for one that it covers.
+  useFocusEffect(useCallback(() => () => startTransition(() => setPicked({})), []));
+
+  const chooseCafe = useCallback((id: string) => setPicked({ cafeId: id }), []);
 
   const cafeId = picked.cafeId ?? startCafeId;
   const cafe = cafes.length === 1 ? cafes[0] : cafes.find(({ id }) => id === cafeId);
@@ -35,7 +38,7 @@ export function usePickupDraft(cafes: readonly Cafe[], startCafeId: string | nul
     cafe,
     choice: offered ? wanted : null,
     lapsed: !offered && wanted.mode === 'scheduled',
-    chooseCafe: (id) => id !== cafe?.id && setPicked({ cafeId: id }),
+    chooseCafe,
     chooseTime: (choice) => setPicked({ ...picked, choice }),
   };
 }
