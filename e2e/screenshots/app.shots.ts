@@ -1,3 +1,4 @@
+import { loadSampleSite } from '../../apps/server/src/demo/load-sample-site';
 import { SAMPLE_CUSTOMER } from '../../apps/server/src/demo/sample-logins';
 import { placeOrder } from '../api-orders';
 import { advanceElsewhere, openCounter, placeRushOrder, TABLET } from '../counter';
@@ -38,8 +39,13 @@ test.describe(() => {
     await page.getByRole('heading', { name: 'Being prepared' }).waitFor();
     await shoot(page, 'phone-status', 'Being prepared');
   });
+});
 
-  test('the sample customer', async ({ page }) => {
+test.describe(() => {
+  test.use({ deviceScaleFactor: 1.5, sampleData: false });
+
+  test('the sample customer', async ({ page, site }) => {
+    await loadSampleSite(site.services, { history: true });
     await openAs(page, SAMPLE_CUSTOMER.email, '/orders');
     await shoot(page, 'phone-orders', 'Reorder');
     await openTab(page, 'Wallet');

@@ -6,9 +6,5 @@ export default defineConfig(tests, {
   testDir: '.',
   testMatch: '*.shots.ts',
   outputDir: '../../test-results/screenshots',
-  use: {
-    contextOptions: { reducedMotion: 'reduce' },
-    // Date fields follow the browser's own language, not the page's locale.
-    launchOptions: { ...tests.use?.launchOptions, env: { ...process.env, LANGUAGE: 'en_GB' } },
-  },
+  use: { contextOptions: { reducedMotion: 'reduce' } },
 });
