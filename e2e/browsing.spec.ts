@@ -102,6 +102,20 @@ test('Back returns to the last tab before it goes up within this one', async ({ 
   }
 });
 
+test('a tap on Welcome counts before the app has arrived', async ({ page }) => {
+  const app = page.waitForRequest('**/main-*.js');
+  const held: (() => Promise<void>)[] = [];
+  await page.route('**/main-*.js', (route) => void held.push(() => route.continue()));
+  await page.goto('/', { waitUntil: 'commit' });
+  await app;
+  await button(page, 'Continue as guest').click();
+  await expect(title(page)).toHaveCount(0);
+  await Promise.all(held.map((release) => release()));
+  await expect(title(page)).toHaveText('Where and when?');
+  await page.goBack();
+  await expect(title(page)).toHaveText('Order ahead, skip the queue');
+});
+
 test('the menu and the cart survive an offline reload', async ({ page, context, site }) => {
   await openMenu(page);
   await addFlatWhite(page);
