@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import { HOUR } from '@cafe/domain/duration';
 import { formatMoney, sum, toDecimal } from '@cafe/domain/money';
 import type { Page } from '@playwright/test';
-import { loadSampleHistory } from '../apps/server/src/demo/sample-history/load-sample-history';
+import { loadSampleSite } from '../apps/server/src/demo/load-sample-site';
 import { placeOrder } from './api-orders';
 import { expectAccessible, openOffice } from './office';
 import { expect, test } from './site';
@@ -15,40 +15,44 @@ async function downloaded(page: Page, button: string) {
   return fs.readFile(await download.path(), 'utf8');
 }
 
-test('finance reads every report, and the reconciliation matches the gateways @both', async ({
-  page,
-  site,
-}) => {
-  test.slow();
-  await loadSampleHistory(site.services);
-  await openOffice(page, '/reports');
-  const reports = {
-    Sales: 'Sales by day',
-    Items: 'Sales by item',
-    GST: 'GST by month',
-    'Busy hours and waits': 'Busy hours',
-    Credit: 'Credit roll-forward',
-    Reconciliation: 'Money through the gateways',
-  };
-  for (const [tab, table] of Object.entries(reports)) {
-    await page.getByRole('tab', { name: tab }).click();
-    await expect(page.getByRole('table', { name: table })).toBeVisible();
-    await expectAccessible(page);
-  }
-  const net = sum((await site.statement()).map((line) => line.chargedCents - line.refundedCents));
-  await expect(page.getByRole('row', { name: 'Net at the gateway' })).toContainText(
-    formatMoney(net),
-  );
-  expect(await downloaded(page, 'CSV of Money through the gateways')).toContain(
-    `,${toDecimal(net)}\r\n`,
-  );
+test.describe(() => {
+  test.use({ sampleData: false });
 
-  await page.getByLabel('Period').selectOption('Last month');
-  await expect(
-    page.getByText('Tue 1 Dec 2026 to Thu 31 Dec 2026, Australia/Perth time.'),
-  ).toBeVisible();
-  await page.getByLabel('First day').fill('2027-01-02');
-  await expect(page.getByRole('alert')).toHaveText('The last day cannot be before the first.');
+  test('finance reads every report, and the reconciliation matches the gateways @both', async ({
+    page,
+    site,
+  }) => {
+    test.slow();
+    await loadSampleSite(site.services, { history: true });
+    await openOffice(page, '/reports');
+    const reports = {
+      Sales: 'Sales by day',
+      Items: 'Sales by item',
+      GST: 'GST by month',
+      'Busy hours and waits': 'Busy hours',
+      Credit: 'Credit roll-forward',
+      Reconciliation: 'Money through the gateways',
+    };
+    for (const [tab, table] of Object.entries(reports)) {
+      await page.getByRole('tab', { name: tab }).click();
+      await expect(page.getByRole('table', { name: table })).toBeVisible();
+      await expectAccessible(page);
+    }
+    const net = sum((await site.statement()).map((line) => line.chargedCents - line.refundedCents));
+    await expect(page.getByRole('row', { name: 'Net at the gateway' })).toContainText(
+      formatMoney(net),
+    );
+    expect(await downloaded(page, 'CSV of Money through the gateways')).toContain(
+      `,${toDecimal(net)}\r\n`,
+    );
+
+    await page.getByLabel('Period').selectOption('Last month');
+    await expect(
+      page.getByText('Tue 1 Dec 2026 to Thu 31 Dec 2026, Australia/Perth time.'),
+    ).toBeVisible();
+    await page.getByLabel('First day').fill('2027-01-02');
+    await expect(page.getByRole('alert')).toHaveText('The last day cannot be before the first.');
+  });
 });
 
 test('a part refund whose reply is lost is made once @both', async ({ page, site }) => {
