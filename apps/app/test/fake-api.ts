@@ -14,6 +14,14 @@ export type Handlers = {
   [R in Route]?: Reply<R> | ((call: Call) => Reply<R> | Promise<Reply<R>>);
 };
 
+const unanswered = new Set<() => void>();
+
+/** Fails the requests that a test left waiting, whose time-outs would keep Jest running. */
+export function hangUp() {
+  for (const fail of unanswered) fail();
+  unanswered.clear();
+}
+
 /** Stands in for the network. Change `handlers` or `offline` at any point in a test. */
 export function fakeApi(handlers: Handlers) {
   const streams = new Set<{ topics: string[]; send: (text: string | null) => void }>();
@@ -60,7 +68,10 @@ export function fakeApi(handlers: Handlers) {
       const call = { route, params, query, headers, body: body && JSON.parse(body) };
       api.calls.push(call);
       const handler = api.handlers[route];
-      return json(200, typeof handler === 'function' ? await handler(call) : handler);
+      if (typeof handler !== 'function') return json(200, handler);
+      const cutOff = new Promise((_, reject) => unanswered.add(() => reject(new Error('Hung up'))));
+      cutOff.catch(() => {});
+      return json(200, await Promise.race([handler(call), cutOff]));
     } catch (error) {
       if (!(error instanceof Refused)) throw error;
       return json(REFUSALS[error.refusal.code][0], { error: error.refusal });

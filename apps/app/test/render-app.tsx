@@ -8,7 +8,7 @@ import { type NamedLine, replaceCart } from '../src/state/cart-store';
 import { queryClient } from '../src/state/query-cache';
 import { startSession } from '../src/state/session';
 import { forgetDevice } from '../src/state/sign-out';
-import { fakeApi, type Handlers } from './fake-api';
+import { fakeApi, type Handlers, hangUp } from './fake-api';
 import { ATRIUM, COURTYARD, MENU, NOW, SITE } from './samples';
 
 interface Start {
@@ -42,6 +42,7 @@ export async function renderApp(path: string, { api, session, cart, width = 390 
 afterEach(async () => {
   jest.useRealTimers();
   await cleanupAsync();
+  hangUp();
   queryClient.clear();
   await forgetDevice();
   await AsyncStorage.clear();

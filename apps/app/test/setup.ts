@@ -3,6 +3,10 @@ import { configure } from '@testing-library/react-native';
 // The first render of a screen also compiles it.
 configure({ asyncUtilTimeout: 10_000 });
 
+// Hermes lacks these, so a screen that came to need one must fail here too.
+for (const part of ['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
+  delete Intl[part];
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

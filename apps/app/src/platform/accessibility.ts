@@ -1,4 +1,10 @@
-import { AccessibilityInfo, type HostInstance, type Role, type ScrollView } from 'react-native';
+import {
+  AccessibilityInfo,
+  type HostInstance,
+  Platform,
+  type Role,
+  type ScrollView,
+} from 'react-native';
 
 /** Clears the status bar, which a screen with a picture on top scrolls under. */
 const HEADROOM = 72;
@@ -32,7 +38,7 @@ export function describedBy(_id: string, words: string, _invalid: boolean): obje
   return { accessibilityHint: words };
 }
 
-/** Props that give a control the keys of its role. Phones do this themselves. */
-export function keyboardProps(_role: Role): object {
-  return {};
+/** Props that make up for what a role lacks on this platform. iOS has no trait for a tab. */
+export function keyboardProps(role: Role): object {
+  return role === 'tab' && Platform.OS === 'ios' ? { 'aria-valuetext': 'tab' } : {};
 }

@@ -1,9 +1,12 @@
 import * as SecureStore from 'expo-secure-store';
 import type { StateStorage } from 'zustand/middleware';
 
+/** Keeps a sign-in out of an iPhone's backup, from which another phone could restore it. */
+const THIS_PHONE = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
 export const secureStorage: StateStorage = {
   getItem: SecureStore.getItemAsync,
-  setItem: SecureStore.setItemAsync,
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, THIS_PHONE),
   removeItem: SecureStore.deleteItemAsync,
 };
 

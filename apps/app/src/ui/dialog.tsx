@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard, FormScroll } from '../platform/keyboard';
 import { IconButton } from './button';
 import { Row, Stack } from './layout';
 import { Heading, Ink } from './text';
@@ -16,15 +17,17 @@ interface DialogProps {
   footer?: ReactNode;
 }
 
-/** Open while it is rendered: a sheet on a phone, and a centred box on anything wider. */
+/**
+ * Open while it is rendered: a sheet on a phone, and a centred box on anything wider. iOS shows one
+ * at a time, so close it before calling `confirm`.
+ */
 export function Dialog({ title, onClose, children, footer }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useBreakpoint() === 'phone';
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
+      <AboveKeyboard
         style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }, !sheet && styles.centred]}
       >
         <View
@@ -33,6 +36,8 @@ export function Dialog({ title, onClose, children, footer }: DialogProps): React
           onResponderRelease={onClose}
         />
         <View
+          // Otherwise a phone lifts its children out, and VoiceOver's escape never reaches it.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.panel, sheet ? { paddingBottom: insets.bottom } : styles.box]}
         >
@@ -41,9 +46,7 @@ export function Dialog({ title, onClose, children, footer }: DialogProps): React
               <Heading>{title}</Heading>
               <IconButton label="Close" icon={X} onPress={onClose} />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
+            <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
             {footer && (
               <Stack gap="sm" style={styles.body}>
                 {footer}
@@ -51,7 +54,7 @@ export function Dialog({ title, onClose, children, footer }: DialogProps): React
             )}
           </Ink>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }
