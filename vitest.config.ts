@@ -14,7 +14,7 @@ const onPostgres = {
   exclude: [
     '**/{gateways,sample-cafes,cli}/**',
     '**/menu-sheets/**',
-    '**/{database/embedded,serve/settings}.test.ts',
+    '**/{database/embedded,serve/settings,migrations/table-types}.test.ts',
   ],
   globalSetup: 'apps/server/src/test/postgres-setup.ts',
 };

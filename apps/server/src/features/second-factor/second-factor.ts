@@ -73,9 +73,11 @@ export async function giveCode(services: Services, account: Account, code: strin
       .set({ lastStep: step })
       .where('userId', '=', account.id)
       .execute();
-    await sql`update sessions set second_factor_given = true where id = ${account.sessionId}`.execute(
-      tx.db,
-    );
+    await tx.db
+      .updateTable('sessions')
+      .set({ secondFactorGiven: true })
+      .where('id', '=', account.sessionId)
+      .execute();
     if (lastStep === null)
       await recordAudit(tx, account, { area: 'people', summary: 'Set up a second factor' });
   });

@@ -1,8 +1,5 @@
-import type { PushAddress } from '@cafe/contract/notifications';
 import type { Role } from '@cafe/domain/account';
-import type { RewardTerms } from '@cafe/domain/rewards';
 import type { Generated, GeneratedAlways } from 'kysely';
-import type { Json } from '../columns';
 
 export interface AccountTables {
   users: {
@@ -23,40 +20,31 @@ export interface AccountTables {
     /** A deleted account's email, kept only while it is owed money. */
     payoutContact: string | null;
   };
-  sessions: { id: string; userId: string; startedAt: Date; expiresAt: Date };
-  passwordResets: { tokenHash: string; userId: string; expiresAt: Date };
-  stamps: { orderId: string; userId: string };
-  rewards: RewardTerms & {
+  sessions: {
     id: string;
     userId: string;
-    /** Zero for a reward that an administrator granted. */
-    stampsSpent: number;
-    state: 'available' | 'used' | 'expired' | 'revoked';
-    usedOrderId: string | null;
-    createdAt: Date;
+    secondFactorGiven: Generated<boolean>;
+    startedAt: Date;
     expiresAt: Date;
   };
-  notifications: {
-    id: string;
-    position: GeneratedAlways<number>;
-    orderId: string | null;
-    userId: string | null;
-    title: string;
-    body: string;
-    read: Generated<boolean>;
-    attempts: Generated<number>;
-    /** Set while it has still to be pushed. */
-    nextAttemptAt: Date | null;
-    createdAt: Date;
+  passwordResets: { tokenHash: string; userId: string; expiresAt: Date };
+  secondFactors: {
+    userId: string;
+    secret: string;
+    /** The 30-second step of the last code accepted, and `null` until enrolment is confirmed. */
+    lastStep: number | null;
   };
-  pushDevices: {
+  savedCards: {
     id: string;
-    address: Json<PushAddress>;
-    orderId: string | null;
-    userId: string | null;
-    sessionId: string | null;
-    receiptId: string | null;
-    receiptDueAt: Date | null;
+    userId: string;
+    providerCardRef: string;
+    brand: string;
+    last4: string;
+    /** "YYYY-MM" */
+    expiry: string;
     createdAt: Date;
+    /** Set once removed here, until the gateway has removed it too. */
+    nextAttemptAt: Date | null;
+    attempts: Generated<number>;
   };
 }

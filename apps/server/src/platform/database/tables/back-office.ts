@@ -22,10 +22,4 @@ export interface BackOfficeTables {
     expiresAt: Date;
   };
   rewardGrants: { idempotencyKey: string; fingerprint: string; granted: number };
-  secondFactors: {
-    userId: string;
-    secret: string;
-    /** The 30-second step of the last code accepted, and `null` until enrolment is confirmed. */
-    lastStep: number | null;
-  };
 }

@@ -2,11 +2,12 @@ import type { Declaration } from '@cafe/domain/allergens';
 import type { DatedHours, Period, WeeklyPeriod } from '@cafe/domain/hours';
 import type { DietaryTag } from '@cafe/domain/menu';
 import type { RewardRules } from '@cafe/domain/rewards';
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { DefaultedJson, Json, NullableJson } from '../columns';
 
 export interface CatalogueTables {
   site: {
+    singleton: GeneratedAlways<boolean>;
     mode: 'demo' | 'live';
     signingKey: string;
     version: Generated<number>;
@@ -20,6 +21,7 @@ export interface CatalogueTables {
     balanceCapCents: number;
     rewardRules: Json<RewardRules>;
   };
+  paypalHost: { singleton: GeneratedAlways<boolean>; host: string };
   cafes: {
     id: string;
     version: Generated<number>;
@@ -37,7 +39,7 @@ export interface CatalogueTables {
     delayMinutes: Generated<number>;
     delayUntil: Date | null;
   };
-  images: { id: string; small: Uint8Array; large: Uint8Array };
+  images: { id: string; small: Uint8Array; large: Uint8Array; unusedSince: Date | null };
   categories: {
     id: string;
     cafeId: string;

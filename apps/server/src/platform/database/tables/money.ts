@@ -1,22 +1,10 @@
 import type { LedgerEntry } from '@cafe/contract/wallet';
 import type { CancelReason } from '@cafe/domain/order-status';
+import type { RewardTerms } from '@cafe/domain/rewards';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Json } from '../columns';
 
 export interface MoneyTables {
-  savedCards: {
-    id: string;
-    userId: string;
-    providerCardRef: string;
-    brand: string;
-    last4: string;
-    /** "YYYY-MM" */
-    expiry: string;
-    createdAt: Date;
-    /** Set once removed here, until the gateway has removed it too. */
-    nextAttemptAt: Date | null;
-    attempts: Generated<number>;
-  };
   payments: {
     id: string;
     purpose: 'order' | 'topup' | 'auto_topup';
@@ -71,6 +59,17 @@ export interface MoneyTables {
     reason: LedgerEntry['reason'];
     refId: string;
     createdAt: Date;
+  };
+  stamps: { orderId: string; userId: string };
+  rewards: RewardTerms & {
+    id: string;
+    userId: string;
+    /** Zero for a reward that an administrator granted. */
+    stampsSpent: number;
+    state: 'available' | 'used' | 'expired' | 'revoked';
+    usedOrderId: string | null;
+    createdAt: Date;
+    expiresAt: Date;
   };
   gatewayBooks: { key: string; value: Json<unknown> };
 }

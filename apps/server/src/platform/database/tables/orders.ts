@@ -1,6 +1,7 @@
+import type { PushAddress } from '@cafe/contract/notifications';
 import type { Allergen, AllergenWarning } from '@cafe/domain/allergens';
 import type { CancelReason, OrderStatus } from '@cafe/domain/order-status';
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { Json } from '../columns';
 
 export interface OrderTables {
@@ -74,4 +75,27 @@ export interface OrderTables {
     at: Date;
   };
   orderNumbers: { cafeId: string; pickupDate: string; lastNumber: number };
+  notifications: {
+    id: string;
+    position: GeneratedAlways<number>;
+    orderId: string | null;
+    userId: string | null;
+    title: string;
+    body: string;
+    read: Generated<boolean>;
+    attempts: Generated<number>;
+    /** Set while it has still to be pushed. */
+    nextAttemptAt: Date | null;
+    createdAt: Date;
+  };
+  pushDevices: {
+    id: string;
+    address: Json<PushAddress>;
+    orderId: string | null;
+    userId: string | null;
+    sessionId: string | null;
+    receiptId: string | null;
+    receiptDueAt: Date | null;
+    createdAt: Date;
+  };
 }

@@ -1,5 +1,10 @@
 export const limits = /* sql */ `
-alter table attempt_counts add blocked boolean not null default false;
+create table attempt_counts (
+  key text primary key,
+  attempts integer not null,
+  blocked boolean not null default false,
+  resets_at timestamptz not null
+);
 create index attempt_counts_blocked on attempt_counts (resets_at) where blocked;
 
 -- Written just before its order, so it names the order by its key.
@@ -21,8 +26,4 @@ create table erasure_marks (
 create table contacts_kept (
   order_id id primary key references orders
 );
-
--- A sign-in from before this column has no known start, so it ends.
-delete from sessions;
-alter table sessions add started_at timestamptz not null;
 `;

@@ -28,14 +28,4 @@ create table reward_grants (
   fingerprint text not null,
   granted integer not null
 );
-
-create table second_factors (
-  user_id id primary key references users,
-  secret text not null,
-  last_step integer
-);
-alter table sessions add second_factor_given boolean not null default false;
-
-create index users_team on users (role) where role <> 'customer';
-create index users_newest on users (created_at, id);
 `;

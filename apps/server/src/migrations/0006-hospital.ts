@@ -13,6 +13,10 @@ create table ward_runs (
 );
 create index on ward_runs (host_id, created_at);
 create index on ward_runs (created_at);
+alter table orders add foreign key (ward_run_id) references ward_runs on delete set null;
+create index orders_by_run on orders (ward_run_id) where ward_run_id is not null;
+create unique index one_live_order_a_run on orders (ward_run_id)
+  where ward_run_id is not null and status <> 'cancelled';
 
 create table ward_run_lines (
   run_id id not null references ward_runs on delete cascade,
@@ -29,11 +33,6 @@ create table ward_run_lines (
   allergy_alert text[] not null,
   primary key (run_id, id)
 );
-
-alter table orders add ward_run_id id references ward_runs on delete set null;
-create index orders_by_run on orders (ward_run_id) where ward_run_id is not null;
-create unique index one_live_order_a_run on orders (ward_run_id)
-  where ward_run_id is not null and status <> 'cancelled';
 
 create table pickup_links (
   order_id id primary key references orders,
