@@ -1,6 +1,6 @@
 import type { Menu } from '@cafe/domain/menu';
 import { sql } from 'kysely';
-import { batched } from '../../platform/database/batched';
+import { anyOf, batched } from '../../platform/database/batched';
 import type { Db } from '../../platform/database/schema';
 import { topics } from '../../platform/topics';
 import type { Tx } from '../../platform/transaction';
@@ -37,7 +37,7 @@ export async function loadMenu(db: Db, cafeId: string): Promise<VersionedMenu | 
 
 export const menuVersion = batched(async ({ db }, cafeIds) => {
   const { rows } = await sql<{ id: string; menuVersion: number }>`
-    select id, menu_version from cafes where id = any (${cafeIds}::text[])`.execute(db);
+    select id, menu_version from cafes where id = ${anyOf(cafeIds)}`.execute(db);
   return rows.map((cafe) => [cafe.id, cafe.menuVersion]);
 });
 

@@ -1,7 +1,8 @@
 import { Refused } from '@cafe/contract/refusals';
 import { type OrderAction, statusAfter } from '@cafe/domain/order-status';
 import { sql } from 'kysely';
-import type { Row } from '../../platform/database/schema';
+import { only, precompiled, type Slots } from '../../platform/database/precompiled';
+import type { Db, NewRow, Row, RowChange } from '../../platform/database/schema';
 import { topics } from '../../platform/topics';
 import type { Tx } from '../../platform/transaction';
 import type { LockedOrder } from './lock-order';
@@ -25,39 +26,49 @@ export async function changeOrder(
   if (!status) throw new Refused('action_not_possible');
   const version = order.version + 1;
   const set = { ...change.set, status, version };
-  await tx.db
-    .with('event', (db) =>
-      db.insertInto('orderEvents').values({
-        orderId: order.id,
-        version,
-        status,
-        actorId: change.actorId ?? null,
-        note: change.note ?? '',
-        at: tx.now,
-      }),
-    )
-    .updateTable('orders')
-    .set(set)
-    .where('id', '=', order.id)
-    .where('version', '=', order.version)
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const event = {
+    orderId: order.id,
+    version,
+    status,
+    actorId: change.actorId ?? null,
+    note: change.note ?? '',
+    at: tx.now,
+  };
+  only(await writeChange(tx.db, { version: order.version }, set, event));
   tx.announce(topics.order(order.id), topics.queue(order.cafeId));
   if (order.userId) tx.announce(topics.user(order.userId));
   return { ...order, ...set };
 }
 
+const writeChange = precompiled(
+  (
+    db: Db,
+    before: Slots<{ version: number }>,
+    set: Slots<RowChange<'orders'>>,
+    event: Slots<NewRow<'orderEvents'>>,
+  ) =>
+    db
+      .with('event', (within) => within.insertInto('orderEvents').values(event))
+      .updateTable('orders')
+      .set(set)
+      .where('id', '=', event.orderId)
+      .where('version', '=', before.version)
+      .returning('id'),
+);
+
 /** The cafe's next number for a pickup date. It may be past the last one, which the caller must check. */
 export async function takeOrderNumber(tx: Tx, cafeId: string, pickupDate: string): Promise<number> {
-  const { lastNumber } = await tx.db
+  return only(await countUp(tx.db, { cafeId, pickupDate, lastNumber: 1 })).lastNumber;
+}
+
+const countUp = precompiled((db: Db, first: Slots<NewRow<'orderNumbers'>>) =>
+  db
     .insertInto('orderNumbers')
-    .values({ cafeId, pickupDate, lastNumber: 1 })
+    .values(first)
     .onConflict((conflict) =>
       conflict
         .columns(['cafeId', 'pickupDate'])
         .doUpdateSet({ lastNumber: sql`order_numbers.last_number + 1` }),
     )
-    .returning('lastNumber')
-    .executeTakeFirstOrThrow();
-  return lastNumber;
-}
+    .returning('lastNumber'),
+);

@@ -2,7 +2,8 @@ import { Refused } from '@cafe/contract/refusals';
 import { type CartLine, lineAllergens } from '@cafe/domain/cart';
 import type { PricedCart, PricedLine } from '@cafe/domain/pricing';
 import { json } from '../../platform/database/columns';
-import type { NewRow, Row } from '../../platform/database/schema';
+import { precompiled, type Slots } from '../../platform/database/precompiled';
+import type { Db, NewRow, Row } from '../../platform/database/schema';
 import type { Tx } from '../../platform/transaction';
 
 export type OrderedLine = CartLine & { cupName?: string };
@@ -40,26 +41,30 @@ export async function insertOrder(
     estimatedReadyAt: details.pickupAt,
     createdAt: tx.now,
   };
-  await tx.db
-    .with('placed', (db) => db.insertInto('orders').values(order))
-    .with('event', (db) =>
-      db
-        .insertInto('orderEvents')
-        .values({ ...start, orderId: id, actorId: details.userId, note: '', at: tx.now }),
-    )
-    .insertInto('orderLines')
-    .values(
-      lines.map((line, position) => ({
-        id: tx.ids.next('lin'),
-        orderId: id,
-        position,
-        ...snapshotLine(line),
-      })),
-    )
-    .execute()
-    .catch(explainKnownKey);
+  const event = { ...start, orderId: id, actorId: details.userId, note: '', at: tx.now };
+  const lineRows = lines.map((line, position) => ({
+    id: tx.ids.next('lin'),
+    orderId: id,
+    position,
+    ...snapshotLine(line),
+  }));
+  await writeOrder(tx.db, order, event, ...lineRows).catch(explainKnownKey);
   return id;
 }
+
+const writeOrder = precompiled(
+  (
+    db: Db,
+    order: Slots<NewRow<'orders'>>,
+    event: Slots<NewRow<'orderEvents'>>,
+    ...lines: Slots<NewRow<'orderLines'>>[]
+  ) =>
+    db
+      .with('placed', (within) => within.insertInto('orders').values(order))
+      .with('event', (within) => within.insertInto('orderEvents').values(event))
+      .insertInto('orderLines')
+      .values(lines),
+);
 
 function explainKnownKey(error: { constraint?: string }): never {
   throw error.constraint === 'orders_idempotency_key_key' ? new Refused('key_reused') : error;

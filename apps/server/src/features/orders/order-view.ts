@@ -4,7 +4,7 @@ import { customerMayChange, formatOrderNumber } from '@cafe/domain/order-status'
 import { keptUntil } from '@cafe/domain/running-late';
 import { toMoment } from '@cafe/domain/site-time';
 import { type RawBuilder, sql } from 'kysely';
-import { batched } from '../../platform/database/batched';
+import { anyOf, batched } from '../../platform/database/batched';
 import type { Row } from '../../platform/database/schema';
 import type { Services } from '../../platform/services';
 import { signTopic, topics } from '../../platform/topics';
@@ -36,10 +36,7 @@ export async function viewOrders(services: Services, which: RawBuilder<unknown>)
 }
 
 const findOrder = batched(async (services, ids) =>
-  (await viewOrders(services, sql`where id = any (${ids}::text[])`)).map((order) => [
-    order.id,
-    order,
-  ]),
+  (await viewOrders(services, sql`where id = ${anyOf(ids)}`)).map((order) => [order.id, order]),
 );
 
 export async function viewOrder(services: Services, orderId: string): Promise<Order> {

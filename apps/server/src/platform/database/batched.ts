@@ -1,7 +1,13 @@
 import DataLoader from 'dataloader';
+import { type RawBuilder, sql } from 'kysely';
 import type { Services } from '../services';
 
 const MOST_KEYS = 100;
+
+/** For `id = ${anyOf(keys)}`. If PostgreSQL could see how many there were, it would plan every read afresh. */
+export function anyOf(keys: string[]): RawBuilder<string> {
+  return sql`any ((select ${keys}::text[])::text[])`;
+}
 
 /**
  * Requests that arrive in one turn of the event loop share a read, and a key asked for twice is read
