@@ -1,7 +1,8 @@
 import { later, SECOND } from '@cafe/domain/duration';
 import { formatOrderNumber, type OrderStatus, STATUS_LABELS } from '@cafe/domain/order-status';
 import { sql } from 'kysely';
-import type { Row } from '../../platform/database/schema';
+import { only, precompiled, type Slots } from '../../platform/database/precompiled';
+import type { Db, Row } from '../../platform/database/schema';
 import { topics } from '../../platform/topics';
 import type { Tx } from '../../platform/transaction';
 import { pushNotification } from './push';
@@ -40,18 +41,8 @@ export function notifyUser(tx: Tx, userId: string, title: string, body: string):
 
 async function record(tx: Tx, message: Message): Promise<void> {
   const id = tx.ids.next('ntf');
-  const { nextAttemptAt } = await tx.db
-    .insertInto('notifications')
-    .values({
-      ...message,
-      id,
-      createdAt: tx.now,
-      nextAttemptAt: sql`case when exists (
-        select from push_devices where order_id = ${message.orderId} or user_id = ${message.userId}
-        ) then ${later(tx.now, FIRST_RETRY)}::timestamptz end`,
-    })
-    .returning('nextAttemptAt')
-    .executeTakeFirstOrThrow();
+  const row = { ...message, id, createdAt: tx.now, nextAttemptAt: later(tx.now, FIRST_RETRY) };
+  const { nextAttemptAt } = only(await insertNotification(tx.db, row));
   if (!nextAttemptAt) return;
   // In the background, so that a slow push service never delays an order.
   tx.afterCommit(
@@ -61,3 +52,17 @@ async function record(tx: Tx, message: Message): Promise<void> {
       ),
   );
 }
+
+/** It waits to be pushed only if there is a device to push it to. */
+const insertNotification = precompiled(
+  (db: Db, row: Slots<Message & { id: string; createdAt: Date; nextAttemptAt: Date }>) =>
+    db
+      .insertInto('notifications')
+      .values({
+        ...row,
+        nextAttemptAt: sql`case when exists (
+          select from push_devices where order_id = ${row.orderId} or user_id = ${row.userId}
+          ) then ${row.nextAttemptAt}::timestamptz end`,
+      })
+      .returning('nextAttemptAt'),
+);

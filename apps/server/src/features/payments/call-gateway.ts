@@ -2,6 +2,8 @@ import { HOUR, later, MINUTE } from '@cafe/domain/duration';
 import type { CancelReason } from '@cafe/domain/order-status';
 import { sql } from 'kysely';
 import type { CardSource, ChargeOutcome, Gateway } from '../../gateways/payment/gateway';
+import { precompiled, type Slots } from '../../platform/database/precompiled';
+import type { Db } from '../../platform/database/schema';
 import type { Services } from '../../platform/services';
 import { isChargeable, type PaymentRow } from './queries';
 
@@ -100,18 +102,7 @@ async function charge(
 ): Promise<Verdict> {
   const now = services.clock.now();
   // Committed before the call: a crash leaves a trace, and a closed payment is never charged.
-  const sending = await services.db
-    .updateTable('payments')
-    .set({
-      providerRef: sql`coalesce(provider_ref, ${ref})`,
-      approvalUrl: null,
-      chargesSent: sql`charges_sent + 1`,
-      lastSentAt: now,
-    })
-    .where('id', '=', payment.id)
-    .where('chargeableUntil', '>', now)
-    .returning('providerRef')
-    .executeTakeFirst();
+  const [sending] = await countChargeSent(services.db, { id: payment.id, ref, now });
   if (!sending?.providerRef) return UNDECIDED;
   const outcome = await gateway.charge(
     { paymentId: payment.id, amountCents: payment.amountCents, ref: sending.providerRef },
@@ -119,6 +110,21 @@ async function charge(
   );
   return judge(payment, outcome, 1);
 }
+
+const countChargeSent = precompiled(
+  (db: Db, { id, ref, now }: Slots<{ id: string; ref: string; now: Date }>) =>
+    db
+      .updateTable('payments')
+      .set({
+        providerRef: sql`coalesce(provider_ref, ${ref})`,
+        approvalUrl: null,
+        chargesSent: sql`charges_sent + 1`,
+        lastSentAt: now,
+      })
+      .where('id', '=', id)
+      .where('chargeableUntil', '>', now)
+      .returning('providerRef'),
+);
 
 function judge(
   { method }: PaymentRow,

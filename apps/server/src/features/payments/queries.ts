@@ -2,6 +2,7 @@ import { later, SECOND } from '@cafe/domain/duration';
 import { sum } from '@cafe/domain/money';
 import { type CancelReason, PAYMENT_WINDOW } from '@cafe/domain/order-status';
 import { sql } from 'kysely';
+import { only, precompiled, type Slots } from '../../platform/database/precompiled';
 import { drain } from '../../platform/database/retry-queue';
 import type { Db, NewRow, Row } from '../../platform/database/schema';
 import type { Services } from '../../platform/services';
@@ -17,19 +18,19 @@ type PaymentDetails = Omit<NewRow<'payments'>, 'id' | 'status' | 'createdAt' | '
 };
 
 export function insertPayment(tx: Tx, details: PaymentDetails): Promise<PaymentRow> {
-  return tx.db
-    .insertInto('payments')
-    .values({
-      id: tx.ids.next('pay'),
-      status: 'pending',
-      createdAt: tx.now,
-      chargeableUntil: later(tx.now, PAYMENT_WINDOW),
-      nextAttemptAt: later(tx.now, FIRST_FOLLOW_UP),
-      ...details,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return insertRow(tx.db, {
+    id: tx.ids.next('pay'),
+    status: 'pending',
+    createdAt: tx.now,
+    chargeableUntil: later(tx.now, PAYMENT_WINDOW),
+    nextAttemptAt: later(tx.now, FIRST_FOLLOW_UP),
+    ...details,
+  }).then(only);
 }
+
+const insertRow = precompiled((db: Db, payment: Slots<NewRow<'payments'>>) =>
+  db.insertInto('payments').values(payment).returningAll(),
+);
 
 export function getPayment(db: Db, paymentId: string): Promise<PaymentRow> {
   return db

@@ -1,3 +1,5 @@
+import { precompiled, type Slots } from '../../platform/database/precompiled';
+import type { Db, RowChange } from '../../platform/database/schema';
 import type { Tx } from '../../platform/transaction';
 import type { Verdict } from './call-gateway';
 import { closePayment, type PaymentRow } from './queries';
@@ -16,22 +18,12 @@ export async function recordVerdict(
     return false;
   }
   const { captureRef, card, savedCardRef } = verdict;
-  const recorded = await tx.db
-    .updateTable('payments')
-    .set({
-      status: 'succeeded',
-      captureRef,
-      failure: null,
-      approvalUrl: null,
-      chargeableUntil: null,
-      settledAt: tx.now,
-      // A repeated request may have carried another card, so the gateway has the last word.
-      ...(card && { cardBrand: card.brand, cardLast4: card.last4 }),
-    })
-    .where('id', '=', payment.id)
-    .where('status', '<>', 'succeeded')
-    .returning('id')
-    .executeTakeFirst();
+  const [recorded] = await markSucceeded(
+    tx.db,
+    { id: payment.id },
+    // A repeated request may have carried another card, so the gateway has the last word.
+    { captureRef, settledAt: tx.now, cardBrand: card?.brand, cardLast4: card?.last4 },
+  );
   if (!recorded) return false;
   if (payment.userId && card && savedCardRef) {
     const savedCardId = await keepCard(tx, payment.userId, savedCardRef, card);
@@ -39,3 +31,19 @@ export async function recordVerdict(
   }
   return true;
 }
+
+const markSucceeded = precompiled(
+  (db: Db, { id }: Slots<{ id: string }>, capture: Slots<RowChange<'payments'>>) =>
+    db
+      .updateTable('payments')
+      .set({
+        ...capture,
+        status: 'succeeded',
+        failure: null,
+        approvalUrl: null,
+        chargeableUntil: null,
+      })
+      .where('id', '=', id)
+      .where('status', '<>', 'succeeded')
+      .returning('id'),
+);
