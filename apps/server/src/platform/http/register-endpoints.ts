@@ -40,10 +40,9 @@ export function registerEndpoints(http: FastifyInstance, services: Services, api
       (reply) =>
         JSON.stringify(schema.parse(reply)),
   );
-  http.setValidatorCompiler<z.ZodType>(
-    ({ schema }) =>
-      (input) =>
-        checkInput(schema, input),
+  http.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) =>
+    // A path's ids are checked earlier, before they are used to decide on access.
+    httpPart === 'params' ? () => true : (input) => checkInput(schema, input),
   );
 
   const admitStream = createStreamLimits();
