@@ -62,7 +62,7 @@ export function CardFields({ form }: { form: CardForm }): ReactElement {
           )
         }
       />
-      <Row align="flex-start">
+      <Row align="flex-start" wrap>
         <FormField
           {...DIGITS}
           grow

@@ -6,6 +6,7 @@ import { describedBy } from '../platform/accessibility';
 import { textSize, typeface } from '../platform/fonts';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
+import { roomForWords } from './room-for-words';
 import { Text } from './text';
 import { makeStyles, useColors } from './theme';
 import { RADIUS, SPACE, TARGET } from './tokens';
@@ -32,7 +33,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const help = error ?? hint;
   return (
-    <Stack gap="xs" grow={grow}>
+    <Stack gap="xs" style={grow && styles.grow}>
       {!labelInside && (
         <Text variant="label" aria-hidden>
           {label}
@@ -80,6 +81,7 @@ export function FieldError({ id, message }: { id?: string; message: string }): R
 }
 
 const useStyles = makeStyles((colors) => ({
+  grow: roomForWords(108),
   box: {
     paddingHorizontal: SPACE.md,
     borderWidth: 1,
