@@ -52,7 +52,10 @@ async function eraseNextDay(tx: Tx): Promise<boolean> {
   return true;
 }
 
+/** Locks the orders' accounts first, as everything that changes an order does. */
 async function eraseOrders(tx: Tx, which: RawBuilder<unknown>): Promise<void> {
+  await sql`select from users where id in (select user_id from orders where ${which})
+    order by id for no key update`.execute(tx.db);
   const theirs = sql`order_id in (select id from orders where ${which})`;
   const guests = sql`${which} and user_id is null`;
   const statements = [

@@ -3,16 +3,22 @@ import { RUN_KEPT_FOR } from '@cafe/domain/ward-run';
 import { sql } from 'kysely';
 import type { Services } from '../../platform/services';
 import { transact } from '../../platform/transaction';
+import { workThrough } from '../../platform/work-through';
+import { lockAccount } from '../identity/accounts';
 import { erasePersonalDetails } from '../orders/erase-details';
 
 /** What colleagues typed goes from the run's orders too. The host keeps those in their history. */
-export function eraseOldRuns(services: Services): Promise<void> {
-  return transact(services, async (tx) => {
-    const cutOff = later(tx.now, -RUN_KEPT_FOR);
-    await erasePersonalDetails(
-      tx,
-      sql`ward_run_id in (select id from ward_runs where created_at <= ${cutOff})`,
-    );
-    await tx.db.deleteFrom('wardRuns').where('createdAt', '<=', cutOff).execute();
-  });
+export async function eraseOldRuns(services: Services): Promise<void> {
+  const old = await services.db
+    .selectFrom('wardRuns')
+    .select(['id', 'hostId'])
+    .where('createdAt', '<=', later(services.clock.now(), -RUN_KEPT_FOR))
+    .execute();
+  await workThrough(old, ({ id, hostId }) =>
+    transact(services, async (tx) => {
+      await lockAccount(tx, hostId);
+      await erasePersonalDetails(tx, sql`ward_run_id = ${id}`);
+      await tx.db.deleteFrom('wardRuns').where('id', '=', id).execute();
+    }),
+  );
 }
