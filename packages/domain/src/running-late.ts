@@ -20,7 +20,14 @@ export function laterSlots(cafe: PickupConditions, order: MovingOrder, now: Date
   });
 }
 
-/** When a ready order becomes a no-show. Asking the cafe to hold it restarts the wait. */
-export function keptUntil(pickupAt: Date, heldAt: Date | null): Date {
-  return later(heldAt && heldAt > pickupAt ? heldAt : pickupAt, ABANDONED_AFTER);
+export interface WaitingOrder {
+  pickupAt: Date;
+  readyAt: Date | null;
+  heldAt: Date | null;
+}
+
+/** When a ready order becomes a no-show. Being made late restarts the wait, as does asking the cafe to hold it. */
+export function keptUntil({ pickupAt, readyAt, heldAt }: WaitingOrder): Date {
+  const starts = [pickupAt, readyAt, heldAt].map((instant) => instant?.getTime() ?? 0);
+  return later(new Date(Math.max(...starts)), ABANDONED_AFTER);
 }

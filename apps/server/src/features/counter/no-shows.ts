@@ -21,24 +21,17 @@ export async function closeNoShow(
   return closed;
 }
 
-export function hasWaitedTooLong(
-  { pickupAt, heldAt }: Pick<LockedOrder, 'pickupAt' | 'heldAt'>,
-  now: Date,
-): boolean {
-  return now >= keptUntil(pickupAt, heldAt);
-}
-
 export async function closeNoShows(services: Services): Promise<void> {
   const ready = await services.db
     .selectFrom('orders')
-    .select(['id', 'pickupAt', 'heldAt'])
+    .select(['id', 'pickupAt', 'readyAt', 'heldAt'])
     .where('status', '=', 'ready')
     .execute();
-  const overdue = ready.filter((order) => hasWaitedTooLong(order, services.clock.now()));
+  const overdue = ready.filter((order) => keptUntil(order) <= services.clock.now());
   await workThrough(overdue, ({ id }) =>
     transact(services, async (tx) => {
       const order = await lockOrder(tx, id);
-      if (order.status === 'ready' && hasWaitedTooLong(order, tx.now))
+      if (order.status === 'ready' && keptUntil(order) <= tx.now)
         await closeNoShow(tx, order, null);
     }),
   );

@@ -68,6 +68,17 @@ describe('a no-show', () => {
     expect((await customer.api('GET /api/rewards')).stamps).toBe(1);
   });
 
+  it('waits two hours from Ready for an order that was made late', async () => {
+    const { site, cafe, staff } = await openCounter();
+    const order = await guest(site).order(cafe, 500);
+    await site.pass(3 * HOUR);
+    await staff.advance(order.id, 2);
+    await site.pass(2 * HOUR - SECOND);
+    expect((await order.now()).status).toBe('ready');
+    await site.pass(SECOND);
+    expect(await order.now()).toMatchObject({ status: 'collected', noShow: true });
+  });
+
   it('closes by itself two hours after its pickup time, and an unmade order does not', async () => {
     const { site, cafe, staff } = await openCounter();
     const ready = await guest(site).order(cafe, 500);

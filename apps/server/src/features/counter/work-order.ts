@@ -1,4 +1,5 @@
 import { Refused } from '@cafe/contract/refusals';
+import { keptUntil } from '@cafe/domain/running-late';
 import { needsAcknowledging } from '@cafe/domain/ticket-lines';
 import type { Services } from '../../platform/services';
 import { type Tx, transact } from '../../platform/transaction';
@@ -6,7 +7,6 @@ import { notifyAboutOrder } from '../notifications/notify';
 import { changeOrder } from '../orders/change-order';
 import { type LockedOrder, lockOrder } from '../orders/lock-order';
 import { orderLines } from '../orders/order-lines';
-import { hasWaitedTooLong } from './no-shows';
 
 /** Acts on one of the cafe's paid orders, provided that it is still as the staff member saw it. */
 export function workOrder<Result>(
@@ -48,7 +48,7 @@ export async function undoStage(tx: Tx, order: LockedOrder, actorId: string): Pr
     noShow: false,
     readyAt: reopening ? order.readyAt : null,
     // Without a hold, the sweep would close it again within the minute.
-    heldAt: reopening && hasWaitedTooLong(order, tx.now) ? tx.now : order.heldAt,
+    heldAt: reopening && keptUntil(order) <= tx.now ? tx.now : order.heldAt,
   };
   const undone = await changeOrder(tx, order, { action: 'undo', set, actorId, note: 'Undone' });
   await notifyAboutOrder(tx, undone, order.status === 'ready' ? 'Not ready yet' : undefined);

@@ -70,7 +70,7 @@ function describeOrder({ site, clock, signer }: Services, row: ViewRow): Order {
     pickupAt: toMoment(zone, row.pickupAt),
     estimatedReadyAt: toMoment(zone, row.estimatedReadyAt),
     placedAt: toMoment(zone, row.createdAt),
-    heldUntil: row.heldAt && toMoment(zone, keptUntil(row.pickupAt, row.heldAt)),
+    heldUntil: row.heldAt && toMoment(zone, keptUntil(row)),
     payments: row.payments.map(describePayment),
     approvalUrl: row.payments.find((payment) => payment.approvalUrl)?.approvalUrl ?? null,
     topic: signTopic(signer, topics.order(id)),
