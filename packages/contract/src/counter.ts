@@ -33,6 +33,8 @@ const ticket = z
     heldAt: moment.nullable(),
     /** The cafe's reason, if it was the cafe that cancelled. */
     cancelNote: z.string(),
+    /** What an administrator has refunded, which belongs to no line. */
+    goodwillCents: z.int(),
     lines: z.array(ticketLine),
   })
   .meta({ id: 'Ticket' });

@@ -150,12 +150,13 @@ describe('refunding a line', () => {
     ]);
   });
 
-  it('never returns more than the cafe still has', async () => {
+  it('follows goodwill that staff are told of, and returns no more than the cafe still has', async () => {
     const { site, staff, order, refund } = await sell({ lines: [500, 700], total: 1200 });
     await transact(site.services, async (tx) =>
       refundOrder(tx, await lockOrder(tx, order.id), { reason: 'goodwill', amountCents: 900 }),
     );
     expect((await refund(order, 0)).refundedCents).toBe(300);
+    expect((await staff.queue()).tickets).toMatchObject([{ goodwillCents: 900 }]);
     await staff.cancel(order.id);
     expect((await refusalOf(refund(order, 1))).code).toBe('action_not_possible');
   });

@@ -18,6 +18,8 @@ export const ticketOfOrder: RawBuilder<TicketRow> = sql`json_build_object(
   'noShow', no_show, 'everStarted', first_started_at is not null, 'customerName', customer_name,
   'groupName', group_name, 'customerPhone', guest_phone, 'pickupMode', pickup_mode,
   'pickupAt', pickup_at, 'readyAt', ready_at, 'heldAt', held_at, 'cancelNote', cancel_note,
+  'goodwillCents', (
+    select coalesce(sum(amount_cents), 0) from refunds where order_id = orders.id and reason = 'goodwill'),
   'lines', (
     select json_agg(json_build_object(
       'id', id, 'itemId', item_id, 'name', name, 'optionIds', option_ids, 'optionNames', option_names,
