@@ -47,6 +47,17 @@ describe('card testing', () => {
     expect(await outcome(order())).toBe('ok');
   });
 
+  it("does not let a stranger elsewhere use up a mobile number's tries", async () => {
+    const site = await startSite();
+    const cafe = await addCafe(site);
+    const from = await behindProxy(site.services);
+    const order = async (address: string, more = {}) =>
+      from(address)('POST /api/orders', { body: await orderBody(cafe, 500, more) });
+    await tally(5, () => order('192.0.2.66', DECLINED), 1);
+    expect(await outcome(order('192.0.2.66'))).toBe('too_many_declines');
+    expect(await outcome(order('192.0.2.7'))).toBe('ok');
+  });
+
   it("adds up an account's orders, top-ups and new cards, and leaves it credit and saved cards", async () => {
     const site = await startSite();
     const cafe = await addCafe(site);

@@ -12,7 +12,8 @@ export function limitOrder<Result>(
   placeOrder: () => Promise<Result>,
 ): Promise<Result> {
   const attempt: Attempt = {
-    person: account?.id ?? body.guest?.phone ?? '',
+    // Anyone can type a mobile number, so a stranger elsewhere must not use up its owner's tries.
+    person: account?.id ?? `${body.guest?.phone} at ${client.address}`,
     address: client.address,
     key: body.idempotencyKey,
     isRepeat: () =>

@@ -12,7 +12,7 @@ import type { Services } from '../../platform/services';
 const DECLINES: readonly RefusalCode[] = ['payment_declined', 'authentication_required'];
 
 export interface Attempt {
-  /** An account's id, or a guest's mobile number. */
+  /** An account's id, or a guest's mobile number with their address. */
   person: string;
   address: string;
   /** The same for each repeat of one request. */
