@@ -19,6 +19,8 @@ const PATHS: Record<string, string> = {
   'line refunded': `refunds where reason = 'line'`,
   'refunded after collection': `refunds where reason = 'goodwill'`,
   'refund paid out by hand': `refunds where status = 'paid_out'`,
+  'settled by hand as charged': `audit_entries where summary like 'Settled % as charged'`,
+  'settled by hand as not charged': `audit_entries where summary like 'Settled % as not charged'`,
   'ward run paid for': 'orders where ward_run_id is not null and paid_at is not null',
   'moved pickup took a new number': `orders where former_numbers <> '{}'`,
   'refund retried': `refunds where status = 'succeeded' and attempts > 0`,
@@ -41,6 +43,7 @@ const OTHER_FAULTS = [
   'PayPal pending capture',
   'PayPal declined capture',
   'PayPal instrument declined',
+  'PayPal forgot its orders',
 ];
 
 /** A large batch that misses one of these has stopped testing something. */

@@ -1,8 +1,8 @@
 import { NoAnswer } from '@cafe/contract/client';
-import { later, MINUTE, SECOND } from '@cafe/domain/duration';
+import { HOUR, later, MINUTE, SECOND } from '@cafe/domain/duration';
 import { JOBS } from '@cafe/server/jobs';
 import { ACTIONS } from './actions/actions';
-import { payOutByHand } from './actions/back-office';
+import { payOutByHand, settleStuckPayments } from './actions/back-office';
 import { becomeRegular } from './actions/wallet';
 import { bootServer } from './server';
 import type { World } from './world';
@@ -21,6 +21,8 @@ const EVENTS = {
 
 /** The server trusts "not charged" two hours after a request, so none may be delayed for that long. */
 const LONGEST_PLAY = 100 * MINUTE;
+/** PayPal forgets an unpaid order after three hours. */
+const LONG_OUTAGE = 4 * HOUR;
 const SETTLING_WAITS = [1, 31, 45, 45, 1].map((minutes) => minutes * MINUTE);
 
 const BY_WEIGHT = ACTIONS.flatMap(([weight, act]) => Array<typeof act>(weight).fill(act));
@@ -73,10 +75,18 @@ export async function play(world: World): Promise<unknown[]> {
   payPal.faults.clear();
   for (const request of network.delayed.splice(0)) await request();
   await payPal.finishPending('completed');
-  for (const wait of SETTLING_WAITS) {
+  const settleAfter = async (wait: number): Promise<void> => {
     world.now = later(world.now, wait);
     sweep(FREQUENT_JOBS);
     await finishSteps();
+  };
+  if (dice.chance(0.3)) {
+    world.count('fault: PayPal forgot its orders');
+    payPal.faults.add('lookUp', 'forgotten', Infinity);
+    await settleAfter(LONG_OUTAGE);
+    start(settleStuckPayments(world));
+    await finishSteps();
   }
+  for (const wait of SETTLING_WAITS) await settleAfter(wait);
   return thrown;
 }

@@ -1,6 +1,6 @@
 import type { Account } from '@cafe/server/platform/http/handlers';
 import type { World } from '../world';
-import { payOutByHand, refundAfterCollection } from './back-office';
+import { payOutByHand, refundAfterCollection, settleStuckPayments } from './back-office';
 import { cancelAsStaff, makeOrder, refundLine, undo } from './counter';
 import { hostWardRun, movePickup } from './hospital';
 import { cancelAsCustomer, order } from './ordering';
@@ -31,4 +31,5 @@ export const ACTIONS: readonly [weight: number, act: Act][] = [
   [1, undo],
   [3, refundAfterCollection],
   [1, payOutByHand],
+  [1, settleStuckPayments],
 ];

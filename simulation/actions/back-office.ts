@@ -1,3 +1,4 @@
+import { captureIdOf } from '@cafe/server/gateways/paypal/stand-in/records';
 import { ask, type World } from '../world';
 
 export async function refundAfterCollection(world: World): Promise<void> {
@@ -30,4 +31,20 @@ export async function payOutByHand(world: World): Promise<void> {
     params: { refundId: owed.id },
     body: { reference: 'Bank transfer' },
   });
+}
+
+/** Tries both findings on each stuck payment, in either order, so one of them is always wrong. */
+export async function settleStuckPayments(world: World): Promise<void> {
+  const attention = await ask(world, world.administrator, 'GET /api/admin/attention');
+  for (const { kind, id, detail } of attention?.matters ?? []) {
+    if (kind !== 'stuck_payment') continue;
+    const transactionId = captureIdOf(/[A-Z0-9]{17}/.exec(detail)?.[0] ?? '');
+    const findings = [{ outcome: 'not_charged' }, { outcome: 'charged', transactionId }] as const;
+    for (const body of world.dice.chance(0.5) ? findings : [...findings].reverse()) {
+      await ask(world, world.administrator, 'POST /api/admin/payments/:paymentId/settle', {
+        params: { paymentId: id },
+        body,
+      });
+    }
+  }
 }

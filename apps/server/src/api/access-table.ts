@@ -137,6 +137,7 @@ export const WHO_MAY_CALL: Record<Route, readonly Caller[] | typeof ITS_OWNER> =
   'POST /api/admin/orders/:orderId/refund': ADMIN,
   'POST /api/admin/orders/:orderId/close': ADMIN,
   'GET /api/admin/attention': ADMIN,
+  'POST /api/admin/payments/:paymentId/settle': ADMIN,
   'POST /api/admin/refunds/:refundId/paid-out': ADMIN,
   'GET /api/admin/today': ADMIN,
   'GET /api/admin/report': ADMIN,

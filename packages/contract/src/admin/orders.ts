@@ -128,6 +128,18 @@ const closing = z.discriminatedUnion('outcome', [
 ]);
 export type Closing = z.output<typeof closing>;
 
+/** What an administrator found in the gateway's own records. */
+const finding = z.discriminatedUnion('outcome', [
+  z.object({ outcome: z.literal('not_charged') }),
+  z.object({
+    outcome: z.literal('charged'),
+    transactionId: text(64)
+      .toUpperCase()
+      .regex(/^[A-Z0-9]+$/, 'Enter the transaction ID, which has only letters and digits.'),
+  }),
+]);
+export type Finding = z.output<typeof finding>;
+
 const matter = z.object({
   id: z.string(),
   kind: z.enum(ATTENTION_KINDS),
@@ -171,6 +183,13 @@ export const orderDeskEndpoints = {
     summary: 'What the server cannot finish by itself: the oldest 200 of each kind',
     access: 'admin',
     response: z.object({ matters: z.array(matter) }),
+  },
+  'POST /api/admin/payments/:paymentId/settle': {
+    summary:
+      'Close a payment that the gateway no longer reports on. The finding is checked with it',
+    access: 'admin',
+    body: finding,
+    response: done,
   },
   'POST /api/admin/refunds/:refundId/paid-out': {
     summary: 'Record that a refund which the gateway refused has been paid another way',

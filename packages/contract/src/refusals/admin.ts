@@ -8,7 +8,7 @@ export const ADMIN_REFUSALS = {
   ],
   second_factor_required: [
     403,
-    'An administrator needs an authenticator code for that. Use the back office, or sign in with a staff account.',
+    'An administrator must give an authenticator code first. At a counter, you can sign in with a staff account instead.',
   ],
   wrong_code: [403, 'That code is not right. Enter the one that your authenticator app shows now.'],
   code_already_used: [403, 'That code has been used. Wait for the next one.'],
@@ -28,5 +28,22 @@ export const ADMIN_REFUSALS = {
   refund_too_large: [409, 'That is more than is left to refund.'],
   not_collected: [409, 'This order has not been collected. Refund or cancel it at the counter.'],
   not_overdue: [409, 'This order is not overdue. Finish or cancel it at the counter.'],
+  payment_not_stuck: [409, 'This payment has been settled already.'],
+  payment_still_open: [
+    409,
+    'This payment could still go through. It will probably settle by itself within two hours.',
+  ],
+  gateway_undecided: [
+    409,
+    'PayPal is not answering, or is still deciding on this payment. Try again later.',
+  ],
+  payment_was_charged: [
+    409,
+    'PayPal says that it took this payment, so it has been settled as charged.',
+  ],
+  transaction_not_found: [
+    409,
+    'PayPal has no completed transaction with that ID for this payment.',
+  ],
   payout_not_needed: [409, 'This refund is not waiting to be paid out. It may have been already.'],
 } as const;

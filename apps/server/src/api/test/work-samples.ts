@@ -154,6 +154,14 @@ export const WORK_SAMPLES: Samples = {
     return { ...(await seen(scene, 0, { outcome: 'cancelled', reason: 'Never made' })), params };
   },
   'GET /api/admin/attention': nothing,
+  'POST /api/admin/payments/:paymentId/settle': async ({ site, order }) => {
+    site.cardFaults.add('charge', 'lost_reply');
+    const { payments } = await (await order()).cancel();
+    return {
+      params: { paymentId: payments[0]?.id ?? '' },
+      body: { outcome: 'charged', transactionId: '3C679366HH908993F' },
+    };
+  },
   'POST /api/admin/refunds/:refundId/paid-out': async ({ site, order }) => {
     site.cardFaults.add('refund', 'refused');
     const { id: orderId } = await (await order()).cancel();

@@ -6,6 +6,7 @@ import { closeOverdueOrder, refundAfterCollection } from './correct-order';
 import { markPaidOut } from './mark-paid-out';
 import { loadOrderRecord } from './order-record';
 import { searchOrders } from './search-orders';
+import { settleStuckPayment } from './settle-payment';
 
 export const orderDeskRoutes: Handlers<typeof orderDeskEndpoints> = {
   'GET /api/admin/orders': (services, { query }) => searchOrders(services, query),
@@ -24,6 +25,11 @@ export const orderDeskRoutes: Handlers<typeof orderDeskEndpoints> = {
   },
 
   'GET /api/admin/attention': async (services) => ({ matters: await listMatters(services) }),
+
+  'POST /api/admin/payments/:paymentId/settle': async (services, { account, params, body }) => {
+    await settleStuckPayment(services, account, params.paymentId, body);
+    return {};
+  },
 
   'POST /api/admin/refunds/:refundId/paid-out': async (services, { account, params, body }) => {
     await transact(services, (tx) => markPaidOut(tx, account, params.refundId, body.reference));

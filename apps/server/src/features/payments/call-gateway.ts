@@ -63,7 +63,7 @@ export async function attemptPayment(
 /** Asks the gateway where a payment stands, and captures it if the payer has approved in time. */
 export async function askAboutPayment(services: Services, payment: PaymentRow): Promise<Verdict> {
   const now = services.clock.now();
-  const { id: paymentId, amountCents, providerRef: ref, chargesSent, lastSentAt } = payment;
+  const { id: paymentId, amountCents, providerRef: ref, captureRef, chargesSent } = payment;
   if (ref === null) {
     return later(payment.createdAt, UNSENT_FOR_TOO_LONG) <= now
       ? givenUp('payment_unavailable')
@@ -72,14 +72,18 @@ export async function askAboutPayment(services: Services, payment: PaymentRow): 
   const gateway = gatewayFor(services, payment);
   if (!gateway) return UNDECIDED;
 
-  const outcome = await gateway.lookUp({ paymentId, amountCents, ref });
+  const outcome = await gateway.lookUp({ paymentId, amountCents, ref, captureRef });
   if (outcome.kind === 'approved' && isChargeable(payment, now))
     return charge(services, gateway, payment, ref);
   const uncharged = outcome.kind === 'approved' || outcome.kind === 'not_charged';
-  if (uncharged && lastSentAt && later(lastSentAt, NOTHING_STILL_IN_FLIGHT) <= now) {
+  if (uncharged && isNothingInFlight(payment, now)) {
     return { kind: 'failed', reason: 'payment_expired', chargesAccountedFor: chargesSent };
   }
   return judge(payment, outcome, chargesSent);
+}
+
+export function isNothingInFlight({ lastSentAt }: PaymentRow, now: Date): boolean {
+  return lastSentAt !== null && later(lastSentAt, NOTHING_STILL_IN_FLIGHT) <= now;
 }
 
 /** The payer's return from PayPal is only a hint, but with no approval it means that they backed out. */

@@ -71,16 +71,16 @@ export function isChargeable({ chargeableUntil }: PaymentRow, now: Date): boolea
 
 /**
  * Stops any further charge. The payment fails only if each charge sent so far is accounted for;
- * otherwise it stays pending, and the sweep keeps asking what became of them.
+ * otherwise it stays pending, and the sweep keeps asking what became of them. Returns whether it failed now.
  */
 export async function closePayment(
   tx: Tx,
   paymentId: string,
   reason: CancelReason,
   chargesAccountedFor: number,
-): Promise<void> {
+): Promise<boolean> {
   const accountedFor = sql`charges_sent <= ${chargesAccountedFor}`;
-  await tx.db
+  const closed = await tx.db
     .updateTable('payments')
     .set({
       chargeableUntil: null,
@@ -91,7 +91,9 @@ export async function closePayment(
     })
     .where('id', '=', paymentId)
     .where('status', '=', 'pending')
-    .execute();
+    .returning('status')
+    .executeTakeFirst();
+  return closed?.status === 'failed';
 }
 
 export async function confirmCreditPayment(tx: Tx, orderId: string): Promise<void> {

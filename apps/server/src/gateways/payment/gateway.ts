@@ -49,6 +49,8 @@ export interface ChargeRef {
   paymentId: string;
   amountCents: number;
   ref: string;
+  /** Given to `lookUp` when a person has found it, for a gateway that has forgotten `ref`. */
+  captureRef?: string | null;
 }
 
 export type CardSource =
@@ -72,6 +74,8 @@ export type ChargeOutcome =
   | { kind: 'approved' }
   /** Nothing is charged or approved so far. A request of ours may still be on its way. */
   | { kind: 'not_charged' }
+  /** The gateway knows of no such charge, but may have forgotten one that moved money. */
+  | { kind: 'no_record' }
   /** The money may or may not have moved. Never a decline. */
   | { kind: 'unknown' };
 

@@ -103,7 +103,7 @@ describe('paying from a PayPal account', () => {
     const { gateway, clock, approved } = await startPayPal();
     const charge = await approved();
     clock.advance(3 * HOUR);
-    expect(await gateway.lookUp(charge)).toEqual(UNKNOWN);
+    expect(await gateway.lookUp(charge)).toEqual({ kind: 'no_record' });
     expect(await gateway.charge(charge)).toEqual(UNKNOWN);
   });
 

@@ -1,6 +1,6 @@
 import type { Gateway, Prepared, PrepareRequest, Unavailable } from '../payment/gateway';
 import type { PayPalClient } from './client';
-import { captureOrder, createOrder, displayName, lookUpOrder } from './orders';
+import { captureOrder, createOrder, displayName, lookUpCharge } from './orders';
 import { refundCapture } from './refunds';
 
 /** Paying from a PayPal account: the payer approves at PayPal, and then we capture. */
@@ -9,7 +9,7 @@ export function createPayPalGateway(client: PayPalClient): Gateway {
     minimumChargeCents: 1,
     prepare: (request) => prepare(client, request),
     charge: (charge) => captureOrder(client, charge),
-    lookUp: (charge) => lookUpOrder(client, charge),
+    lookUp: (charge) => lookUpCharge(client, charge),
     refund: (request) => refundCapture(client, request),
   };
 }

@@ -6,7 +6,7 @@ import type {
   Unavailable,
 } from '../payment/gateway';
 import type { PayPalClient } from './client';
-import { captureOrder, createOrder, lookUpOrder } from './orders';
+import { captureOrder, createOrder, lookUpCharge } from './orders';
 import { refundCapture } from './refunds';
 import { cardFields, removeCard, saveCard } from './vault';
 
@@ -34,7 +34,7 @@ export function createPayPalCardGateway(
     },
     charge: (charge, source) =>
       captureOrder(client, charge, source && { card: cardToCharge(source) }),
-    lookUp: (charge) => lookUpOrder(client, charge),
+    lookUp: (charge) => lookUpCharge(client, charge),
     refund: (request) => refundCapture(client, request),
     saveCard: (request) => saveCard(client, request),
     removeCard: (cardRef) => removeCard(client, cardRef),

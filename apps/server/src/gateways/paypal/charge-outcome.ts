@@ -30,18 +30,26 @@ export function outcomeOfOrder(order: Order, charge: ChargeRef, log: Log): Charg
   const captures = unit?.payments?.captures ?? [];
   const capture = captures.find(({ status }) => !NOT_TAKEN.includes(status)) ?? captures[0];
   if (!capture) return outcomeBeforeCapture(order);
-  if (NOT_TAKEN.includes(capture.status)) return declineOf(capture);
-  if (!TAKEN.includes(capture.status)) return { kind: 'unknown' };
 
   const paymentId = capture.custom_id ?? unit?.custom_id;
-  if (paymentId !== charge.paymentId || !isAmountOf(charge.amountCents, capture.amount)) {
+  const outcome = outcomeOfCapture(capture, order.payment_source?.card);
+  if (outcome.kind === 'succeeded' && !isCaptureOf(charge, { ...capture, custom_id: paymentId })) {
     log.error(
       { ...charge, captureId: capture.id, captured: capture.amount, capturedFor: paymentId },
       'A PayPal capture does not match its payment',
     );
     return { kind: 'unknown' };
   }
-  const card = order.payment_source?.card;
+  return outcome;
+}
+
+export function isCaptureOf({ paymentId, amountCents }: ChargeRef, capture: Capture): boolean {
+  return capture.custom_id === paymentId && isAmountOf(amountCents, capture.amount);
+}
+
+export function outcomeOfCapture(capture: Capture, card?: CardReply): ChargeOutcome {
+  if (NOT_TAKEN.includes(capture.status)) return declineOf(capture);
+  if (!TAKEN.includes(capture.status)) return { kind: 'unknown' };
   return {
     kind: 'succeeded',
     captureRef: capture.id,

@@ -2,14 +2,14 @@ import { z } from 'zod';
 import { amount } from './amount';
 
 // Statuses are plain strings, since PayPal adds new ones without notice.
-const capture = z.object({
+export const captureReply = z.object({
   id: z.string(),
   status: z.string(),
   amount: amount.optional(),
   custom_id: z.string().optional(),
   processor_response: z.object({ response_code: z.string().optional() }).optional(),
 });
-export type Capture = z.infer<typeof capture>;
+export type Capture = z.infer<typeof captureReply>;
 
 const card = z.object({
   brand: z.string().optional(),
@@ -21,7 +21,7 @@ export type CardReply = z.infer<typeof card>;
 
 const purchaseUnit = z.object({
   custom_id: z.string().optional(),
-  payments: z.object({ captures: z.array(capture).default([]) }).optional(),
+  payments: z.object({ captures: z.array(captureReply).default([]) }).optional(),
 });
 
 export const orderReply = z.object({

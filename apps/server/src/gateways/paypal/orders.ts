@@ -1,8 +1,14 @@
 import type { ChargeOutcome, ChargeRef, PrepareRequest } from '../payment/gateway';
 import { toAmount } from './amount';
-import { AUTHENTICATION_REQUIRED, outcomeOfOrder, outcomeOfRefusal } from './charge-outcome';
-import type { CallPayPal, PayPalClient } from './client';
-import { type Order, orderReply } from './order-reply';
+import {
+  AUTHENTICATION_REQUIRED,
+  isCaptureOf,
+  outcomeOfCapture,
+  outcomeOfOrder,
+  outcomeOfRefusal,
+} from './charge-outcome';
+import type { CallPayPal, PayPalClient, PayPalReply } from './client';
+import { captureReply, type Order, orderReply } from './order-reply';
 
 /** Moves no money. Null when PayPal refused or did not answer. */
 export async function createOrder(
@@ -67,15 +73,31 @@ export async function captureOrder(
   return challenged ? AUTHENTICATION_REQUIRED : outcomeOfRefusal(reply);
 }
 
-/** PayPal forgets old orders, so "not found" does not show that no money moved. */
-export async function lookUpOrder(
+/** PayPal forgets old orders, but still knows a capture by its id. */
+export async function lookUpCharge(
   client: PayPalClient,
   charge: ChargeRef,
-  call: CallPayPal = client.begin(),
+): Promise<ChargeOutcome> {
+  const call = client.begin();
+  if (!charge.captureRef) return lookUpOrder(client, charge, call);
+  const path = `/v2/payments/captures/${encodeURIComponent(charge.captureRef)}`;
+  const reply = await call({ method: 'GET', path, reply: captureReply });
+  if (reply.kind !== 'answered') return outcomeOfFailedLookUp(reply);
+  return isCaptureOf(charge, reply.body) ? outcomeOfCapture(reply.body) : { kind: 'no_record' };
+}
+
+async function lookUpOrder(
+  client: PayPalClient,
+  charge: ChargeRef,
+  call: CallPayPal,
 ): Promise<ChargeOutcome> {
   const reply = await call({ method: 'GET', path: orderPath(charge), reply: orderReply });
-  if (reply.kind !== 'answered') return { kind: 'unknown' };
+  if (reply.kind !== 'answered') return outcomeOfFailedLookUp(reply);
   return outcomeOfOrder(reply.body, charge, client.log);
+}
+
+function outcomeOfFailedLookUp(reply: PayPalReply<unknown>): ChargeOutcome {
+  return { kind: reply.kind === 'refused' && reply.status === 404 ? 'no_record' : 'unknown' };
 }
 
 /** PayPal takes one line of up to 127 characters. */

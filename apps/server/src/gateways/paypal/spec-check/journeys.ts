@@ -66,6 +66,8 @@ export async function runJourneys(
   const paid = await pay(account);
   const outcome = await account.lookUp(paid);
   assert(outcome.kind === 'succeeded', 'A payment did not succeed');
+  for (const captureRef of [outcome.captureRef, 'MISTYPED'])
+    await account.lookUp({ ...paid, captureRef });
   const refund = { captureRef: outcome.captureRef, amountCents: 400 };
   for (const fault of ['in_progress', 'refused_refund', 'pending_refund'] as const) {
     standIn.faults.add('refund', fault);

@@ -21,6 +21,7 @@ export interface MoneyTables {
     cardBrand: string | null;
     cardLast4: string | null;
     providerRef: string | null;
+    /** On a pending payment, one that an administrator found in the gateway's records. */
     captureRef: string | null;
     approvalUrl: string | null;
     /** No charge is sent after this, or once it is `null`. We may still be asking about an earlier one. */
