@@ -1,5 +1,5 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Jest cannot run `import()`, which Metro turns into a fetch of the screen's code.
+  // Jest cannot run `import()`, with which the website fetches each screen's code.
   env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

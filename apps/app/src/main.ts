@@ -1,4 +1,4 @@
-import { registerRootComponent } from 'expo';
 import { App } from './app';
+import { mount } from './platform/mount';
 
-registerRootComponent(App);
+mount(App);

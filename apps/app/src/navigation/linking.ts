@@ -6,13 +6,10 @@ import {
 } from '@react-navigation/native';
 import { linkPrefixes } from '../platform/lifecycle';
 import { ROUTES, type ScreenName, TAB_HOMES, TAB_NAMES, type TabName, tabRoute } from './routes';
-import { SCREENS } from './screens';
 
 /** The screens inside a tab, or with no tab those that cover the tabs. */
 export function screensIn(tab?: TabName): ScreenName[] {
-  return (Object.keys(ROUTES) as ScreenName[]).filter(
-    (name) => name in SCREENS && ROUTES[name].tab === tab,
-  );
+  return (Object.keys(ROUTES) as ScreenName[]).filter((name) => ROUTES[name].tab === tab);
 }
 
 function pathsIn(tab?: TabName): Record<string, string> {

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { MenuScreen } from '../features/menu/menu-screen';
-import { RunMenuScreen } from '../features/menu/run-menu-screen';
 import { MENU_BANNERS } from './menu-banners';
 import type { ScreenProps } from './routes';
 
-export function MenuRoute({ params }: ScreenProps<'Menu'> | ScreenProps<'RunMenu'>): ReactElement {
-  if ('runId' in params) return <RunMenuScreen params={params} />;
-  const { cafeId } = params;
+export function MenuRoute({ params: { cafeId } }: ScreenProps<'Menu'>): ReactElement {
   const banners = Object.entries(MENU_BANNERS).map(([name, Banner]) => (
     <Banner key={name} cafeId={cafeId} />
   ));

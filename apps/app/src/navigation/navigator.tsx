@@ -76,7 +76,7 @@ function tabScreen(tab: TabName): ReactElement {
   return <Tabs.Screen key={tab} name={tabRoute(tab)} component={TabStack} />;
 }
 
-const tabScreens = TAB_NAMES.filter((tab) => screensIn(tab).length > 0).map(tabScreen);
+const tabScreens = TAB_NAMES.map(tabScreen);
 const coveringScreens = screensIn().map(stackScreen);
 const watchers = Object.entries(WATCHERS).map(([name, load]) => {
   const Watcher = lazyComponent(load).Component;

@@ -51,7 +51,7 @@ interface ScreensProps {
   descriptors: Record<string, { render: () => ReactElement }>;
 }
 
-/** The classes are in `public/index.html`. */
+/** The classes are in `index.html`. */
 function Screens({ state, descriptors }: ScreensProps): ReactElement {
   return (
     <div className="screens">

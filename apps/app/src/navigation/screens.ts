@@ -3,7 +3,7 @@ import { ChangeTimeScreen, PickupTimeScreen } from '../features/pickup/pickup-sc
 import { WelcomeScreen } from '../features/welcome/welcome-screen';
 import type { ScreenName, ScreenProps } from './routes';
 
-type Screens = { [Name in ScreenName]?: () => Promise<ComponentType<ScreenProps<Name>>> };
+type Screens = { [Name in ScreenName]: () => Promise<ComponentType<ScreenProps<Name>>> };
 
 /** The code behind each route. The website fetches each screen when it is first needed. */
 export const SCREENS: Screens = {
@@ -12,12 +12,12 @@ export const SCREENS: Screens = {
   PickupTime: async () => PickupTimeScreen,
   ChangeTime: async () => ChangeTimeScreen,
   Menu: async () => (await import('./menu-route')).MenuRoute,
-  Item: async () => (await import('./item-route')).ItemRoute,
+  Item: async () => (await import('../features/menu/item-screen')).ItemScreen,
   Allergens: async () => (await import('../features/menu/allergens-screen')).AllergensScreen,
   NotFound: async () => (await import('../features/welcome/not-found-screen')).NotFoundScreen,
 
   // Paying and tracking
-  Checkout: async () => (await import('./checkout-route')).CheckoutRoute,
+  Checkout: async () => (await import('../features/checkout/checkout-screen')).CheckoutScreen,
   PayPalOrder: async () =>
     (await import('../features/checkout/paypal-order-screen')).PayPalOrderScreen,
   Orders: async () => (await import('../features/orders/orders-screen')).OrdersScreen,
@@ -26,14 +26,14 @@ export const SCREENS: Screens = {
   SharedPickup: async () =>
     (await import('../features/shared-pickup/shared-pickup-screen')).SharedPickupScreen,
 
-  // Ward runs. Three load with their plain twins, since the website fetches any code that two
-  // of these files share before its first screen.
+  // Ward runs
   WardRuns: async () => (await import('../features/ward-run/ward-runs-screen')).WardRunsScreen,
   JoinRun: async () => (await import('../features/ward-run/join-run-screen')).JoinRunScreen,
   WardRun: async () => (await import('../features/ward-run/run-screen')).RunScreen,
-  RunMenu: async () => (await import('./menu-route')).MenuRoute,
-  RunItem: async () => (await import('./item-route')).ItemRoute,
-  RunCheckout: async () => (await import('./checkout-route')).CheckoutRoute,
+  RunMenu: async () => (await import('../features/menu/run-menu-screen')).RunMenuScreen,
+  RunItem: async () => (await import('../features/menu/run-item-screen')).RunItemScreen,
+  RunCheckout: async () =>
+    (await import('../features/checkout/run-checkout-screen')).RunCheckoutScreen,
 
   // Account, wallet and rewards
   Wallet: async () => (await import('../features/wallet/wallet-screen')).WalletScreen,

@@ -1,10 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import ShareIcon from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { Share, StyleSheet } from 'react-native';
 import { announce } from '../platform/accessibility';
+import { copyText } from '../platform/clipboard';
 import { hasShareSheet } from '../platform/sharing';
 import { Button } from './button';
 import { Row, Stack } from './layout';
@@ -20,7 +20,7 @@ interface ShareLinkProps {
 export function ShareLinkPanel({ url, invitation }: ShareLinkProps): ReactElement {
   const [copied, setCopied] = useState(false);
   const copy = async (): Promise<void> => {
-    const done = await setStringAsync(url);
+    const done = await copyText(url);
     setCopied(done);
     announce(done ? 'Link copied' : 'Select the link to copy it');
   };

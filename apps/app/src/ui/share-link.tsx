@@ -1,7 +1,7 @@
 import { lazyComponent } from '../navigation/lazy-component';
 import { Loading } from './states';
 
-/** Fetched when it is shown, since the QR encoder would otherwise load with the first screen. */
+/** Fetched when it is shown, since the QR encoder and SVG library are large. */
 export const ShareLink = lazyComponent(
   async () => (await import('./share-link-panel')).ShareLinkPanel,
   <Loading />,

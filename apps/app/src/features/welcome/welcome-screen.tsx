@@ -13,7 +13,7 @@ import { Text } from '../../ui/text';
 import { useBreakpoint } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
 
-/** `public/index.html` paints this layout before the code arrives. Change the two together. */
+/** `index.html` paints this layout before the code arrives. Change the two together. */
 export function WelcomeScreen(): ReactElement | null {
   const signedIn = useUser() !== null;
   const computer = useBreakpoint() === 'computer';

@@ -67,5 +67,6 @@
       </div>
     </div>
     <div id="announcements" aria-live="polite"></div>
+    <script type="module" src="/src/main.ts"></script>
   </body>
 </html>

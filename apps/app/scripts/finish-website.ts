@@ -1,6 +1,5 @@
-import { execFileSync } from 'node:child_process';
-import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
+// Adds to Vite's build what the server needs to serve it.
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
@@ -11,16 +10,7 @@ const APP = join(__dirname, '..');
 const DIST = join(APP, 'dist');
 const COMPRESSIBLE = /\.(js|html|svg|webmanifest)$/;
 
-function exportApp(): void {
-  const expo = createRequire(__filename).resolve('expo/bin/cli');
-  execFileSync(process.execPath, [expo, 'export', '--platform', 'web'], {
-    cwd: APP,
-    stdio: 'inherit',
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
-  });
-}
-
-/** A file of its own, since the content security policy allows no inline script. */
+/** A file of its own, since it must not wait for the app, and no inline script is allowed. */
 async function addSplashScript(): Promise<void> {
   const { metafile } = await build({
     entryPoints: [join(APP, 'src/splash/main.ts')],
@@ -33,16 +23,16 @@ async function addSplashScript(): Promise<void> {
   });
   const script = `<script src="/${Object.keys(metafile.outputs)[0]}" async></script>`;
   const page = join(DIST, 'index.html');
-  await writeFile(page, (await readFile(page, 'utf8')).replace('<script ', `${script}<script `));
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</body>', `${script}</body>`));
 }
 
 async function buildServiceWorker(): Promise<void> {
   const { manifestEntries } = await getManifest({
     globDirectory: DIST,
-    globPatterns: ['**/*.{js,html,woff2,svg,webmanifest,wav,mp3}'],
+    globPatterns: ['**/*.{js,html,woff2,svg,webmanifest}'],
     modifyURLPrefix: { '': '/' },
     // These are named by their content, so the browser's own copy can be trusted.
-    dontCacheBustURLsMatching: /^\/(_expo\/static|assets)\//,
+    dontCacheBustURLsMatching: /^\/assets\//,
     maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
   });
   await build({
@@ -64,9 +54,7 @@ async function compress(path: string): Promise<void> {
   await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
-async function buildWebsite(): Promise<void> {
-  exportApp();
-  await rm(join(DIST, 'metadata.json'));
+async function finishWebsite(): Promise<void> {
   await addSplashScript();
   await buildServiceWorker();
   const files = await readdir(DIST, { recursive: true });
@@ -75,4 +63,4 @@ async function buildWebsite(): Promise<void> {
   );
 }
 
-void buildWebsite();
+void finishWebsite();

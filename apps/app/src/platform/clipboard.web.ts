@@ -1,0 +1,9 @@
+/** A browser may refuse, and has no clipboard on plain HTTP. */
+export async function copyText(text: string): Promise<boolean> {
+  try {
+    await navigator.clipboard.writeText(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
