@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './axe';
-import { expectNothingClipped, LARGE_TEXT, NARROW, textSizeSetting, USUAL_TEXT } from './large-text';
+import {
+  expectNothingClipped,
+  LARGE_TEXT,
+  NARROW,
+  textSizeSetting,
+  USUAL_TEXT,
+} from './large-text';
 import { shown } from './members';
 import { expect } from './site';
 

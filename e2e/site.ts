@@ -7,17 +7,18 @@ import { loadSampleSite } from '../apps/server/src/demo/load-sample-site';
 import { SAMPLE_PASSWORD } from '../apps/server/src/demo/sample-logins';
 import type { Mail } from '../apps/server/src/gateways/mail/mailer';
 import { JOBS } from '../apps/server/src/jobs';
+import type { Database } from '../apps/server/src/platform/database/database';
 import { wrapPglite } from '../apps/server/src/platform/database/embedded';
 import { randomIds } from '../apps/server/src/platform/ids';
 import { createLog } from '../apps/server/src/platform/log';
+import { keepRows } from './sample-database';
 
 /** 2:00 pm on Wednesday 6 January 2027 in Perth, when all three sample cafes are open. */
 const START = new Date('2027-01-06T14:00:00+08:00');
 
-async function startDemo(pglite: PGlite) {
+async function startDemo(database: Database) {
   let now = START;
   const errors: string[] = [];
-  const database = wrapPglite(pglite);
   const log = createLog('error', { write: (line) => void errors.push(line) });
   const demo = await createDemo({
     database,
@@ -57,7 +58,6 @@ async function startDemo(pglite: PGlite) {
       http.server.closeAllConnections();
       await http.close();
       await services.background.idle();
-      await database.close();
     },
   };
 }
@@ -65,25 +65,28 @@ async function startDemo(pglite: PGlite) {
 export type Site = Awaited<ReturnType<typeof startDemo>>;
 
 /** Each test gets a real server of its own, serving the built website, on a fresh copy of the sample site. */
-export const test = base.extend<{ site: Site; sampleData: boolean }, { sampleSite: Blob }>({
+export const test = base.extend<
+  { site: Site; sampleData: boolean },
+  { freshDatabase: (sampleData: boolean) => Promise<Database> }
+>({
   sampleData: [true, { option: true }],
 
-  sampleSite: [
+  freshDatabase: [
     async ({ browserName: _ }, use) => {
       const pglite = await PGlite.create();
-      const site = await startDemo(pglite);
+      const database = wrapPglite(pglite);
+      const site = await startDemo(database);
       await loadSampleSite(site.services);
-      const snapshot = await pglite.dumpDataDir('none');
       await site.stop();
-      await use(snapshot);
+      const reset = await keepRows(pglite);
+      await use((sampleData) => reset(sampleData).then(() => database));
+      await database.close();
     },
     { scope: 'worker', timeout: 180_000 },
   ],
 
-  site: async ({ sampleSite, sampleData }, use) => {
-    const site = await startDemo(
-      await PGlite.create({ loadDataDir: sampleData ? sampleSite : undefined }),
-    );
+  site: async ({ freshDatabase, sampleData }, use) => {
+    const site = await startDemo(await freshDatabase(sampleData));
     await use(site);
     const errors = [...site.errors];
     await site.stop();
