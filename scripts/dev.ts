@@ -3,11 +3,11 @@ import path from 'node:path';
 import { createServer } from 'vite';
 import { DEFAULT_PORT, portProblem } from '../apps/server/src/cli/port-problem.mjs';
 import { stopWhenNpmDoes } from './follow-npm';
-import { binOf, EXPO_ENV, ROOT, runNode } from './programs';
+import { binOf, ROOT, runNode } from './programs';
 
 const port = Number(process.env.PORT) || DEFAULT_PORT;
-const [apiPort, metroPort] = [String(port + 1), String(port + 2)];
-const problem = (await portProblem(apiPort)) ?? (await portProblem(metroPort));
+const [apiPort, websitePort] = [String(port + 1), String(port + 2)];
+const problem = (await portProblem(apiPort)) ?? (await portProblem(websitePort));
 if (problem) {
   console.error(`${problem} Development uses PORT and the two after it.`);
   process.exit(1);
@@ -25,7 +25,7 @@ const vite = await createServer({
     proxy: {
       '/api': api,
       '/paypal-stand-in': api,
-      '^/(?!admin)': { target: `http://localhost:${metroPort}`, ws: true },
+      '^/(?!admin)': { target: `http://127.0.0.1:${websitePort}`, ws: true },
     },
   },
 });
@@ -36,9 +36,8 @@ const succeeded = await Promise.race([
   runNode([binOf('tsx'), 'watch', '--clear-screen=false', ...server, ...process.argv.slice(2)], {
     env: { PORT: apiPort },
   }),
-  runNode([binOf('expo'), 'start', '--localhost', '--port', metroPort], {
+  runNode([binOf('vite'), '--host', '127.0.0.1', '--port', websitePort, '--strictPort'], {
     cwd: 'apps/app',
-    env: { ...EXPO_ENV, EXPO_OFFLINE: '1' },
     quiet: true,
   }),
 ]);

@@ -9,7 +9,7 @@ export interface Website {
   folder: string;
 }
 
-const NAMED_BY_CONTENT = /^(_expo|assets)[\\/]/;
+const NAMED_BY_CONTENT = /^assets[\\/]/;
 
 export async function registerWebsites(
   http: FastifyInstance,
