@@ -4,7 +4,9 @@ import { ABANDONED_AFTER, estimateMinutes, LATER_ORDER_HORIZON } from '@cafe/dom
 import { LAST_ORDER_NUMBER } from '@cafe/domain/order-status';
 import type { PickupConditions } from '@cafe/domain/pickup';
 import { type RawBuilder, sql } from 'kysely';
+import { precompiled, type Slots } from '../../platform/database/precompiled';
 import type { Db, Row } from '../../platform/database/schema';
+import type { Tx } from '../../platform/transaction';
 
 interface CafeRow extends Row<'cafes'> {
   liveOrders: number;
@@ -24,6 +26,26 @@ export async function getCafe(db: Db, zone: string, now: Date, cafeId: string): 
   if (!cafe) throw new Refused('not_found', { message: 'We could not find that cafe.' });
   return cafe;
 }
+
+type Edition = Pick<Row<'cafes'>, 'id' | 'version' | 'menuVersion'>;
+
+/**
+ * Keeps edits to a cafe and its menu waiting until this transaction ends, so that each sees what it
+ * wrote. False if one has come since `cafe` was read.
+ */
+export async function holdCafe(tx: Tx, { id, version, menuVersion }: Edition): Promise<boolean> {
+  return (await shareCafe(tx.db, { id, version, menuVersion })).length > 0;
+}
+
+const shareCafe = precompiled((db: Db, { id, version, menuVersion }: Slots<Edition>) =>
+  db
+    .selectFrom('cafes')
+    .select('id')
+    .where('id', '=', id)
+    .where('version', '=', version)
+    .where('menuVersion', '=', menuVersion)
+    .forShare(),
+);
 
 async function selectCafes(
   db: Db,

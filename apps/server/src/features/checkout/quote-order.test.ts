@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { json } from '../../platform/database/columns';
 import { addCafe } from '../../test/test-cafe';
 import { byCard, cardInput, guest, type OrderBody } from '../../test/test-people';
@@ -25,6 +25,35 @@ async function startCafe() {
     });
   return { site, cafe, itemId, options, order };
 }
+
+describe('an edit that commits just after an order was quoted', () => {
+  async function editAfterQuote(edit: (opened: Awaited<ReturnType<typeof startCafe>>) => unknown) {
+    const opened = await startCafe();
+    const { db } = opened.site;
+    const transaction = db.transaction();
+    const execute: typeof transaction.execute = async (work) => {
+      await edit(opened);
+      return transaction.execute(work);
+    };
+    vi.spyOn(db, 'transaction').mockReturnValueOnce({ execute } as typeof transaction);
+    return opened.order(450, {});
+  }
+
+  it('gives the order the corrected allergens', async () => {
+    const allergens = json({ contains: ['peanut' as const], mayContain: [] });
+    const { lines } = await editAfterQuote(({ cafe, itemId }) =>
+      cafe.changeItem(itemId, { allergens }),
+    );
+    expect(lines[0]?.allergens.contains).toEqual(['peanut']);
+  });
+
+  it('refuses the order if the cafe has closed', async () => {
+    const placing = editAfterQuote(({ site }) =>
+      site.db.updateTable('cafes').set({ isOpen: false, version: 2 }).execute(),
+    );
+    expect((await refusalOf(placing)).code).toBe('cafe_not_taking_orders');
+  });
+});
 
 describe('prices', () => {
   it('come from the server', async () => {

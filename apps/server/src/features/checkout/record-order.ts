@@ -5,6 +5,7 @@ import type { Services } from '../../platform/services';
 import { digest } from '../../platform/signer';
 import { type Tx, transact } from '../../platform/transaction';
 import { holdSlot } from '../cafes/pickup';
+import { holdCafe } from '../cafes/queries';
 import { lockOpenAccount } from '../identity/accounts';
 import { insertOrder } from '../orders/insert-order';
 import { lockOrder } from '../orders/lock-order';
@@ -44,7 +45,8 @@ export async function recordOrder(
   const restCents = cart.totalCents - creditCents;
   const payer = await checkPayer(services, userId, request, restCents);
 
-  return transact(services, async (tx) => {
+  const recorded = await transact(services, async (tx) => {
+    if (!(await holdCafe(tx, cafe))) return null;
     if (userId) await checkCredit(tx, userId, creditCents);
     if (run) await holdRun(tx, run);
     if (request.pickup.mode === 'scheduled') await holdSlot(tx, cafe, pickupAt);
@@ -92,6 +94,8 @@ export async function recordOrder(
     });
     return { orderId, userId, charge: { payment, payer } };
   });
+  // The hours or the menu changed after the quote, so it is made again.
+  return recorded ?? recordOrder(services, account, request);
 }
 
 /** What must be the same for a key to be the same order. Card details never go into it. */
