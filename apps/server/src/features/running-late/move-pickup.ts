@@ -11,7 +11,7 @@ import { toMoment, wallClock } from '@cafe/domain/site-time';
 import type { Services } from '../../platform/services';
 import { type Tx, transact } from '../../platform/transaction';
 import { holdSlot } from '../cafes/pickup';
-import { type CafeNow, getCafe } from '../cafes/queries';
+import { type CafeNow, getCafe, holdCafe } from '../cafes/queries';
 import { cachedMenu } from '../menu/menu-cache';
 import { notifyAboutOrder } from '../notifications/notify';
 import { changeOrder, takeOrderNumber } from '../orders/change-order';
@@ -35,10 +35,12 @@ export async function findLaterSlots(
 /** One update gives up the old slot and takes the new, so a refusal leaves the order as it was. */
 export async function movePickup(services: Services, seen: Order, slot: Date): Promise<void> {
   const { cafe, slots } = await findLaterSlots(services, seen);
-  await transact(services, async (tx) => {
+  const startAgain = await transact(services, async (tx) => {
+    if (!(await holdCafe(tx, cafe))) return true;
     const order = await lockOrder(tx, seen.id);
     if (!isUnderWay(order.status)) throw new Refused('order_not_under_way');
-    if (order.pickupMode === 'scheduled' && order.pickupAt.getTime() === slot.getTime()) return;
+    if (order.pickupMode === 'scheduled' && order.pickupAt.getTime() === slot.getTime())
+      return false;
     if (!customerMayChange(order.status, order.firstStartedAt !== null)) {
       throw new Refused('too_late_to_change', {
         message: 'The cafe has started this order, so it cannot move. Ask them to hold it instead.',
@@ -67,7 +69,9 @@ export async function movePickup(services: Services, seen: Order, slot: Date): P
         moved,
         `New number, in place of ${formatOrderNumber(order.number)}`,
       );
+    return false;
   });
+  if (startAgain) await movePickup(services, seen, slot);
 }
 
 type Numbering = Pick<LockedOrder, 'pickupDate' | 'number' | 'formerNumbers'>;

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '@cafe/domain/duration';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { json } from '../../platform/database/columns';
 import { daily } from '../../test/test-cafe';
 import { BY_PAYPAL, guest, type OrderBody } from '../../test/test-people';
@@ -33,6 +33,21 @@ describe('moving a pickup', () => {
     expect((await staff.queue()).tickets).toMatchObject([
       { pickupMode: 'scheduled', pickupAt: { time: '10:30 am' } },
     ]);
+  });
+
+  it('is refused by hours that change just after its slot was checked', async () => {
+    const { site, order } = await open();
+    const mine = await order();
+    const transaction = site.db.transaction();
+    const execute: typeof transaction.execute = async (work) => {
+      await site.db
+        .updateTable('cafes')
+        .set({ hours: json(daily('07:00', '11:00')), version: 2 })
+        .execute();
+      return transaction.execute(work);
+    };
+    vi.spyOn(site.db, 'transaction').mockReturnValueOnce({ execute } as typeof transaction);
+    expect((await refusalOf(mine.move('12:00'))).code).toBe('slot_unavailable');
   });
 
   it('offers only later slots, in opening hours, up to 24 hours after placing', async () => {
