@@ -11,7 +11,6 @@ import { registerReadiness } from '../serve/readiness';
 import { createRealGateways } from '../serve/real-gateways';
 import { logRequests } from '../serve/request-log';
 import { readSettings } from '../serve/settings';
-import { limitEventStreams } from '../serve/stream-limit';
 import { BUILT_WEBSITES } from './built-websites';
 import { runUntilStopped } from './run-until-stopped';
 
@@ -30,12 +29,11 @@ export async function runServe(): Promise<void> {
   });
   logRequests(http);
   registerReadiness(http, services.db);
-  const openStreams = limitEventStreams(http, settings.MAX_EVENT_STREAMS);
 
   const servers = [http];
   if (settings.METRICS_PORT !== undefined) {
     const { createMetricsServer } = await import('../serve/metrics');
-    const metrics = createMetricsServer(http, services.db, openStreams);
+    const metrics = createMetricsServer(http, services.db);
     const address = await listen(
       metrics,
       'METRICS_PORT',

@@ -5,11 +5,7 @@ import type { Db } from '../platform/database/schema';
 import { routeOf } from './request-log';
 
 /** Measures `http`, and returns a server of its own for Prometheus, so that no proxy can expose it by mistake. */
-export function createMetricsServer(
-  http: FastifyInstance,
-  db: Db,
-  openStreams: () => number,
-): FastifyInstance {
+export function createMetricsServer(http: FastifyInstance, db: Db): FastifyInstance {
   collectDefaultMetrics();
   const requests = new Histogram({
     name: 'http_request_duration_seconds',
@@ -30,6 +26,12 @@ export function createMetricsServer(
     ),
   );
 
+  http.addHook('onRequest', async (request, reply) => {
+    if (routeOf(request) !== '/api/live') return;
+    streams.inc();
+    reply.raw.once('close', () => streams.dec());
+  });
+
   async function measurePending(kind: 'payments' | 'refunds'): Promise<void> {
     const oldest = await db
       .selectFrom(kind)
@@ -42,7 +44,6 @@ export function createMetricsServer(
   }
 
   return Fastify({ forceCloseConnections: true }).get('/metrics', async (_request, reply) => {
-    streams.set(openStreams());
     pending.reset();
     // The rest matters most while the database is away.
     await Promise.allSettled([measurePending('payments'), measurePending('refunds')]);

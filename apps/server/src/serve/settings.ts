@@ -22,9 +22,7 @@ const originOf = (text: string): string => new URL(text).origin;
 /** The address in "Name <address>", or the whole text if there is no name. */
 export const mailboxOf = (from: string): string => /<(.*)>$/.exec(from)?.[1] ?? from;
 
-const wholeNumber = (most: number): z.ZodType<number> =>
-  z.string().regex(/^\d+$/).transform(Number).pipe(z.int().max(most));
-
+const port = z.string().regex(/^\d+$/).transform(Number).pipe(z.int().max(65535));
 const ipAddress = z.union([z.ipv4(), z.ipv6()]);
 const host = z.union([ipAddress, z.literal('localhost')]);
 const proxy = z.union([ipAddress, z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
@@ -60,7 +58,7 @@ const schema = z.object({
   VAPID_PRIVATE_KEY: z.base64url().length(43).describe('from `hospital-cafe vapid-keys`'),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   HOST: host.default('127.0.0.1').describe('an IP address of this machine, or 0.0.0.0 for all'),
-  PORT: wholeNumber(65535).default(3000).describe('a number up to 65535'),
+  PORT: port.default(3000).describe('a number up to 65535'),
   TRUSTED_PROXIES: z
     .string()
     .transform((list) => (list === 'none' ? [] : list.split(/[\s,]+/)))
@@ -68,8 +66,7 @@ const schema = z.object({
     .default(['loopback'])
     .describe('none, loopback, or IP addresses and ranges separated by commas'),
   METRICS_HOST: host.default('127.0.0.1').describe('a private IP address of this machine'),
-  METRICS_PORT: wholeNumber(65535).optional().describe('a number up to 65535'),
-  MAX_EVENT_STREAMS: wholeNumber(1_000_000).default(10_000).describe('a number up to 1000000'),
+  METRICS_PORT: port.optional().describe('a number up to 65535'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error'])
     .default('info')
