@@ -21,6 +21,7 @@ const onPostgres = {
 
 export default defineConfig({
   test: {
+    globalSetup: 'apps/server/src/test/command-setup.ts',
     projects: [rules, onEmbedded, ...(findPostgres() ? [onPostgres] : [])].map((test) => ({
       test,
     })),

@@ -1,36 +1,16 @@
 // Builds all that `npm pack` ships: the bundled server, the website and the back office.
 import fs from 'node:fs';
 import path from 'node:path';
-import { build, type Metafile } from 'esbuild';
-import manifest from '../package.json' with { type: 'json' };
+import type { Metafile } from 'esbuild';
+import { bundleServer } from './bundle-server';
 import { ROOT } from './programs';
 import { buildStaleWebsites } from './websites';
 
 const DIST = path.join(ROOT, 'apps/server/dist');
-const PREAMBLE = `#!/usr/bin/env node
-import { createRequire as makeRequire } from 'node:module';
-const require = makeRequire(import.meta.url);`;
 
-async function bundleServer(): Promise<void> {
+async function packServer(): Promise<void> {
   fs.rmSync(DIST, { recursive: true, force: true });
-  const { metafile } = await build({
-    absWorkingDir: ROOT,
-    entryPoints: ['apps/server/src/cli/main.ts'],
-    // As deep as the source, so that the same relative path finds the websites.
-    outdir: path.join(DIST, 'cli'),
-    bundle: true,
-    // Each command loads only its own code, so a live site never loads the demo.
-    splitting: true,
-    format: 'esm',
-    platform: 'node',
-    target: 'node20.19',
-    // These hold native code or WebAssembly, so npm installs them.
-    external: Object.keys(manifest.dependencies),
-    // Split off as CommonJS, it would lose the named export that is imported on demand.
-    alias: { '@zxcvbn-ts/language-common': '@zxcvbn-ts/language-common/dist/index.mjs' },
-    banner: { js: PREAMBLE },
-    metafile: true,
-  });
+  const metafile = await bundleServer(path.join(DIST, 'cli'));
   fs.writeFileSync(path.join(DIST, 'third-party-licences.txt'), licencesOf(metafile));
 }
 
@@ -49,4 +29,4 @@ function licencesOf({ inputs }: Metafile): string {
     .join('\n\n');
 }
 
-await Promise.all([bundleServer(), buildStaleWebsites()]);
+await Promise.all([packServer(), buildStaleWebsites()]);

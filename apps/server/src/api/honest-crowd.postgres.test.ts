@@ -1,8 +1,7 @@
 import { expect, it } from 'vitest';
 import { addCafe } from '../test/test-cafe';
-import { BY_PAYPAL, guest, PASSWORD } from '../test/test-people';
+import { BY_PAYPAL, guest, PASSWORD, QUICK_HASH } from '../test/test-people';
 import { refusalOf, startSite } from '../test/test-site';
-
 import { AT_NOON, DECLINED, mobile, tally } from './test/crowd';
 
 it('lets 500 honest people behind one address all through in the same minute', async () => {
@@ -14,6 +13,11 @@ it('lets 500 honest people behind one address all through in the same minute', a
     const email = `person${n}@example.com`;
     const theirs = { ...mobile(n), lines, pickup: AT_NOON.pickup };
     await api('POST /api/accounts', { body: { email, password: PASSWORD, displayName: 'Lee' } });
+    await site.db
+      .updateTable('users')
+      .set({ passwordHash: QUICK_HASH })
+      .where('email', '=', email)
+      .execute();
     await refusalOf(api('POST /api/sessions', { body: { email, password: 'a slip' } }));
     await api('POST /api/password-resets', { body: { email } });
     await api('POST /api/sessions', { body: { email, password: PASSWORD } });

@@ -1,57 +1,32 @@
-import { spawnSync } from 'node:child_process';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { passwordMatches } from '../features/identity/passwords';
 import { createLog } from '../platform/log';
-import { createPostgresDatabase } from '../test/scratch-database';
-import { postgresUrl } from '../test/test-database';
+import { PASSWORD } from '../test/test-people';
+import { runCommand, temporaryFolder } from '../test/test-process';
 import { openDatabase } from './open-database';
 
-const MAIN = fileURLToPath(new URL('main.ts', import.meta.url));
-const PASSWORD = 'three quiet herons';
-
-async function start() {
-  const folder = await mkdtemp(path.join(tmpdir(), 'cafe-admin-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
-  const env = {
-    ...process.env,
-    DATA_DIR: folder,
-    DATABASE_URL: postgresUrl ? await createPostgresDatabase(postgresUrl) : '',
-  };
-  return {
-    open: () => openDatabase(env, createLog('silent')),
-    create: (email: string, input = `${PASSWORD}\n`) =>
-      spawnSync(
-        process.execPath,
-        ['--import', 'tsx', MAIN, 'admin', 'create', '--email', email, '--name', 'Robyn'],
-        { env, input, encoding: 'utf8' },
-      ),
-  };
-}
-
 test('makes an administrator in a new database, and leaves it for either command to claim', async () => {
-  const { create, open } = await start();
-  expect(create('robyn').stderr).toContain('--email: Enter a valid email address.');
-  expect(create('robyn@example.com', 'short').stderr).toContain('Password: Use at least 8');
-  expect(create('Robyn@Example.com')).toMatchObject({ status: 0, stderr: '' });
-  expect(create('robyn@example.com')).toMatchObject({
-    status: 1,
-    stderr: expect.stringContaining('already has an account'),
-  });
+  const settings = { DATA_DIR: temporaryFolder() };
+  function create(email: string, password = `${PASSWORD}\n`) {
+    const command = runCommand(['admin', 'create', '--email', email, '--name', 'Robyn'], settings);
+    command.type(password);
+    return command.exited;
+  }
+  const refused = (words: string) => ({ status: 1, output: expect.stringContaining(words) });
 
-  const { db, close } = await open();
+  expect(await create('robyn')).toEqual(refused('--email: Enter a valid email address.'));
+  expect(await create('robyn@example.com', 'short')).toEqual(refused('Password: Use at least 8'));
+  expect(await create('Robyn@Example.com')).toEqual({
+    status: 0,
+    output: expect.stringMatching(/^robyn@example.com is now an administrator.*\n$/),
+  });
+  expect(await create('robyn@example.com')).toEqual(refused('already has an account'));
+
+  const { db, close } = await openDatabase(settings, createLog('silent'));
   onTestFinished(close);
   const users = await db.selectFrom('users').selectAll().execute();
   expect(users).toMatchObject([{ email: 'robyn@example.com', role: 'admin' }]);
   expect(await passwordMatches(users[0]?.passwordHash, PASSWORD)).toBe(true);
   expect(await db.selectFrom('site').select('mode').execute()).toEqual([]);
-}, 180_000);
-
-test.skipIf(postgresUrl)('says what to do when a demo has the embedded database', async () => {
-  const { create, open } = await start();
-  onTestFinished((await open()).close);
-  expect(create('robyn@example.com').stderr).toContain('Stop the demo with Ctrl+C');
+  expect(await create('ana@example.com')).toEqual(refused('Stop the demo with Ctrl+C'));
 });

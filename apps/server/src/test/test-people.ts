@@ -1,7 +1,7 @@
 import type { Body } from '@cafe/contract/client';
 import type { Role } from '@cafe/domain/account';
+import { hash } from '@node-rs/argon2';
 import { insertAccount } from '../features/identity/accounts';
-import { hashPassword } from '../features/identity/passwords';
 import { describeSession, startSession } from '../features/identity/sessions';
 import { randomIds } from '../platform/ids';
 import { transact } from '../platform/transaction';
@@ -9,7 +9,8 @@ import type { TestCafe } from './test-cafe';
 import type { TestSite } from './test-site';
 
 export const PASSWORD = 'three quiet herons';
-const passwordHash = hashPassword(PASSWORD);
+/** A hash carries its own cost, and this one is quick to check. */
+export const QUICK_HASH = await hash(PASSWORD, { memoryCost: 8, timeCost: 1 });
 
 export const CARDS = {
   good: '4242 4242 4242 4242',
@@ -78,7 +79,7 @@ export async function addAccount(site: TestSite, role: Role, staffCafeId?: strin
     displayName: 'Lee',
     role,
     staffCafeId,
-    passwordHash: await passwordHash,
+    passwordHash: QUICK_HASH,
   };
   const account = await transact(site.services, async (tx) =>
     startSession(tx, await insertAccount(tx, details)),

@@ -3,9 +3,7 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { onTestFinished, vi } from 'vitest';
-
-const MAIN = path.join(import.meta.dirname, '../cli/main.ts');
+import { inject, onTestFinished, vi } from 'vitest';
 
 export const PATIENTLY = { timeout: 120_000, interval: 50 };
 
@@ -22,8 +20,8 @@ export function runCommand(
   ...preloads: string[]
 ) {
   const env = { PATH: process.env.PATH, ...settings };
-  const imports = ['tsx', ...preloads].map((module) => `--import=${module}`);
-  return follow(spawn(process.execPath, [...imports, MAIN, ...args], { env }));
+  const imports = preloads.map((module) => `--import=${module}`);
+  return follow(spawn(process.execPath, [...imports, inject('command'), ...args], { env }));
 }
 
 /** Collects what a process prints, and ends it when the test does. */
@@ -49,6 +47,8 @@ export function follow(child: ChildProcess) {
     exited,
     stop,
     output: () => output,
+    /** Types `text` and ends the input. */
+    type: (text: string) => void child.stdin?.on('error', () => {}).end(text),
     /** Waits until the output matches, and gives the match's first group. */
     async prints(pattern: RegExp) {
       await vi.waitUntil(() => !running || pattern.test(output), PATIENTLY);

@@ -6,6 +6,7 @@ import { createDemo } from '../demo/create-demo';
 import type { Mail } from '../gateways/mail/mailer';
 import type { PushMessage } from '../gateways/push/push-sender';
 import { JOBS } from '../jobs';
+import type { Database } from '../platform/database/database';
 import { randomIds } from '../platform/ids';
 import { createLog } from '../platform/log';
 import { auditBooks } from './audit-books';
@@ -20,16 +21,17 @@ export function perth(time: string): Date {
 export type TestSite = Awaited<ReturnType<typeof startSite>>;
 
 /**
- * The real server on an empty database, with a clock that stands still. When the test ends, the
+ * The real server on an empty database, unless one is given, with a clock that stands still. When the test ends, the
  * gateways heal, the sweeps run, and the books must balance with nothing logged as an error.
  */
-export async function startSite(startsAt: Date = perth('10:00')) {
+export async function startSite(startsAt: Date = perth('10:00'), given?: Database) {
   let now = startsAt;
   const logged: string[] = [];
   const log = createLog('info', { write: (line) => void logged.push(line) });
-  const database = await emptyDatabase();
+  const database = given ?? (await emptyDatabase());
   const { services, http, practice } = await createDemo({
-    database,
+    // With no other server to tell, each change would only wait for its batch to be sent.
+    database: { ...database, bus: null },
     log,
     clock: { now: () => now },
     ids: randomIds,

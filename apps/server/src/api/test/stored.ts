@@ -29,10 +29,16 @@ export async function tablesHolding(db: Db, pattern: RegExp) {
 /** Gives a function that names the tables changed since it last ran. Counts of attempts are meant to change. */
 export async function watchTables(db: Db) {
   const read = await readEveryTable(db, 'sum(hashtext(row))', ['attempt_counts']);
+  const snapshot = async () =>
+    (await sql<{ id: string }>`select pg_current_snapshot()::text as id`.execute(db)).rows[0].id;
+  let readAt = await snapshot();
   let before = await read();
   return async () => {
+    // The same snapshot means that nothing has committed since, which is far quicker to learn.
+    const latest = await snapshot();
+    if (latest === readAt) return [];
     const [earlier, now] = [before, await read()];
-    before = now;
+    [readAt, before] = [latest, now];
     return Object.keys(now).filter((name) => now[name] !== earlier[name]);
   };
 }

@@ -16,7 +16,7 @@ import { addStaff, BY_PAYPAL } from '../../test/test-people';
 import { runCommand } from '../../test/test-process';
 import { REQUIRED_SETTINGS } from './required-settings';
 
-const KEEP_ON_LOOPBACK = new URL('keep-on-loopback.ts', import.meta.url).href;
+const KEEP_ON_LOOPBACK = new URL('keep-on-loopback.mjs', import.meta.url).href;
 
 /** Takes connections and never answers, which is the worst way for a service to be down. */
 async function startSilentService() {
@@ -101,7 +101,7 @@ export async function prepareLiveSite(clusterUrl: string = postgresUrl) {
 
 /** Opens a live stream, and gives a count of the changes that it has reported. */
 export async function watch({ baseUrl }: LiveServer, topic: string) {
-  const { body, status } = await fetch(`${baseUrl}/api/live?topics=${topic}`);
+  const { body } = await fetch(`${baseUrl}/api/live?topics=${topic}`);
   const abort = new AbortController();
   let text = '';
   const collect = new WritableStream({
@@ -114,7 +114,6 @@ export async function watch({ baseUrl }: LiveServer, topic: string) {
     .pipeTo(collect, { signal: abort.signal })
     .catch(() => {});
   return {
-    status,
     changes: () => text.split('event: changed').length - 1,
     close: () => abort.abort(),
   };
