@@ -50,3 +50,7 @@ export function refusedField(code: RefusalCode, field: string, message?: string)
   const words = message ?? REFUSALS[code][1];
   return new Refused(code, { message: words, problems: [{ field, code, message: words }] });
 }
+
+export function noSuchCafe(): Refused {
+  return new Refused('not_found', { message: 'We could not find that cafe.' });
+}

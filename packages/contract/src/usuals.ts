@@ -4,22 +4,22 @@ import type { EndpointTable } from './endpoint';
 import { id, text } from './fields';
 import { orderLine } from './orders';
 
+export const usualLine = orderLine.pick({
+  itemId: true,
+  name: true,
+  optionIds: true,
+  optionNames: true,
+  quantity: true,
+  note: true,
+  allergyAlert: true,
+  allergyAlertErased: true,
+});
+
 const usual = z.object({
   id: z.string(),
   name: z.string(),
   cafe: z.object({ id: z.string(), name: z.string() }),
-  lines: z.array(
-    orderLine.pick({
-      itemId: true,
-      name: true,
-      optionIds: true,
-      optionNames: true,
-      quantity: true,
-      note: true,
-      allergyAlert: true,
-      allergyAlertErased: true,
-    }),
-  ),
+  lines: z.array(usualLine),
 });
 export type Usual = z.infer<typeof usual>;
 

@@ -3,7 +3,7 @@ import { HOUR, MINUTE } from './duration';
 /** A received order for later counts as work only this close to its pickup. */
 export const LATER_ORDER_HORIZON = 30 * MINUTE;
 
-/** This long after its pickup time an order stops counting, and a ready one is a no-show. */
+/** This long after its pickup time an order stops counting. A ready one is kept for as long. */
 export const ABANDONED_AFTER = 2 * HOUR;
 
 /** The customer is asked again when the wait is longer than they were shown by more than this. */

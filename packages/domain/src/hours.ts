@@ -51,13 +51,14 @@ export function describePeriod(period: Period): string {
   return minuteSpan(period).map(describeMinute).join(' to ');
 }
 
+export function isAllDay(period: Period): boolean {
+  const [start, end] = minuteSpan(period);
+  return start === 0 && end === MINUTES_A_DAY;
+}
+
 export function describeToday(periods: readonly Period[]): string {
   if (periods.length === 0) return 'Closed today';
-  if (
-    periods.some(({ open, close }) => open === '00:00' && toMinutes(close) % MINUTES_A_DAY === 0)
-  ) {
-    return 'Open 24 hours';
-  }
+  if (periods.some(isAllDay)) return 'Open 24 hours';
   return `Today ${periods.map(describePeriod).join(', ')}`;
 }
 

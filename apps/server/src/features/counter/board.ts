@@ -1,5 +1,5 @@
 import type { Reply } from '@cafe/contract/client';
-import { Refused } from '@cafe/contract/refusals';
+import { noSuchCafe } from '@cafe/contract/refusals';
 import { later } from '@cafe/domain/duration';
 import { ABANDONED_AFTER } from '@cafe/domain/estimate';
 import { formatOrderNumber } from '@cafe/domain/order-status';
@@ -28,8 +28,7 @@ export async function viewBoard(
       array(select number from orders where cafe_id = cafes.id and status = 'ready'
         order by ready_at desc, number desc) as ready
     from cafes ${cafeId ? sql`where id = ${cafeId}` : sql``} order by sort_order, name`.execute(db);
-  if (cafeId && rows.length === 0)
-    throw new Refused('not_found', { message: 'We could not find that cafe.' });
+  if (cafeId && rows.length === 0) throw noSuchCafe();
   return {
     cafes: rows.map(({ id, name, preparing, ready }) => ({
       id,

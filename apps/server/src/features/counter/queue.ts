@@ -1,5 +1,5 @@
 import { counterEndpoints, type Queue, type SoldOut } from '@cafe/contract/counter';
-import { Refused } from '@cafe/contract/refusals';
+import { noSuchCafe } from '@cafe/contract/refusals';
 import { later, MINUTE } from '@cafe/domain/duration';
 import type { Moment } from '@cafe/domain/moment';
 import { toMoment } from '@cafe/domain/site-time';
@@ -28,8 +28,7 @@ interface QueueRow
 /** Every screen in a cafe reloads at each change, at the same moment, so they share one reading. */
 export async function viewQueue(services: Services, cafeId: string): Promise<RawReply> {
   const json = await queueAsJson(services, cafeId);
-  if (json === undefined)
-    throw new Refused('not_found', { message: 'We could not find that cafe.' });
+  if (json === undefined) throw noSuchCafe();
   return new RawReply(json, { 'content-type': 'application/json; charset=utf-8' });
 }
 

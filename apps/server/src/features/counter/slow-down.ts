@@ -1,4 +1,4 @@
-import { Refused } from '@cafe/contract/refusals';
+import { noSuchCafe } from '@cafe/contract/refusals';
 import { later, MINUTE } from '@cafe/domain/duration';
 import type { RowChange } from '../../platform/database/schema';
 import { topics } from '../../platform/topics';
@@ -27,6 +27,6 @@ async function setPace(tx: Tx, cafeId: string, change: RowChange<'cafes'>): Prom
     .set(change)
     .where('id', '=', cafeId)
     .returning('id')
-    .executeTakeFirstOrThrow(() => new Refused('not_found'));
+    .executeTakeFirstOrThrow(noSuchCafe);
   tx.announce(topics.cafes, topics.queue(cafeId));
 }

@@ -1,6 +1,7 @@
 import type { OrderRecord } from '@cafe/contract/admin/orders';
 import { REFUND_REASON_LABELS } from '@cafe/domain/books';
 import { formatMoney, sum } from '@cafe/domain/money';
+import { netCents } from '@cafe/domain/ticket-lines';
 import { htmlEscape } from 'escape-goat';
 import type { SiteSettings } from '../../platform/services';
 import { INVOICE_POLICY, INVOICE_STYLE } from './invoice-style';
@@ -45,11 +46,7 @@ function particulars(order: OrderRecord): string {
 }
 
 function items({ lines, subtotalCents, discountCents, totalCents, gstCents }: OrderRecord): string {
-  const gstFreeCents = sum(
-    lines
-      .filter(({ gstFree }) => gstFree)
-      .map((line) => line.unitPriceCents * line.quantity - line.discountCents),
-  );
+  const gstFreeCents = sum(lines.filter(({ gstFree }) => gstFree).map(netCents));
   const totals = [
     discountCents > 0 && totalRow('Subtotal', subtotalCents),
     discountCents > 0 && totalRow('Reward discount', -discountCents),

@@ -1,6 +1,6 @@
 import { Refused, refusedField } from '@cafe/contract/refusals';
-import type { Usual, usualEndpoints } from '@cafe/contract/usuals';
-import { MAX_USUALS, type UsualLine } from '@cafe/domain/usuals';
+import { type Usual, type usualEndpoints, usualLine } from '@cafe/contract/usuals';
+import { MAX_USUALS } from '@cafe/domain/usuals';
 import { sql } from 'kysely';
 import { json } from '../../platform/database/columns';
 import type { Db } from '../../platform/database/schema';
@@ -23,27 +23,7 @@ export const usualRoutes: Handlers<typeof usualEndpoints> = {
     // It would keep colleagues' notes and allergy alerts for good.
     if (order.wardRunId !== null)
       throw new Refused('forbidden', { message: 'A ward run can be repeated, but not saved.' });
-    const lines = order.lines.map(
-      ({
-        itemId,
-        name,
-        optionIds,
-        optionNames,
-        quantity,
-        note,
-        allergyAlert,
-        allergyAlertErased,
-      }): UsualLine => ({
-        itemId,
-        name,
-        optionIds,
-        optionNames,
-        quantity,
-        note,
-        allergyAlert,
-        allergyAlertErased,
-      }),
-    );
+    const lines = order.lines.map((line) => usualLine.parse(line));
     return changeUsuals(services, userId, async (tx, usuals) => {
       requireFreeName(usuals, name);
       if (usuals.length >= MAX_USUALS) throw new Refused('too_many_usuals');

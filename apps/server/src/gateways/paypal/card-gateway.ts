@@ -18,12 +18,9 @@ const NOTICE =
  * The order is made without the card, which goes only in the capture. So when a reply is lost we
  * already hold an id to look up, and have no need to keep the card.
  */
-export function createPayPalCardGateway(
-  client: PayPalClient,
-  minimumChargeCents = 1,
-): PaymentGateway {
+export function createPayPalCardGateway(client: PayPalClient): PaymentGateway {
   return {
-    minimumChargeCents,
+    minimumChargeCents: 1,
     notice: NOTICE,
     testCards: [],
     async prepare(request: PrepareRequest): Promise<Prepared | Unavailable> {

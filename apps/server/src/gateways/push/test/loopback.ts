@@ -1,6 +1,7 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { pino } from 'pino';
 import { onTestFinished } from 'vitest';
+import { generateVAPIDKeys } from 'web-push';
 import { createRemotePushSender, type RemotePushOptions } from '../remote-push-sender';
 
 export const MESSAGE = {
@@ -9,6 +10,8 @@ export const MESSAGE = {
   title: 'Order 0042 is ready',
   body: 'Collect it from Café Atrium',
 };
+
+export const vapid = { subject: 'mailto:it@hospital.example', ...generateVAPIDKeys() };
 
 export type Trouble = number | 'drop' | 'hang' | 'redirect';
 
@@ -41,6 +44,7 @@ export async function startSender(
   };
   const logged: string[] = [];
   const sender = createRemotePushSender({
+    vapid,
     ...options,
     clock,
     log: pino({}, { write: (line) => logged.push(line) }),

@@ -1,4 +1,5 @@
 import type { Declaration } from '@cafe/domain/allergens';
+import type { HealthRating } from '@cafe/domain/healthy-options';
 import type { DatedHours, Period, WeeklyPeriod } from '@cafe/domain/hours';
 import type { DietaryTag } from '@cafe/domain/menu';
 import type { RewardRules } from '@cafe/domain/rewards';
@@ -75,7 +76,7 @@ export interface CatalogueTables {
     rewardEligible: Generated<boolean>;
     dietaryTags: Generated<DietaryTag[]>;
     kilojoules: number | null;
-    healthRating: 'green' | 'amber' | 'red' | null;
+    healthRating: HealthRating | null;
   };
 }
 

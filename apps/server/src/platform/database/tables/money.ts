@@ -1,4 +1,5 @@
 import type { LedgerEntry } from '@cafe/contract/wallet';
+import type { PaymentMethod, RefundReason, RefundStatus } from '@cafe/domain/books';
 import type { CancelReason } from '@cafe/domain/order-status';
 import type { RewardTerms } from '@cafe/domain/rewards';
 import type { Generated, GeneratedAlways } from 'kysely';
@@ -8,7 +9,7 @@ export interface MoneyTables {
   payments: {
     id: string;
     purpose: 'order' | 'topup' | 'auto_topup';
-    method: 'card' | 'paypal' | 'credit';
+    method: PaymentMethod;
     status: 'pending' | 'succeeded' | 'failed';
     orderId: string | null;
     userId: string | null;
@@ -41,10 +42,10 @@ export interface MoneyTables {
     orderId: string | null;
     amountCents: number;
     gstCents: number;
-    reason: 'cancelled' | 'line' | 'goodwill' | 'late_payment' | 'balance';
+    reason: RefundReason;
     note: string;
     /** `needs_payout`: the gateway refused, so an administrator pays it and marks it `paid_out`. */
-    status: 'pending' | 'succeeded' | 'needs_payout' | 'paid_out';
+    status: RefundStatus;
     providerRef: string | null;
     failure: string | null;
     attempts: Generated<number>;
