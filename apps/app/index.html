@@ -21,6 +21,10 @@
       #root { display: flex; }
       :focus-visible:not(input, textarea) { outline: 2px solid var(--text); outline-offset: 2px; box-shadow: 0 0 0 2px var(--page); }
       [tabindex="-1"]:focus-visible:not(input, textarea) { outline: none; box-shadow: none; }
+      input, textarea, [tabindex="0"] { scroll-margin-block: 5rem; }
+      /* Without `user-select`, a tap has the browser search the whole page for a place to put the caret. */
+      [data-pressable] { cursor: pointer; touch-action: manipulation; -webkit-user-select: none; user-select: none; }
+      [data-pressable]:active { opacity: 0.7; }
       #announcements { position: absolute; top: 0; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }
 
       .screens { position: relative; z-index: 0; flex: 1; }

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Navigator } from './navigation/navigator';
+import { loadFirstScreens } from './navigation/screen-code';
 import { loadFonts } from './platform/fonts';
 import { queryClient } from './state/query-cache';
 import { keepState, loadState } from './state/start';
@@ -14,7 +15,9 @@ export function App(): ReactElement | null {
   const [loaded, setLoaded] = useState(false);
   useEffect(() => {
     // The app still works in the system's font, or with nothing restored.
-    void Promise.allSettled([loadFonts(), loadState()]).then(() => setLoaded(true));
+    void Promise.allSettled([loadFonts(), loadState(), loadFirstScreens()]).then(() =>
+      setLoaded(true),
+    );
   }, []);
   useEffect(() => (loaded ? keepState() : undefined), [loaded]);
 

@@ -21,9 +21,15 @@ type Destination = {
     : [name: Name, params: ScreenParams<Name>];
 }[ScreenName];
 
+type Place = [name: string, params: object | undefined];
+
 /** Opens a screen from anywhere, going back to it if it is already open underneath. */
 export function go(...destination: Destination): void {
-  navigationRef.dispatch(CommonActions.navigate(...locate(destination), { pop: true }));
+  const [name, params] = destination;
+  // Within a tab its own stack can act, where going by the root would draw every navigator twice.
+  const place: Place =
+    ROUTES[name].tab === currentRoute()?.tab ? [name, params] : locate(destination);
+  navigationRef.dispatch(CommonActions.navigate(...place, { pop: true }));
 }
 
 /** Like `go`, from a screen that covers the tabs and that Back should not return to. */
@@ -54,7 +60,7 @@ export function currentRoute(): (typeof ROUTES)[ScreenName] | undefined {
     : undefined;
 }
 
-function locate([name, params]: Destination): [name: string, params: object | undefined] {
+function locate([name, params]: Destination): Place {
   const { tab } = ROUTES[name];
   if (!tab) return [name, params];
   // `initial: false` keeps the tab's first screen underneath, for Back.

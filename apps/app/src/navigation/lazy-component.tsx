@@ -1,7 +1,7 @@
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 import { storesLoaded } from '../state/device-store';
 
-interface Lazy<Props> {
+export interface Lazy<Props> {
   Component: ComponentType<Props>;
   preload: () => Promise<unknown>;
 }

@@ -5,58 +5,47 @@ import {
   type ParamListBase,
   type RouteProp,
 } from '@react-navigation/native';
-import { type ComponentType, type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
+import { afterPaint } from '../platform/after-paint';
 import { hideSplash } from '../platform/lifecycle';
 import { watchReleases } from '../platform/releases';
 import { CrashBoundary } from '../ui/crash-boundary';
 import { AboveTabBar } from '../ui/screen';
-import { Loading } from '../ui/states';
 import { useBreakpoint, useColors } from '../ui/theme';
 import { DARK } from '../ui/tokens';
-import { currentRoute, go, navigationRef } from './go';
+import { go, navigationRef } from './go';
 import { lazyComponent } from './lazy-component';
 import { createLinking, screensIn } from './linking';
 import { Stack, Tabs } from './navigators';
 import { mayReload } from './reloading';
-import { ROUTES, type Route, type ScreenName, TAB_NAMES, type TabName, tabRoute } from './routes';
-import { SCREENS } from './screens';
-import { BottomBar, TopBar } from './tab-bars';
+import { ROUTES, type ScreenName, TAB_NAMES, type TabName, tabRoute } from './routes';
+import { loadOrderingPath, loadScreens, SCREEN_CODE } from './screen-code';
+import { BottomBar } from './tab-bars';
+import { TopBarFrame } from './top-bar-frame';
 import { WATCHERS } from './watchers';
 
 const NO_HEADER = { headerShown: false };
 const NO_PARAMS = {};
 
-type Loader = () => Promise<ComponentType<{ params: object }>>;
-
-/** Fetched in this order once the first screen shows, so that an order never waits for code. */
-const ORDERING_PATH: ScreenName[] = ['PickupTime', 'Menu', 'Item', 'Checkout', 'OrderStatus'];
-
-const preloads = new Map<ScreenName, () => Promise<unknown>>();
 const releases = watchReleases(mayReload);
 
-async function preloadOrderingPath(): Promise<void> {
-  for (const name of ORDERING_PATH) await preloads.get(name)?.();
+/** Keeps the splash up until the first screen has its code, and resolves once that is painted. */
+async function showFirstScreen(): Promise<void> {
+  await loadScreens([navigationRef.getCurrentRoute()?.name as ScreenName]);
+  const chosen = hideSplash();
+  if (chosen) go(chosen as 'PickupTime' | 'SignIn' | 'Register');
+  await afterPaint();
 }
 
-/** Keeps the splash up until the first screen has its code. A failure shows on the screen itself. */
-async function finishOpening(): Promise<void> {
-  const first = navigationRef.getCurrentRoute()?.name as ScreenName;
-  await preloads
-    .get(first)?.()
-    .catch(() => undefined);
-  requestAnimationFrame(() => {
-    const chosen = hideSplash();
-    if (chosen) go(chosen as 'PickupTime' | 'SignIn' | 'Register');
-  });
-  if (Platform.OS === 'web') await preloadOrderingPath().catch(() => undefined);
+async function fetchAhead(): Promise<void> {
+  if (Platform.OS === 'web') await loadOrderingPath();
   // Last, since it downloads every other screen over the same Wi-Fi.
   releases.install();
 }
 
 function stackScreen(name: ScreenName): ReactElement {
-  const { Component: Content, preload } = lazyComponent(SCREENS[name] as Loader, <Loading />);
-  preloads.set(name, preload);
+  const Content = SCREEN_CODE[name].Component;
   function Routed({ route }: { route: RouteProp<ParamListBase> }): ReactElement {
     return (
       <CrashBoundary>
@@ -77,7 +66,6 @@ function tabScreen(tab: TabName): ReactElement {
 }
 
 const tabScreens = TAB_NAMES.map(tabScreen);
-const coveringScreens = screensIn().map(stackScreen);
 const watchers = Object.entries(WATCHERS).map(([name, load]) => {
   const Watcher = lazyComponent(load).Component;
   return (
@@ -102,11 +90,17 @@ function TabNavigator(): ReactElement {
   );
 }
 
+const rootStack = (
+  <Stack.Navigator screenOptions={NO_HEADER}>
+    {screensIn().map(stackScreen)}
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+  </Stack.Navigator>
+);
+
 export function Navigator(): ReactElement {
   const colors = useColors();
-  const computer = useBreakpoint() === 'computer';
   const [linking] = useState(createLinking);
-  const [route, setRoute] = useState<Route>();
+  const [opened, setOpened] = useState(false);
   // A new theme would redraw every navigator on each move.
   const theme = useMemo(() => {
     const base = colors === DARK ? DarkTheme : DefaultTheme;
@@ -118,21 +112,15 @@ export function Navigator(): ReactElement {
       linking={linking}
       theme={theme}
       documentTitle={{ formatter: (options) => `${options?.title ?? 'Order'} · Hospital Cafes` }}
-      onReady={() => {
-        setRoute(currentRoute());
-        void finishOpening();
+      onReady={async () => {
+        await showFirstScreen();
+        setOpened(true);
+        await fetchAhead();
       }}
-      onStateChange={() => {
-        setRoute(currentRoute());
-        releases.onScreenChange();
-      }}
+      onStateChange={releases.onScreenChange}
     >
-      {computer && route && !route.bare && <TopBar current={route.tab} />}
-      <Stack.Navigator screenOptions={NO_HEADER}>
-        {coveringScreens}
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-      </Stack.Navigator>
-      {route && watchers}
+      <TopBarFrame>{rootStack}</TopBarFrame>
+      {opened && watchers}
     </NavigationContainer>
   );
 }

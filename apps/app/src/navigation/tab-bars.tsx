@@ -3,7 +3,7 @@ import Receipt from 'lucide-react-native/icons/receipt-text';
 import Star from 'lucide-react-native/icons/star';
 import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TextButton } from '../ui/button';
@@ -13,12 +13,17 @@ import { Tappable } from '../ui/tappable';
 import { Text } from '../ui/text';
 import { makeStyles } from '../ui/theme';
 import { RADIUS, SPACE, TARGET, WIDTH } from '../ui/tokens';
+import { useCurrentRoute } from './current-route';
 import { go, openTab } from './go';
-import { TAB_NAMES, type TabName, tabRoute } from './routes';
+import { TAB_NAMES, tabRoute } from './routes';
 
 const ICONS = { Order: Coffee, Orders: Receipt, Wallet, Rewards: Star, Account: User };
 
-export function BottomBar({ current }: { current: string | undefined }): ReactElement {
+export const BottomBar = memo(function BottomBar({
+  current,
+}: {
+  current: string | undefined;
+}): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -47,9 +52,10 @@ export function BottomBar({ current }: { current: string | undefined }): ReactEl
       </Row>
     </View>
   );
-}
+});
 
-export function TopBar({ current }: { current: TabName | undefined }): ReactElement {
+export function TopBar(): ReactElement {
+  const current = useCurrentRoute((route) => route?.tab);
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (

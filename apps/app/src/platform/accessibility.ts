@@ -1,10 +1,4 @@
-import {
-  AccessibilityInfo,
-  type HostInstance,
-  Platform,
-  type Role,
-  type ScrollView,
-} from 'react-native';
+import { AccessibilityInfo, type HostInstance, type ScrollView } from 'react-native';
 
 /** Clears the status bar, which a screen with a picture on top scrolls under. */
 const HEADROOM = 72;
@@ -36,9 +30,4 @@ export function reveal(target: HostInstance | null | undefined, scroll: ScrollVi
 /** Props that tie a field to the hint or error shown beside it. */
 export function describedBy(_id: string, words: string, _invalid: boolean): object {
   return { accessibilityHint: words };
-}
-
-/** Props that make up for what a role lacks on this platform. iOS has no trait for a tab. */
-export function keyboardProps(role: Role): object {
-  return role === 'tab' && Platform.OS === 'ios' ? { 'aria-valuetext': 'tab' } : {};
 }

@@ -1,13 +1,4 @@
-import type { KeyboardEvent } from 'react';
-import type { Role } from 'react-native';
-
 const ANNOUNCEMENT_LIFE_MS = 5000;
-const ARROW_STEPS: Record<string, number> = {
-  ArrowDown: 1,
-  ArrowRight: 1,
-  ArrowUp: -1,
-  ArrowLeft: -1,
-};
 
 /** Browsers without `ariaNotify` get a line in the page's live region. */
 export function announce(message: string): void {
@@ -52,29 +43,4 @@ export function reveal(target: HTMLElement | null | undefined): void {
 
 export function describedBy(id: string, _words: string, invalid: boolean): object {
   return { 'aria-describedby': id, 'aria-invalid': invalid };
-}
-
-/** react-native-web gives Space to buttons alone, and the arrow keys to nothing. */
-export function keyboardProps(role: Role): object {
-  return role === 'button' ? {} : { onKeyDown };
-}
-
-function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
-  const target = event.key === ' ' ? event.currentTarget : neighbour(event);
-  if (!target) return;
-  event.preventDefault();
-  target.focus();
-  target.click();
-}
-
-function neighbour({ key, currentTarget }: KeyboardEvent<HTMLElement>): HTMLElement | undefined {
-  const step = ARROW_STEPS[key];
-  const group = currentTarget.closest('[role=radiogroup], [role=tablist]');
-  if (!step || !group) return undefined;
-  const peers = [
-    ...group.querySelectorAll<HTMLElement>(
-      `[role=${currentTarget.role}]:not([aria-disabled=true])`,
-    ),
-  ];
-  return peers.at((peers.indexOf(currentTarget) + step) % peers.length);
 }

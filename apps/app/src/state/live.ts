@@ -39,6 +39,9 @@ export function useLive(topic: string | null | undefined, onChange: () => unknow
   return useConnected();
 }
 
+/** A query that `useLive` keeps fresh need not be fetched again for each screen that shows it. */
+export const KEPT_LIVE = { refetchOnMount: (): boolean => !useConnected.getState() };
+
 /** Skips any back-off, for when the network or the app has just come back. */
 export function wakeLive(): void {
   connectIn(SETTLE);

@@ -2,7 +2,7 @@ import type { CafeMenu } from '@cafe/contract/menu';
 import { indexMenu, type MenuIndex } from '@cafe/domain/menu';
 import { skipToken, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { api } from './api';
-import { useLive } from './live';
+import { KEPT_LIVE, useLive } from './live';
 import { queryClient, refreshQuery } from './query-cache';
 
 export interface IndexedMenu extends CafeMenu {
@@ -14,6 +14,7 @@ export function useMenu(cafeId: string | null): UseQueryResult<IndexedMenu> {
     queryKey: ['menu', cafeId],
     queryFn: cafeId === null ? skipToken : () => getMenu(cafeId),
     select: withIndex,
+    ...KEPT_LIVE,
   });
   useLive(query.data?.topic, () => refreshQuery(['menu', cafeId]));
   return query;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon } from './icon';
 import { Row } from './layout';
+import { roomForWords } from './room-for-words';
 import { Tappable, type TappableProps } from './tappable';
 import { Ink, Text, type TextProps } from './text';
 import { useColors } from './theme';
@@ -122,7 +123,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   spread: { justifyContent: 'space-between' },
-  grow: { flex: 1 },
+  grow: roomForWords(112),
   shrink: { flexShrink: 1 },
   whole: { flexShrink: 0 },
   plain: {

@@ -10,9 +10,10 @@ import {
   useCallback,
   useRef,
 } from 'react';
-import { KeyboardAvoidingView, type Text as NativeText, ScrollView, View } from 'react-native';
+import { type Text as NativeText, type ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { focusScreen } from '../platform/accessibility';
+import { AboveKeyboard, FormScroll } from '../platform/keyboard';
 import { IconButton } from './button';
 import { Row, Stack } from './layout';
 import { Text, type TextProps } from './text';
@@ -47,9 +48,9 @@ export function Screen(props: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const computer = useBreakpoint() === 'computer';
   const aboveTabBar = use(AboveTabBar);
-  const column = [styles.column, width !== 'full' && { maxWidth: WIDTH[width] }];
+  const column = [styles.centred, width !== 'full' && styles[width]];
   const safeArea = {
-    paddingTop: hero || computer ? 0 : insets.top,
+    paddingTop: hero ? 0 : insets.top,
     paddingBottom: aboveTabBar ? 0 : insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
@@ -58,11 +59,15 @@ export function Screen(props: ScreenProps): ReactElement {
     <>
       {hero && <View style={computer && styles.framedHero}>{hero}</View>}
       {title !== undefined && (
-        <Row gap="xs" style={[styles.header, computer && styles.roomy]}>
+        <Row
+          gap="xs"
+          wrap={actions !== undefined}
+          style={[styles.header, computer && styles.roomy]}
+        >
           {onBack && (
             <IconButton label="Back" icon={ChevronLeft} onPress={onBack} style={styles.back} />
           )}
-          <ScreenTitle style={styles.fill}>{title}</ScreenTitle>
+          <ScreenTitle style={actions ? styles.grow : styles.fill}>{title}</ScreenTitle>
           {actions}
         </Row>
       )}
@@ -70,16 +75,12 @@ export function Screen(props: ScreenProps): ReactElement {
   );
   return (
     <View role="main" style={[styles.screen, safeArea]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard style={styles.fill}>
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.grow]}
-          >
+          <FormScroll ref={scrollRef} contentContainerStyle={[column, styles.grow]}>
             {top}
             <Stack style={[styles.body, title === undefined && styles.untitled]}>{children}</Stack>
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={[column, styles.fill]}>
             {top}
@@ -93,7 +94,7 @@ export function Screen(props: ScreenProps): ReactElement {
             </Stack>
           </View>
         )}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }
@@ -114,7 +115,9 @@ const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  column: { width: '100%', marginHorizontal: 'auto' },
+  centred: { width: '100%', marginHorizontal: 'auto' },
+  column: { maxWidth: WIDTH.column },
+  page: { maxWidth: WIDTH.page },
   framedHero: { margin: SPACE.lg, marginBottom: 0, borderRadius: SPACE.xl, overflow: 'hidden' },
   header: { minHeight: 68, paddingHorizontal: SPACE.lg, paddingTop: SPACE.lg, paddingBottom: 8 },
   roomy: { paddingTop: SPACE.xl },

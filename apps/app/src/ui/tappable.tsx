@@ -1,31 +1,14 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type View,
-  type ViewStyle,
-} from 'react-native';
-import { keyboardProps } from '../platform/accessibility';
+import type { ReactElement } from 'react';
+import { type Role, StyleSheet } from 'react-native';
+import { PressArea, type PressAreaProps } from '../platform/press-area';
 
-export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
-  onPress: () => void;
-  style?: StyleProp<ViewStyle>;
-  children: ReactNode;
-  ref?: Ref<View>;
+export interface TappableProps extends Omit<PressAreaProps, 'role'> {
+  role?: Role;
 }
 
 /** The base of every control: a role, the keys that go with it, and a look when pressed. */
 export function Tappable({ role = 'button', style, ...rest }: TappableProps): ReactElement {
-  return (
-    <Pressable
-      role={role}
-      {...keyboardProps(role)}
-      {...rest}
-      style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
-    />
-  );
+  return <PressArea role={role} {...rest} style={[style, rest.disabled && styles.disabled]} />;
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: 0.5 } });
+const styles = StyleSheet.create({ disabled: { opacity: 0.5 } });

@@ -1,5 +1,11 @@
 import { createContext, type ReactElement, type ReactNode, use } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import {
+  Appearance,
+  type ColorSchemeName,
+  StyleSheet,
+  useColorScheme,
+  useWindowDimensions,
+} from 'react-native';
 import { type Colors, DARK, LIGHT } from './tokens';
 
 const TABLET_FROM = 640;
@@ -12,7 +18,7 @@ const BreakpointContext = createContext<Breakpoint>('phone');
 
 /** Listens to the system once, on behalf of every word and icon on the screen. */
 export function Theme({ children }: { children: ReactNode }): ReactElement {
-  const colors = useColorScheme() === 'dark' ? DARK : LIGHT;
+  const colors = colorsFor(useColorScheme());
   const { width } = useWindowDimensions();
   return (
     <ColorsContext value={colors}>
@@ -25,21 +31,29 @@ export function useColors(): Colors {
   return use(ColorsContext);
 }
 
-/** Returns a hook for the theme's style sheet, which is built once, when it is first needed. */
+/** Returns a hook for the theme's style sheet, which is built once. */
 export function makeStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
   build: (colors: Colors) => Sheet,
 ): () => Sheet {
   const sheets = new Map<Colors, Sheet>();
-  return function useStyles(): Sheet {
-    const colors = useColors();
+  const sheetFor = (colors: Colors): Sheet => {
     const sheet = sheets.get(colors) ?? StyleSheet.create(build(colors));
     sheets.set(colors, sheet);
     return sheet;
+  };
+  // A browser restyles the page for each new sheet, which is better done before a tap than during one.
+  sheetFor(colorsFor(Appearance.getColorScheme()));
+  return function useStyles(): Sheet {
+    return sheetFor(useColors());
   };
 }
 
 export function useBreakpoint(): Breakpoint {
   return use(BreakpointContext);
+}
+
+function colorsFor(scheme: ColorSchemeName | null | undefined): Colors {
+  return scheme === 'dark' ? DARK : LIGHT;
 }
 
 function breakpointAt(width: number): Breakpoint {

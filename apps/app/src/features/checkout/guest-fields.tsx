@@ -16,7 +16,7 @@ export function GuestFields({ form }: { form: UseFormReturn<GuestDetails> }): Re
   const Fields = phone ? Stack : Row;
   return (
     <Stack>
-      <Row spread>
+      <Row spread wrap>
         <Heading>Who is collecting?</Heading>
         <TextButton label="Sign in" role="link" onPress={() => go('SignIn')} style={styles.link} />
       </Row>

@@ -3,7 +3,7 @@ import type { Section } from './sections';
 /** Even, so that cards still pair up across a break. */
 const ITEMS_A_BLOCK = 6;
 const DRAWN_WHOLE_UP_TO = 100;
-const NEARBY_ITEMS = 25;
+const NEARBY_ITEMS = 15;
 
 /** A run of a category's items, drawn together. The first takes the category's id and heading. */
 export interface Block extends Section {

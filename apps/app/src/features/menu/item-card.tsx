@@ -4,7 +4,6 @@ import { formatMoney, sum } from '@cafe/domain/money';
 import { memo, type ReactElement, use } from 'react';
 import { View } from 'react-native';
 import { go } from '../../navigation/go';
-import { skipWhenOffscreen } from '../../platform/long-list';
 import { useCartStore } from '../../state/cart-store';
 import { AllergenNote } from '../../ui/allergens';
 import { Badge } from '../../ui/badge';
@@ -18,9 +17,8 @@ import { AddingToRun } from './run-context';
 
 const PICTURE = 76;
 const PADDING = 10;
-const CARD_HEIGHT = PICTURE + 2 * (PADDING + 1);
 /** A card with its gap, unless long words or a warning make it taller. */
-export const CARD_ROW_HEIGHT = CARD_HEIGHT + SPACE.md;
+export const CARD_ROW_HEIGHT = PICTURE + 2 * (PADDING + 1) + SPACE.md;
 
 interface ItemCardProps {
   cafeId: string;
@@ -72,7 +70,7 @@ export const ItemCard = memo(function ItemCard(props: ItemCardProps): ReactEleme
 });
 
 const useStyles = makeStyles((colors) => ({
-  cell: { width: '100%', padding: SPACE.md / 2, ...skipWhenOffscreen(CARD_HEIGHT) },
+  cell: { width: '100%', padding: SPACE.md / 2 },
   half: { width: '50%' },
   card: {
     flexGrow: 1,

@@ -1,6 +1,7 @@
 import { describePeriod, includesMinute } from '@cafe/domain/hours';
 import { memo, type ReactElement, useRef } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { skipWhenOffscreen } from '../../platform/long-list';
 import { useAvoidedAllergens } from '../../state/preferences';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
@@ -41,7 +42,7 @@ export const MenuBlock = memo(function MenuBlock(props: MenuBlockProps): ReactEl
   const served =
     !servingHours || pickupMinute === null || includesMinute(servingHours, pickupMinute);
   return (
-    <View style={[styles.grid, !drawn && { height }]} onLayout={measure}>
+    <View style={[styles.grid, skipWhenOffscreen(height), !drawn && { height }]} onLayout={measure}>
       {headed && (
         <Row spread wrap gap="xs" style={styles.heading}>
           <Heading>{name}</Heading>

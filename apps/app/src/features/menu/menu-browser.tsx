@@ -2,6 +2,7 @@ import type { DietaryTag, Menu } from '@cafe/domain/menu';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {
+  memo,
   type ReactElement,
   type ReactNode,
   useDeferredValue,
@@ -35,7 +36,8 @@ interface MenuBrowserProps {
   banners: ReactNode;
 }
 
-export function MenuBrowser({ menu, visit, banners }: MenuBrowserProps): ReactElement {
+export const MenuBrowser = memo(function MenuBrowser(props: MenuBrowserProps): ReactElement {
+  const { menu, visit, banners } = props;
   const online = useOnline();
   const [search, setSearch] = useState('');
   const [diets, setDiets] = useState<DietaryTag[]>([]);
@@ -115,7 +117,7 @@ export function MenuBrowser({ menu, visit, banners }: MenuBrowserProps): ReactEl
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

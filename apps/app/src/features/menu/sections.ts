@@ -14,14 +14,14 @@ export function menuSections(menu: Menu, search: string, diets: readonly Dietary
     const text = plain([item.name, item.description, category.name, ...item.dietaryTags].join(' '));
     return words.every((word) => text.includes(word));
   };
-  return menu.categories
-    .map((category) => ({
-      category,
-      items: menu.items.filter(
-        (item) => item.categoryId === category.id && matches(item, category),
-      ),
-    }))
-    .filter(({ items }) => items.length > 0);
+  const sections = new Map<string, Section>(
+    menu.categories.map((category) => [category.id, { category, items: [] }]),
+  );
+  for (const item of menu.items) {
+    const section = sections.get(item.categoryId);
+    if (section && matches(item, section.category)) section.items.push(item);
+  }
+  return [...sections.values()].filter(({ items }) => items.length > 0);
 }
 
 /** So that "Caffè" finds "caffe", and a phone's curly apostrophe finds a straight one. */

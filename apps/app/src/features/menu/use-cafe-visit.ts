@@ -1,4 +1,5 @@
 import type { Cafe } from '@cafe/contract/cafes';
+import { useMemo } from 'react';
 import { useCafes } from '../../state/cafes';
 import { ASAP, useCartStore } from '../../state/cart-store';
 import { type PickupView, viewPickup } from '../../state/pickup';
@@ -12,6 +13,8 @@ export interface CafeVisit {
 export function useCafeVisit(cafeId: string): CafeVisit {
   const listing = useCafes().data;
   const choice = useCartStore((cart) => (cart.cafeId === cafeId ? cart.pickup : ASAP));
-  const cafe = listing?.cafes.find(({ id }) => id === cafeId);
-  return { cafe, pickup: listing && cafe && viewPickup(choice, cafe, listing.asOf) };
+  return useMemo(() => {
+    const cafe = listing?.cafes.find(({ id }) => id === cafeId);
+    return { cafe, pickup: listing && cafe && viewPickup(choice, cafe, listing.asOf) };
+  }, [listing, cafeId, choice]);
 }

@@ -74,7 +74,7 @@ function CafeTimes({ cafe: { asap, slots }, now, choice, onChoose }: CafeTimesPr
       )}
       {dates.map((date, at) => (
         <Stack key={date} gap="none">
-          <Row spread style={styles.day}>
+          <Row spread wrap gap="none" style={styles.day}>
             <Text variant="label" color="muted">
               {date === now.date ? 'Later today' : `Tomorrow, ${date}`}
             </Text>

@@ -43,7 +43,7 @@ export function WelcomeScreen(): ReactElement | null {
           </Text>
         </Stack>
         <Button label="Continue as guest" onPress={() => go('PickupTime')} />
-        <Row>
+        <Row wrap>
           <Button label="Sign in" variant="secondary" grow onPress={() => go('SignIn')} />
           <Button label="Register" variant="secondary" grow onPress={() => go('Register')} />
         </Row>
