@@ -95,9 +95,9 @@ test('a 500-item menu draws only the categories near the chosen one', async () =
   await renderApp('/cafes/atrium', {
     api: { 'GET /api/cafes/:cafeId/menu': { ...MENU, categories, items } },
   });
-  expect(await screen.findByText('Dish 49')).toBeOnTheScreen();
+  expect(await screen.findByText('Dish 24')).toBeOnTheScreen();
   expect(screen.queryByText('Dish 499')).toBeNull();
   await press('tab', 'Shelf 19');
   expect(await screen.findByText('Dish 499')).toBeOnTheScreen();
-  expect(screen.queryByText('Dish 49')).toBeNull();
+  expect(screen.queryByText('Dish 24')).toBeNull();
 });
