@@ -36,6 +36,20 @@ export interface AllergenWarning {
   undeclared: boolean;
 }
 
+/** What someone means by "a nut allergy": peanut and every tree nut. */
+export const NUTS: readonly Allergen[] = [
+  'peanut',
+  'almond',
+  'Brazil nut',
+  'cashew',
+  'hazelnut',
+  'macadamia',
+  'pecan',
+  'pine nut',
+  'pistachio',
+  'walnut',
+];
+
 const GLUTEN_CEREALS: readonly Allergen[] = ['wheat', 'barley', 'oats', 'rye'];
 
 export function allergenLabel(allergen: Allergen): string {

@@ -1,4 +1,3 @@
-import { ALLERGENS, allergenLabel } from '@cafe/domain/allergens';
 import type { ReactElement } from 'react';
 import { goBack } from '../../navigation/go';
 import { setAvoidedAllergens, useAvoidedAllergens } from '../../state/preferences';
@@ -6,7 +5,7 @@ import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { TickChips } from './tick-chips';
+import { AllergenChips } from './allergen-chips';
 
 export function AllergensScreen(): ReactElement {
   const avoided = useAvoidedAllergens();
@@ -20,13 +19,7 @@ export function AllergensScreen(): ReactElement {
         We warn you when an item contains one of these, may contain it, or has not declared its
         allergens. The list stays on this device.
       </Text>
-      <TickChips
-        label="Allergens"
-        all={ALLERGENS}
-        describe={allergenLabel}
-        ticked={avoided}
-        onChange={setAvoidedAllergens}
-      />
+      <AllergenChips ticked={avoided} onChange={setAvoidedAllergens} />
       <Notice
         tone="warning"
         title="No warning does not mean safe"

@@ -1,5 +1,4 @@
 import {
-  ALLERGENS,
   type Allergen,
   type AllergenWarning,
   allergenLabel,
@@ -15,7 +14,7 @@ import { Dialog } from '../../ui/dialog';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
-import { TickChips } from './tick-chips';
+import { AllergenChips } from './allergen-chips';
 
 export function AllergenNotice({ warning }: { warning: AllergenWarning }): ReactElement | null {
   const concern = warningFor(useAvoidedAllergens(), warning);
@@ -38,6 +37,8 @@ export function AllergyAlert({ alert, onChange }: AllergyAlertProps): ReactEleme
   const avoided = useAvoidedAllergens();
   const [draft, setDraft] = useState<Allergen[] | null>(null);
   const set = alert.length > 0;
+  const whyAdd =
+    avoided.length > 0 ? 'Without one, the cafe is not told what you avoid' : 'Optional';
   const save = (ticked: Allergen[]): void => {
     onChange(ticked);
     setDraft(null);
@@ -50,7 +51,7 @@ export function AllergyAlert({ alert, onChange }: AllergyAlertProps): ReactEleme
           title={
             set ? `Allergy alert: ${alert.map(allergenLabel).join(', ')}` : 'Add an allergy alert'
           }
-          detail={set ? 'The cafe sees this on your order' : 'Optional'}
+          detail={set ? 'The cafe sees this on your order' : whyAdd}
           onPress={() => setDraft(set ? alert : avoided)}
         />
       </RowsCard>
@@ -64,13 +65,7 @@ export function AllergyAlert({ alert, onChange }: AllergyAlertProps): ReactEleme
             Staff see this before they start. They cannot promise that any item is free of an
             allergen.
           </Text>
-          <TickChips
-            label="Allergens"
-            all={ALLERGENS}
-            describe={allergenLabel}
-            ticked={draft}
-            onChange={setDraft}
-          />
+          <AllergenChips ticked={draft} onChange={setDraft} />
         </Dialog>
       )}
     </>

@@ -1,3 +1,4 @@
+import { NUTS } from '@cafe/domain/allergens';
 import { screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { renderApp } from '../../../test/render-app';
@@ -57,6 +58,20 @@ test('an allergy alert starts from what the person avoids, and is sent only if s
   await press('button', 'Save alert');
   await press('button', /Add to cart/);
   expect(lines()).toMatchObject([{ allergyAlert: ['peanut', 'almond'] }]);
+});
+
+test('All nuts ticks each nut, and leaves other allergens as they were', async () => {
+  setAvoidedAllergens(['sesame']);
+  await renderApp(PATH);
+  await press('radio', /Almond/);
+  await press('button', /Add an allergy alert/);
+  await press('checkbox', 'All nuts');
+  await press('checkbox', 'Almond');
+  expect(screen.getByRole('checkbox', { name: 'All nuts' })).not.toBeChecked();
+  await press('checkbox', 'All nuts');
+  await press('button', 'Save alert');
+  await press('button', /Add to cart/);
+  expect(lines()).toMatchObject([{ allergyAlert: ['sesame', ...NUTS] }]);
 });
 
 test('editing replaces the line, and drops a choice that has left the menu', async () => {
