@@ -1,16 +1,17 @@
 import type { Reward } from '@cafe/contract/rewards';
 import { describeReward } from '@cafe/domain/rewards';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
-import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Picture } from '../../platform/picture';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { makeStyles } from '../../ui/theme';
-import { RADIUS, SPACE } from '../../ui/tokens';
+import { RADIUS } from '../../ui/tokens';
+import { FREE_ITEM_PICTURE } from './free-item-picture';
 
 export function RewardCard({ reward }: { reward: Reward }): ReactElement {
   const styles = useStyles();
@@ -19,7 +20,11 @@ export function RewardCard({ reward }: { reward: Reward }): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.picture}>
-        <Icon icon={kind === 'free_item' ? Gift : BadgePercent} color="hero" size={40} />
+        {kind === 'free_item' ? (
+          <Picture source={FREE_ITEM_PICTURE} />
+        ) : (
+          <Icon icon={BadgePercent} color="hero" size={40} />
+        )}
       </View>
       <Stack gap="xs" grow>
         <Stack gap="none">
@@ -38,5 +43,12 @@ export function RewardCard({ reward }: { reward: Reward }): ReactElement {
 
 const useStyles = makeStyles((colors) => ({
   card: { flexDirection: 'row', alignItems: 'center' },
-  picture: { padding: SPACE.lg + 2, borderRadius: RADIUS.picture, backgroundColor: colors.picture },
+  picture: {
+    width: 76,
+    height: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.picture,
+    backgroundColor: colors.picture,
+  },
 }));

@@ -1,0 +1,1 @@
+export const FREE_ITEM_PICTURE: string = require('../../../public/free-item.svg');

@@ -1,0 +1,1 @@
+export const FREE_ITEM_PICTURE = '/free-item.svg';
