@@ -8,7 +8,7 @@ import { useAvoidedAllergens } from '../state/preferences';
 import { AllergenNote } from './allergens';
 import { AllergyAlertNote } from './allergy-alert-note';
 import { LineActions } from './line-actions';
-import { LineRow } from './list-row';
+import { LineRow } from './line-row';
 import { FieldError } from './text-field';
 import { showToast } from './toast';
 

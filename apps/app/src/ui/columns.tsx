@@ -1,29 +1,33 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Row, Stack } from './layout';
-import { Heading } from './text';
+import { StyleSheet } from 'react-native';
+import { Stack } from './layout';
 import { useBreakpoint } from './theme';
+import type { SPACE } from './tokens';
 
-/** Side by side on a computer, and one above the other on anything narrower. */
-export function Columns({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
-  const computer = useBreakpoint() === 'computer';
-  const Both = computer ? Row : Stack;
-  return (
-    <Both gap="xl" align={computer ? 'flex-start' : 'stretch'}>
-      <Stack gap="xl" grow={computer}>
-        {first}
-      </Stack>
-      <Stack gap="xl" grow={computer}>
-        {second}
-      </Stack>
-    </Both>
-  );
+interface ColumnsProps {
+  first: ReactNode;
+  second: ReactNode;
+  gap?: keyof typeof SPACE;
+  /** One above the other even on a computer. */
+  stacked?: boolean;
 }
 
-export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+/**
+ * Side by side on a computer, and one above the other on anything narrower. Only styles change, so
+ * turning a tablet keeps an open dialog and whatever has been typed.
+ */
+export function Columns({ first, second, gap = 'md', stacked }: ColumnsProps): ReactElement {
+  const beside = useBreakpoint() === 'computer' && !stacked;
   return (
-    <Stack gap="sm">
-      <Heading>{title}</Heading>
-      {children}
+    <Stack gap={beside ? 'xl' : gap} style={beside && styles.beside}>
+      <Stack gap={gap} grow={beside}>
+        {first}
+      </Stack>
+      <Stack gap={gap} grow={beside}>
+        {second}
+      </Stack>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ beside: { flexDirection: 'row', alignItems: 'flex-start' } });

@@ -2,8 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Form } from '../platform/form';
 import { Button } from './button';
 import { Dialog } from './dialog';
-import { Notice } from './notice';
-import { describeError } from './states';
+import { ErrorNotice } from './states';
 import type { Submission } from './use-submit';
 
 interface FormDialogProps {
@@ -23,7 +22,7 @@ export function FormDialog(props: FormDialogProps): ReactElement {
   const { submit, busy, failure } = submission;
   const footer = (
     <>
-      {failure && <Notice tone="danger" message={describeError(failure)} />}
+      <ErrorNotice error={failure} />
       <Button
         label={action}
         trailing={trailing}

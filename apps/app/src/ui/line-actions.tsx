@@ -16,7 +16,7 @@ interface LineActionsProps {
 /** Edit and Remove, at the foot of a `LineRow`. */
 export function LineActions({ name, urgent, onEdit, onRemove }: LineActionsProps): ReactElement {
   return (
-    <Row gap="xs" style={styles.actions}>
+    <Row wrap style={styles.actions}>
       {onEdit && (
         <TextButton
           label="Edit"
@@ -38,6 +38,6 @@ export function LineActions({ name, urgent, onEdit, onRemove }: LineActionsProps
 }
 
 const styles = StyleSheet.create({
-  actions: { marginTop: -SPACE.sm, marginBottom: -SPACE.md },
-  action: { justifyContent: 'flex-start' },
+  actions: { marginTop: -SPACE.sm, marginBottom: -SPACE.md, rowGap: 0 },
+  action: { justifyContent: 'flex-start', marginRight: -SPACE.xs },
 });

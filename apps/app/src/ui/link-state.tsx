@@ -12,13 +12,13 @@ interface LinkStateProps {
 }
 
 /** The screen behind a shared link while it loads, and when the link leads nowhere. */
-export function LinkState({ title, query: { error, refetch } }: LinkStateProps): ReactElement {
+export function LinkState({ title, query }: LinkStateProps): ReactElement {
   return (
     <Screen title={title}>
-      {error instanceof Refused ? (
+      {query.error instanceof Refused ? (
         <EmptyState
           icon={Unlink}
-          title={error.message}
+          title={query.error.message}
           message="Ask whoever sent it for a new link."
         >
           <Button
@@ -28,7 +28,7 @@ export function LinkState({ title, query: { error, refetch } }: LinkStateProps):
           />
         </EmptyState>
       ) : (
-        <QueryState query={{ data: undefined, error, refetch }}>{() => null}</QueryState>
+        <QueryState query={query} />
       )}
     </Screen>
   );

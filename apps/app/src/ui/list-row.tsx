@@ -3,7 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
-import { Stack } from './layout';
+import { Row, Stack } from './layout';
+import { roomForWords } from './room-for-words';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { SPACE, TARGET } from './tokens';
@@ -18,18 +19,27 @@ interface ListRowProps {
 }
 
 export function ListRow({ title, detail, icon, trailing, onPress }: ListRowProps): ReactElement {
+  const words = (
+    <Stack gap="none" style={styles.words}>
+      <Text variant="strong">{title}</Text>
+      {detail ? (
+        <Text variant="small" color="muted">
+          {detail}
+        </Text>
+      ) : null}
+    </Stack>
+  );
   const content = (
     <>
       {icon && <Icon icon={icon} />}
-      <Stack gap="none" grow>
-        <Text variant="strong">{title}</Text>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </Stack>
-      {trailing}
+      {trailing ? (
+        <Row wrap grow style={styles.pair}>
+          {words}
+          {trailing}
+        </Row>
+      ) : (
+        words
+      )}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -41,53 +51,6 @@ export function ListRow({ title, detail, icon, trailing, onPress }: ListRowProps
   );
 }
 
-interface LineRowProps {
-  quantity: number;
-  name: string;
-  /** The names of the chosen options. */
-  options: readonly string[];
-  note?: string;
-  /** Whose it is, in a ward run. */
-  cupName?: string | null;
-  price?: string;
-  /** Goes under the words: warnings, problems or actions. */
-  children?: ReactNode;
-}
-
-/** One line of a cart or an order. */
-export function LineRow(props: LineRowProps): ReactElement {
-  const { quantity, name, options, note, cupName, price, children } = props;
-  return (
-    <View style={[styles.row, styles.line]}>
-      <Text variant="strong" figures style={styles.whole}>
-        {quantity}×
-      </Text>
-      <Stack gap="none" grow>
-        <Text variant="strong">
-          {name}
-          {cupName ? <Text variant="strong" color="primary">{` for ${cupName}`}</Text> : null}
-        </Text>
-        {options.length > 0 && (
-          <Text variant="small" color="muted">
-            {options.join(', ')}
-          </Text>
-        )}
-        {note ? (
-          <Text variant="small" color="muted">
-            “{note}”
-          </Text>
-        ) : null}
-        {children}
-      </Stack>
-      {price !== undefined && (
-        <Text figures style={styles.whole}>
-          {price}
-        </Text>
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -96,6 +59,6 @@ const styles = StyleSheet.create({
     minHeight: TARGET.least,
     paddingVertical: SPACE.md,
   },
-  line: { alignItems: 'flex-start' },
-  whole: { flexShrink: 0 },
+  words: roomForWords(120),
+  pair: { rowGap: 0 },
 });

@@ -9,7 +9,8 @@ import { StyleSheet, View } from 'react-native';
 import { announce } from '../platform/accessibility';
 import { TextButton } from './button';
 import { Icon } from './icon';
-import { Stack } from './layout';
+import { Row, Stack } from './layout';
+import { roomForWords } from './room-for-words';
 import { Tappable } from './tappable';
 import { Ink, Text } from './text';
 import { useColors } from './theme';
@@ -43,14 +44,23 @@ export function Notice(props: NoticeProps): ReactElement {
   }, [announced, title, message]);
 
   const style = [styles.notice, { backgroundColor: colors[`${tone}Tint`] }];
+  const words = (
+    <Stack gap="none" style={styles.words}>
+      {title ? <Text variant="strong">{title}</Text> : null}
+      {message ? <Text variant={title ? 'small' : 'label'}>{message}</Text> : null}
+    </Stack>
+  );
   const content = (
     <Ink value={tone}>
       <Icon icon={icon ?? ICONS[tone]} />
-      <Stack gap="none" grow style={styles.words}>
-        {title ? <Text variant="strong">{title}</Text> : null}
-        {message ? <Text variant={title ? 'small' : 'label'}>{message}</Text> : null}
-      </Stack>
-      {action && <TextButton {...action} color={tone} />}
+      {action ? (
+        <Row wrap grow style={styles.pair}>
+          {words}
+          <TextButton {...action} color={tone} />
+        </Row>
+      ) : (
+        words
+      )}
       {onPress && <Icon icon={ChevronRight} />}
     </Ink>
   );
@@ -71,5 +81,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.card,
   },
-  words: { paddingVertical: SPACE.md },
+  words: { ...roomForWords(112), paddingVertical: SPACE.md },
+  pair: { rowGap: 0 },
 });

@@ -12,11 +12,11 @@ import { Heading, Text } from './text';
 import { makeStyles, useColors } from './theme';
 import { RADIUS, SPACE } from './tokens';
 
-export function Loading({ label = 'Loading' }: { label?: string }): ReactElement {
+export function Loading(): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label={label} size="large" color={useColors().primary} />
+      <ActivityIndicator aria-label="Loading" size="large" color={useColors().primary} />
     </View>
   );
 }
@@ -57,14 +57,20 @@ export function describeError(error: unknown): string {
   return 'We cannot reach the cafes. Check your connection, then try again.';
 }
 
+/** It draws nothing while there is no error. */
+export function ErrorNotice({ error, title }: { error: unknown; title?: string }): ReactNode {
+  return error ? <Notice tone="danger" title={title} message={describeError(error)} /> : null;
+}
+
 interface QueryStateProps<Data> {
-  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
-  children: (data: Data) => ReactNode;
+  query: { data?: Data; error: unknown; refetch: () => unknown };
+  /** Left out by a screen that shows the data itself. */
+  children?: (data: Data) => ReactNode;
 }
 
 /** Shows a query's data, even when stale. Without any, it shows loading, offline or the refusal. */
 export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
+  if (query.data !== undefined) return children?.(query.data);
   if (!query.error) return <Loading />;
   const refused = query.error instanceof Refused;
   return (

@@ -1,8 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactElement, type ReactNode, type Ref, useId, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useState,
+} from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { describedBy } from '../platform/accessibility';
+import { announce, describedBy } from '../platform/accessibility';
 import { textSize, typeface } from '../platform/fonts';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
@@ -32,6 +40,9 @@ export function TextField(props: TextFieldProps): ReactElement {
   const helpId = useId();
   const [focused, setFocused] = useState(false);
   const help = error ?? hint;
+  // Moving the focus to a field reads its error out, but Enter leaves the focus where it is.
+  const readOut = useEffectEvent((message: string) => focused && announce(message));
+  useEffect(() => void (error && readOut(error)), [error]);
   return (
     <Stack gap="xs" style={grow && styles.grow}>
       {!labelInside && (

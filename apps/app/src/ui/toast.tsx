@@ -7,6 +7,7 @@ import { announce } from '../platform/accessibility';
 import { TextButton } from './button';
 import { Row } from './layout';
 import type { Action } from './notice';
+import { roomForWords } from './room-for-words';
 import { Text } from './text';
 import { makeStyles, useBreakpoint } from './theme';
 import { RADIUS, SPACE, TARGET } from './tokens';
@@ -40,8 +41,11 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <View style={[styles.place, { bottom: insets.bottom + (computer ? SPACE.xl : ABOVE_BARS) }]}>
-      <Row spread style={styles.toast}>
+    <View
+      role="complementary"
+      style={[styles.place, { bottom: insets.bottom + (computer ? SPACE.xl : ABOVE_BARS) }]}
+    >
+      <Row wrap style={[styles.toast, !action && styles.passive]}>
         <Text color="page" style={styles.message}>
           {message}
         </Text>
@@ -71,10 +75,13 @@ const useStyles = makeStyles((colors) => ({
   toast: {
     width: '100%',
     maxWidth: 400,
+    rowGap: 0,
     minHeight: TARGET.button,
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.card,
     backgroundColor: colors.text,
   },
-  message: { paddingVertical: SPACE.md },
+  // With nothing to press, it must not take a tap from what it covers.
+  passive: { pointerEvents: 'none' },
+  message: { ...roomForWords(140), paddingVertical: SPACE.md },
 }));

@@ -5,6 +5,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { textSize } from '../platform/fonts';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
 import { Text } from './text';
@@ -17,6 +18,8 @@ const STEPS = [
   { status: 'ready', icon: ShoppingBag },
 ] as const;
 const DISC = 36;
+/** Three labels share a line. The heading above gives the current one at full size. */
+const MOST_GROWTH = 1.4;
 
 /** Drawn on the hero colour. A collected order has passed all three steps. */
 export function Tracker({ status }: { status: OrderStatus }): ReactElement {
@@ -52,7 +55,12 @@ export function Tracker({ status }: { status: OrderStatus }): ReactElement {
                 ]}
               />
             </Row>
-            <Text variant={at === reached ? 'smallStrong' : 'small'} centred>
+            <Text
+              variant={at === reached ? 'smallStrong' : 'small'}
+              centred
+              maxFontSizeMultiplier={MOST_GROWTH}
+              style={styles.label}
+            >
               {label}
             </Text>
           </Stack>
@@ -74,6 +82,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.onHero,
     borderRadius: RADIUS.round,
   },
+  label: textSize(14, 19, MOST_GROWTH),
   filled: { backgroundColor: colors.onHero },
   ahead: { opacity: 0.5 },
   none: { opacity: 0 },

@@ -10,16 +10,19 @@ import { useUser } from '../../state/session';
 import { useSite } from '../../state/site';
 import { Button } from '../../ui/button';
 import { Card, RowsCard } from '../../ui/card';
-import { Section } from '../../ui/columns';
 import { Row, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { PrivacyDialog } from '../../ui/privacy-dialog';
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
 import { Heading, Text } from '../../ui/text';
 import { UnreadNotices } from '../../ui/unread-notices';
 import { askToForgetDevice } from './leave';
-import { PastNotices, Profile, WaysOut, WorkLinks } from './member-sections';
 import { NotificationSetting } from './notification-setting';
+import { PastNotices } from './past-notices';
+import { Profile } from './profile';
+import { WaysOut } from './ways-out';
+import { WorkLinks } from './work-links';
 
 export function AccountScreen(): ReactElement {
   const user = useUser();
@@ -72,7 +75,7 @@ function GuestCard(): ReactElement {
         <Heading>You are ordering as a guest</Heading>
         <Text color="muted">A free account adds rewards, saved cards and repeat orders.</Text>
       </Stack>
-      <Row>
+      <Row wrap>
         <Button label="Register" grow onPress={() => go('Register')} />
         <Button label="Sign in" variant="secondary" grow onPress={() => go('SignIn')} />
       </Row>

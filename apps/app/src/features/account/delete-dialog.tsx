@@ -6,8 +6,8 @@ import { useWallet } from '../../state/wallet';
 import { PasswordField } from '../../ui/account-fields';
 import { ChoiceGroup, ChoiceRow } from '../../ui/choice';
 import { FormDialog } from '../../ui/form-dialog';
+import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
-import { FieldError } from '../../ui/text-field';
 import { useSubmit } from '../../ui/use-submit';
 import { leaveDeletedAccount } from './leave';
 
@@ -43,7 +43,7 @@ export function DeleteDialog({ onClose }: { onClose: () => void }): ReactElement
           />
         </ChoiceGroup>
       )}
-      {problem && <FieldError message={problem} />}
+      {problem && <Notice tone="danger" message={problem} />}
       <PasswordField control={form.control} name="password" />
     </FormDialog>
   );

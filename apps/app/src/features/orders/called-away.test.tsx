@@ -1,5 +1,5 @@
 import { Refused } from '@cafe/contract/refusals';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { press } from '../../../test/actions';
 import type { Handlers } from '../../../test/fake-api';
@@ -40,6 +40,19 @@ test('a refused move keeps the old time, and says why', async () => {
   await press('button', '10:15 am');
   expect(await screen.findByText('Your pickup is still 9:54 am')).toBeOnTheScreen();
   expect(screen.getByText(/just filled up/)).toBeOnTheScreen();
+});
+
+test('a move whose reply is lost is found, and not reported as a failure', async () => {
+  const api = await track({
+    'POST /api/orders/:orderId/move': () => {
+      api.handlers['GET /api/orders/:orderId'] = order({ version: 3, pickupAt: moment(10, 15) });
+      return Promise.reject(new TypeError('Network request failed'));
+    },
+  });
+  await press('button', 'Running late');
+  await press('button', '10:15 am');
+  expect(await screen.findByText('Pickup moved to 10:15 am')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Close' })).toBeNull());
 });
 
 test('an order that has been started can be held', async () => {

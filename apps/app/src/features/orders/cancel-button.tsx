@@ -1,12 +1,12 @@
 import type { Order } from '@cafe/contract/orders';
+import { Refused } from '@cafe/contract/refusals';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useOnline } from '../../state/online';
 import { cancelOrder } from '../../state/orders';
 import { Button } from '../../ui/button';
 import { confirm } from '../../ui/confirm';
-import { Notice } from '../../ui/notice';
-import { describeError } from '../../ui/states';
+import { ErrorNotice } from '../../ui/states';
 
 /** A refusal stays on show after the button has gone, which it does when the cafe starts. */
 export function CancelButton({ order }: { order: Order }): ReactElement {
@@ -24,8 +24,11 @@ export function CancelButton({ order }: { order: Order }): ReactElement {
   };
   return (
     <>
-      {error && order.status !== 'cancelled' && (
-        <Notice tone="danger" title="Your order is not cancelled" message={describeError(error)} />
+      {order.status !== 'cancelled' && (
+        <ErrorNotice
+          title={`Your order ${error instanceof Refused ? 'is not' : 'may not be'} cancelled`}
+          error={error}
+        />
       )}
       {order.canChange && (
         <Button

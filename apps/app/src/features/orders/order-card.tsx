@@ -4,6 +4,7 @@ import { isFinished } from '@cafe/domain/order-status';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { go } from '../../navigation/go';
 import { useUser } from '../../state/session';
 import { Badge } from '../../ui/badge';
@@ -20,11 +21,12 @@ import { ReorderProblem } from './reorder-problem';
 import { summarise } from './summarise';
 
 export function OrderCard({ order }: { order: Order }): ReactElement {
-  const { number, cafe, placedAt } = order;
+  const { number, cafe } = order;
   const reordering = useReorder(order);
   const signedIn = useUser() !== null;
   const open = !isFinished(order.status);
-  const name = number === null ? 'Order' : `Order ${number}`;
+  const unnumbered = open ? 'Order' : 'Not placed';
+  const name = number === null ? unnumbered : `Order ${number}`;
   const again = order.wardRunId ? 'Repeat run' : 'Reorder';
   return (
     <Card role="listitem">
@@ -34,10 +36,10 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
             <Row gap="sm" grow wrap>
               <Text variant="heading">{name}</Text>
               <Badge label={statusLabel(order)} tone={open ? 'primary' : 'muted'} />
+              <Text variant="strong" figures style={styles.total}>
+                {formatMoney(order.totalCents)}
+              </Text>
             </Row>
-            <Text variant="strong" figures>
-              {formatMoney(order.totalCents)}
-            </Text>
             <Icon icon={ChevronRight} color="muted" />
           </Row>
           <Text numberOfLines={2}>
@@ -45,7 +47,7 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
             {summarise(order.lines)}
           </Text>
           <Text variant="small" color="muted">
-            {cafe.name} · {open ? outlook(order) : `${placedAt.date}, ${placedAt.time}`}
+            {cafe.name} · {whenOrWhere(order)}
           </Text>
         </Stack>
       </Tappable>
@@ -69,3 +71,11 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
     </Card>
   );
 }
+
+function whenOrWhere(order: Order): string {
+  const { status, cafe, placedAt } = order;
+  if (isFinished(status)) return `${placedAt.date}, ${placedAt.time}`;
+  return status === 'ready' ? cafe.locationHint : outlook(order);
+}
+
+const styles = StyleSheet.create({ total: { marginLeft: 'auto' } });

@@ -10,7 +10,7 @@ import { useOrder } from '../../state/orders';
 import { AllergenCorrection } from '../../ui/allergen-correction';
 import { Button } from '../../ui/button';
 import { describeCancellation } from '../../ui/cancellation';
-import { Row, Stack } from '../../ui/layout';
+import { Columns } from '../../ui/columns';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { EmptyState, OfflineNotice, QueryState } from '../../ui/states';
@@ -19,8 +19,9 @@ import { Text } from '../../ui/text';
 import { useBreakpoint } from '../../ui/theme';
 import { CancelButton } from './cancel-button';
 import { NotifyMe } from './notify-me';
-import { PickupDetails, Receipt } from './order-details';
 import { PickupActions } from './pickup-actions';
+import { PickupDetails } from './pickup-details';
+import { Receipt } from './receipt';
 import { SaveUsual } from './save-usual';
 
 export function OrderStatusScreen({ params }: ScreenProps<'OrderStatus'>): ReactElement {
@@ -37,7 +38,7 @@ export function OrderStatusScreen({ params }: ScreenProps<'OrderStatus'>): React
           <Button label="Go to Orders" variant="secondary" onPress={() => go('Orders')} />
         </EmptyState>
       ) : (
-        <QueryState query={query}>{() => null}</QueryState>
+        <QueryState query={query} />
       )}
     </Screen>
   );
@@ -61,8 +62,9 @@ function OrderStatus({ order }: { order: Order }): ReactElement {
       <PickupActions order={order} />
     </>
   );
-  const actions = (
+  const payment = (
     <>
+      <Receipt order={order} />
       <SaveUsual order={order} />
       <CancelButton order={order} />
       <Text variant="small" color="muted" centred>
@@ -72,23 +74,7 @@ function OrderStatus({ order }: { order: Order }): ReactElement {
   );
   return (
     <Screen hero={<StatusHero order={order} />} width={computer ? 'page' : 'column'}>
-      {computer ? (
-        <Row gap="lg" align="flex-start">
-          <Stack grow>
-            {pickup}
-            {actions}
-          </Stack>
-          <Stack grow>
-            <Receipt order={order} />
-          </Stack>
-        </Row>
-      ) : (
-        <>
-          {pickup}
-          <Receipt order={order} />
-          {actions}
-        </>
-      )}
+      <Columns first={pickup} second={payment} />
     </Screen>
   );
 }

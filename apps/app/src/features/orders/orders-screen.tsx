@@ -6,24 +6,28 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { go, openTab } from '../../navigation/go';
 import { api } from '../../state/api';
-import { useGuest } from '../../state/guest';
+import { orderTokenFor, useGuest } from '../../state/guest';
 import { useLive } from '../../state/live';
 import { useOnline } from '../../state/online';
 import { orderQuery } from '../../state/orders';
+import { queryClient } from '../../state/query-cache';
 import { useUser } from '../../state/session';
 import { Button, TextButton } from '../../ui/button';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { RegisterPrompt } from '../../ui/register-prompt';
 import { Screen } from '../../ui/screen';
-import { describeError, EmptyState, OfflineNotice, QueryState } from '../../ui/states';
+import { ShowMore } from '../../ui/show-more';
+import { EmptyState, OfflineNotice, QueryState } from '../../ui/states';
 import { Heading } from '../../ui/text';
 import { OrderCard } from './order-card';
 import { UsualList } from './usual-list';
+import { useUsuals } from './usuals';
 
 export function OrdersScreen(): ReactElement {
   const user = useUser();
   const online = useOnline();
+  const usuals = useUsuals();
   const guestOrders = useGuestOrders();
   return (
     <Screen
@@ -31,10 +35,10 @@ export function OrdersScreen(): ReactElement {
       actions={<TextButton label="Ward runs" icon={Users} onPress={() => go('WardRuns')} />}
     >
       {!online && <OfflineNotice message="These orders may have moved on." />}
-      {user && <UsualList />}
+      {usuals.length > 0 && <UsualList usuals={usuals} />}
       {user && guestOrders.length > 0 && <Heading>Placed as a guest on this device</Heading>}
-      {guestOrders.length > 0 && <OrderList orders={guestOrders} />}
-      {user && guestOrders.length > 0 && <Heading>Placed with your account</Heading>}
+      <OrderList orders={guestOrders} />
+      {user && usuals.length + guestOrders.length > 0 && <Heading>History</Heading>}
       {user ? (
         <AccountOrders user={user} />
       ) : (
@@ -64,39 +68,50 @@ function AccountOrders({ user }: { user: User }): ReactElement {
     getNextPageParam: ({ next }) => next,
   });
   useLive(user.topic, query.refetch);
-  const orders = query.data?.pages.flatMap((page) => page.orders) ?? [];
+  const orders = query.data?.pages.flatMap((page) => page.orders);
+  if (!orders) {
+    const kept = query.error ? keptOrders() : [];
+    return kept.length > 0 ? (
+      <>
+        <OrderList orders={kept} />
+        <Notice
+          message="Your other orders did not load."
+          action={{ label: 'Try again', onPress: () => query.refetch() }}
+        />
+      </>
+    ) : (
+      <QueryState query={query} />
+    );
+  }
   if (orders.length === 0) {
     return (
-      <QueryState query={query}>
-        {() => (
-          <EmptyState
-            icon={ReceiptText}
-            title="No orders yet"
-            message="Each order that you place will be here, ready to repeat."
-          >
-            <Button label="Start an order" onPress={() => openTab('Order')} />
-          </EmptyState>
-        )}
-      </QueryState>
+      <EmptyState
+        icon={ReceiptText}
+        title="No orders yet"
+        message="Each order that you place will be here, ready to repeat."
+      >
+        <Button label="Start an order" onPress={() => openTab('Order')} />
+      </EmptyState>
     );
   }
   return (
     <>
       <OrderList orders={orders} />
-      {query.isFetchNextPageError && <Notice tone="danger" message={describeError(query.error)} />}
-      {query.hasNextPage && (
-        <Button
-          label="Show older orders"
-          variant="neutral"
-          busy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMore label="Show older orders" query={query} />
     </>
   );
 }
 
-function OrderList({ orders }: { orders: Order[] }): ReactElement {
+/** The account's orders that this device has opened, so that a number can be shown with no signal. */
+function keptOrders(): Order[] {
+  return queryClient
+    .getQueriesData<Order>({ queryKey: ['order'] })
+    .flatMap(([, order]) => (order?.number && !orderTokenFor(order.id) ? order : []))
+    .sort((one, other) => other.placedAt.at.localeCompare(one.placedAt.at));
+}
+
+function OrderList({ orders }: { orders: Order[] }): ReactElement | null {
+  if (orders.length === 0) return null;
   return (
     <Stack role="list">
       {orders.map((order) => (

@@ -1,4 +1,3 @@
-import type { Order } from '@cafe/contract/orders';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { api } from '../../state/api';
@@ -6,19 +5,13 @@ import { aboutOrder } from '../../state/orders';
 import { sharedLink } from '../../state/shared-link';
 import { TextButton } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
-import { Notice } from '../../ui/notice';
 import { ShareLink } from '../../ui/share-link';
-import { describeError, QueryState } from '../../ui/states';
+import { ErrorNotice, QueryState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
+import type { OrderDialogProps } from './order-dialog-props';
 
-export function SharePickupDialog({
-  order,
-  onClose,
-}: {
-  order: Order;
-  onClose: () => void;
-}): ReactElement {
+export function SharePickupDialog({ order, onClose }: OrderDialogProps): ReactElement {
   const own = aboutOrder(order.id);
   const sharing = useQuery({
     queryKey: ['pickup-link', order.id],
@@ -46,7 +39,7 @@ export function SharePickupDialog({
               url={sharedLink('SharedPickup', link)}
               invitation={`Could you collect my order from ${order.cafe.name}?`}
             />
-            {stopping.error && <Notice tone="danger" message={describeError(stopping.error)} />}
+            <ErrorNotice error={stopping.error} />
             <TextButton label="Stop sharing" color="muted" onPress={stopping.mutate} />
           </>
         )}

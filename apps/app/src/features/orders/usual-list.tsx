@@ -10,7 +10,9 @@ import { Button, IconButton, TextButton } from '../../ui/button';
 import { RowsCard } from '../../ui/card';
 import { confirm } from '../../ui/confirm';
 import { Row, Stack } from '../../ui/layout';
-import { Heading, Text } from '../../ui/text';
+import { roomForWords } from '../../ui/room-for-words';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
 import { toastError } from '../../ui/toast-error';
 import { SPACE } from '../../ui/tokens';
 import { ConcernNote } from './concern-note';
@@ -19,21 +21,16 @@ import { ReorderProblem } from './reorder-problem';
 import { useRepeatFacts } from './repeat-facts';
 import { summarise } from './summarise';
 import { UsualNameDialog } from './usual-name-dialog';
-import { useUsuals } from './usuals';
 
-export function UsualList(): ReactElement | null {
-  const usuals = useUsuals();
-  if (usuals.length === 0) return null;
+export function UsualList({ usuals }: { usuals: Usual[] }): ReactElement {
   return (
-    <>
-      <Heading>Usuals</Heading>
+    <Section title="Usuals">
       <RowsCard role="region" aria-label="Usuals">
         {usuals.map((usual) => (
           <UsualRow key={usual.id} usual={usual} />
         ))}
       </RowsCard>
-      <Heading>History</Heading>
-    </>
+    </Section>
   );
 }
 
@@ -62,8 +59,8 @@ function UsualRow({ usual }: { usual: Usual }): ReactElement {
   const facts = [summarise(lines), cafe.name, totalCents !== null && formatMoney(totalCents)];
   return (
     <Stack gap="sm" style={styles.row}>
-      <Row gap="xs">
-        <Stack gap="none" grow>
+      <Row gap="xs" wrap>
+        <Stack gap="none" style={styles.words}>
           <Text variant="strong">{name}</Text>
           <Text variant="small" color="muted">
             {facts.filter(Boolean).join(' · ')}
@@ -99,4 +96,4 @@ function UsualRow({ usual }: { usual: Usual }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: SPACE.md } });
+const styles = StyleSheet.create({ row: { paddingVertical: SPACE.md }, words: roomForWords(120) });

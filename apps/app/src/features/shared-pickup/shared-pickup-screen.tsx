@@ -8,8 +8,10 @@ import { useOnline } from '../../state/online';
 import { POLL_EVERY } from '../../state/orders';
 import { useLinkSecret } from '../../state/shared-link';
 import { RowsCard } from '../../ui/card';
+import { LineRow } from '../../ui/line-row';
 import { LinkState } from '../../ui/link-state';
-import { LineRow, ListRow } from '../../ui/list-row';
+import { ListRow } from '../../ui/list-row';
+import { OwnOrderLink } from '../../ui/own-order-link';
 import { Screen } from '../../ui/screen';
 import { OfflineNotice } from '../../ui/states';
 import { StatusHero } from '../../ui/status-hero';
@@ -48,6 +50,7 @@ export function SharedPickupScreen(): ReactElement {
       <Text variant="small" color="muted" centred>
         Updated {asOf.time}
       </Text>
+      <OwnOrderLink />
     </Screen>
   );
 }

@@ -53,7 +53,7 @@ export function AttemptNotice({ attempt }: { attempt: Attempt }): ReactElement |
           title={`Your ${name} is waiting for PayPal`}
           message="You are not charged until you approve it there."
         />
-        <Row gap="sm">
+        <Row gap="sm" wrap>
           <Button
             label="Open PayPal"
             size="small"

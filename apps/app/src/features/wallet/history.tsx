@@ -3,13 +3,12 @@ import { formatMoney } from '@cafe/domain/money';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { api } from '../../state/api';
-import { Button } from '../../ui/button';
 import { Card, RowsCard } from '../../ui/card';
-import { Section } from '../../ui/columns';
 import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
-import { Notice } from '../../ui/notice';
-import { describeError, QueryState } from '../../ui/states';
+import { Section } from '../../ui/section';
+import { ShowMore } from '../../ui/show-more';
+import { QueryState } from '../../ui/states';
 import { Text } from '../../ui/text';
 
 export function History({ userId }: { userId: string }): ReactElement {
@@ -38,16 +37,7 @@ export function History({ userId }: { userId: string }): ReactElement {
           )
         }
       </QueryState>
-      {query.isFetchNextPageError && <Notice tone="danger" message={describeError(query.error)} />}
-      {query.hasNextPage && (
-        <Button
-          label="Show earlier"
-          variant="secondary"
-          size="small"
-          busy={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <ShowMore label="Show earlier" query={query} />
     </Section>
   );
 }

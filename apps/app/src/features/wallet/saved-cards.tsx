@@ -7,9 +7,9 @@ import { api } from '../../state/api';
 import { describeCard, refreshWallet } from '../../state/wallet';
 import { TextButton } from '../../ui/button';
 import { RowsCard } from '../../ui/card';
-import { Section } from '../../ui/columns';
 import { confirm } from '../../ui/confirm';
 import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
 import { toastError } from '../../ui/toast-error';
 import { AddCardDialog } from './add-card-dialog';
 

@@ -51,13 +51,16 @@ export function TopUpDialog(props: TopUpDialogProps): ReactElement {
 
   return (
     <FormDialog
-      title={`Top up ${formatMoney(amountCents)}`}
+      title="Top up"
       action={way === PAYPAL ? 'Continue to PayPal' : 'Confirm and pay'}
       trailing={formatMoney(amountCents)}
       submission={submission}
       onClose={onClose}
     >
-      <Text color="muted">Your balance will be {formatMoney(balanceCents + amountCents)}.</Text>
+      <Text color="muted">
+        Adding {formatMoney(amountCents)} takes your balance to{' '}
+        {formatMoney(balanceCents + amountCents)}.
+      </Text>
       <ChoiceGroup label="Pay with" kind="radio">
         {ways.map(({ id, label }) => (
           <ChoiceRow

@@ -24,7 +24,7 @@ import { History } from './history';
 import { SavedCards } from './saved-cards';
 import { TopUpDialog } from './top-up-dialog';
 import { TopUpSection } from './top-up-section';
-import { useTopUp } from './use-top-up';
+import { useTopUpDraft } from './use-top-up-draft';
 
 export function WalletScreen(): ReactElement {
   const user = useUser();
@@ -36,9 +36,7 @@ export function WalletScreen(): ReactElement {
   return (
     <Screen title="Wallet" width="page">
       {user ? (
-        <QueryState query={walletQuery}>
-          {() => <QueryState query={siteQuery}>{() => null}</QueryState>}
-        </QueryState>
+        <QueryState<unknown> query={walletQuery.data ? siteQuery : walletQuery} />
       ) : (
         <RegisterPrompt
           icon={WalletIcon}
@@ -55,13 +53,13 @@ function OpenWallet(props: { userId: string; site: Site; wallet: Wallet }): Reac
   const online = useOnline();
   const canAutoTopUp = site.takesCards && wallet.topUpAmountsCents.length > 0;
   const computer = useBreakpoint() === 'computer';
-  const topUp = useTopUp(site, wallet);
-  const action = topUp.offered && (
+  const draft = useTopUpDraft(site, wallet);
+  const action = draft.offered && (
     <Button
       label="Top up"
-      trailing={formatMoney(topUp.amountCents)}
-      disabled={topUp.blocked}
-      onPress={() => topUp.setConfirming(true)}
+      trailing={formatMoney(draft.amountCents)}
+      disabled={draft.blocked}
+      onPress={() => draft.setConfirming(true)}
     />
   );
   return (
@@ -69,10 +67,11 @@ function OpenWallet(props: { userId: string; site: Site; wallet: Wallet }): Reac
       {!online && <OfflineNotice message="This is your last known balance." />}
       <UnreadNotices />
       <Columns
+        gap="xl"
         first={
           <>
             <Balance cents={wallet.balanceCents} />
-            <TopUpSection wallet={wallet} topUp={topUp} action={computer && action} />
+            <TopUpSection wallet={wallet} draft={draft} action={computer && action} />
             {(canAutoTopUp || wallet.autoTopUp.enabled) && <AutoTopUp wallet={wallet} />}
             {(site.takesCards || wallet.cards.length > 0) && (
               <SavedCards wallet={wallet} canAdd={site.takesCards} />
@@ -81,11 +80,11 @@ function OpenWallet(props: { userId: string; site: Site; wallet: Wallet }): Reac
         }
         second={<History userId={userId} />}
       />
-      {topUp.confirming && (
+      {draft.confirming && (
         <TopUpDialog
           {...props}
-          amountCents={topUp.amountCents}
-          onClose={() => topUp.setConfirming(false)}
+          amountCents={draft.amountCents}
+          onClose={() => draft.setConfirming(false)}
         />
       )}
     </Screen>
@@ -109,5 +108,5 @@ function Balance({ cents }: { cents: number }): ReactElement {
 
 const useStyles = makeStyles((colors) => ({
   balance: { padding: SPACE.xl, borderRadius: RADIUS.card, backgroundColor: colors.hero },
-  amount: textSize(48, 60),
+  amount: textSize(48, 60, 1.2),
 }));

@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { go, replace } from '../../navigation/go';
 import { api } from '../../state/api';
 import { handOver } from '../../state/run-visitor';
@@ -33,15 +33,15 @@ export function RunActions({ run, totalCents }: RunProps & { totalCents: number 
         <Button
           label={lines.some(({ canEdit }) => canEdit) ? 'Add another' : 'Add mine'}
           icon={Plus}
-          variant={isHost ? 'secondary' : 'primary'}
-          grow={!paying}
+          variant={paying ? 'secondary' : 'primary'}
+          style={styles.fill}
           onPress={() => go('RunMenu', { runId })}
         />
         {paying && (
           <Button
             label="Checkout"
             trailing={formatMoney(totalCents)}
-            grow
+            style={styles.fill}
             onPress={() => go('RunCheckout', { runId })}
           />
         )}
@@ -50,17 +50,11 @@ export function RunActions({ run, totalCents }: RunProps & { totalCents: number 
   }
   return (
     <Row gap="sm" wrap>
-      {orderId && (
-        <Button
-          label="View order"
-          variant="secondary"
-          grow
-          onPress={() => go('OrderStatus', { orderId })}
-        />
-      )}
+      {orderId && <Button label="View order" grow onPress={() => go('OrderStatus', { orderId })} />}
       {run.stage !== 'paying' && (
         <Button
           label="Repeat run"
+          variant={orderId ? 'secondary' : 'primary'}
           icon={RefreshCw}
           busy={repeating.isPending}
           grow
@@ -104,3 +98,6 @@ export function HandOver({ run }: RunProps): ReactElement | null {
   };
   return <TextButton label="Shared computer? Hand over" color="muted" onPress={ask} />;
 }
+
+// Each keeps to one line, and they stack when both will not fit.
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

@@ -15,7 +15,7 @@ import { RowsCard } from '../../ui/card';
 import { confirm } from '../../ui/confirm';
 import { Row } from '../../ui/layout';
 import { LineActions } from '../../ui/line-actions';
-import { LineRow } from '../../ui/list-row';
+import { LineRow } from '../../ui/line-row';
 import { FieldError } from '../../ui/text-field';
 import { toastError } from '../../ui/toast-error';
 

@@ -1,24 +1,18 @@
 import type { WardRun } from '@cafe/contract/ward-runs';
-import { describeMoment } from '@cafe/domain/moment';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { goBackOr } from '../../navigation/go';
 import type { ScreenProps } from '../../navigation/routes';
 import { announce } from '../../platform/accessibility';
 import { usePricedLines } from '../../state/cart';
-import { useOnline } from '../../state/online';
-import { useLeftOutOfRun, useRun } from '../../state/ward-run';
-import { AllergenCorrection } from '../../ui/allergen-correction';
-import { RowsCard } from '../../ui/card';
-import { Row, Stack } from '../../ui/layout';
+import { useRun } from '../../state/ward-run';
+import { Columns } from '../../ui/columns';
 import { LinkState } from '../../ui/link-state';
-import { ListRow } from '../../ui/list-row';
-import { Notice } from '../../ui/notice';
+import { OwnOrderLink } from '../../ui/own-order-link';
 import { Screen } from '../../ui/screen';
-import { OfflineNotice } from '../../ui/states';
 import { StatusHero } from '../../ui/status-hero';
 import { Heading, Text } from '../../ui/text';
 import { useBreakpoint } from '../../ui/theme';
+import { AboutRun } from './about-run';
 import { Invitation } from './invitation';
 import { CloseRun, HandOver, RunActions } from './run-actions';
 import { RunLines } from './run-lines';
@@ -30,106 +24,47 @@ export function RunScreen({ params }: ScreenProps<'WardRun'>): ReactElement {
 }
 
 function Run({ run }: { run: WardRun }): ReactElement {
-  const { name, isHost, stage, order } = run;
-  const online = useOnline();
-  const computer = useBreakpoint() === 'computer';
-  const leftOut = useLeftOutOfRun((words) => words[run.id]);
+  const { name, isHost, hostName, stage, order } = run;
   const { cafe, entries, itemCount, subtotalCents } = usePricedLines(run.cafeId, null, run.lines);
   const open = stage === 'open';
   const inviting = open && isHost;
+  const twoColumns = useBreakpoint() === 'computer' && inviting;
   useArrivalsReadOut(run);
 
-  const about = (
-    <>
-      {!online && <OfflineNotice message={`This is the run as it was at ${run.asOf.time}.`} />}
-      <AllergenCorrection lines={run.lines} />
-      {open && leftOut ? (
-        <Notice tone="warning" title="Left out of this run" message={leftOut} />
-      ) : null}
-      <StageNotice run={run} />
-      {cafe && (
-        <RowsCard>
-          <ListRow icon={MapPin} title={cafe.name} detail={describeHost(run, cafe.locationHint)} />
-        </RowsCard>
-      )}
-    </>
+  const actions = (open || isHost) && <RunActions run={run} totalCents={subtotalCents} />;
+  const hero = stage === 'ordered' && order && (
+    <StatusHero order={order} whose={`${name}, paid by ${isHost ? 'you' : hostName}`} />
   );
-  const list = (
-    <>
-      <Heading>{itemCount === 0 ? 'Nothing added yet' : `${itemCount} in this run`}</Heading>
-      {itemCount > 0 && <RunLines run={run} entries={entries} />}
-      {itemCount === 0 && open && (
-        <Text color="muted">Each drink appears here as it is added.</Text>
-      )}
-      {inviting && <CloseRun run={run} />}
-      {open && !isHost && <HandOver run={run} />}
-    </>
-  );
-  const twoColumns = computer && inviting;
   return (
     <Screen
-      {...(stage === 'ordered' && order
-        ? {
-            hero: (
-              <StatusHero
-                order={order}
-                whose={`${name}, paid by ${isHost ? 'you' : run.hostName}`}
-              />
-            ),
-          }
-        : { title: name, onBack: isHost ? () => goBackOr('WardRuns') : undefined })}
+      hero={hero}
+      title={hero ? undefined : name}
+      onBack={isHost ? () => goBackOr('WardRuns') : undefined}
       width={twoColumns ? 'page' : 'column'}
-      footer={
-        (open || isHost) && !twoColumns && <RunActions run={run} totalCents={subtotalCents} />
-      }
+      footer={!twoColumns && actions}
     >
-      {twoColumns ? (
-        <Row gap="xxl" align="flex-start">
-          <Stack grow>
-            {about}
-            <Invitation run={run} />
-          </Stack>
-          <Stack grow>
-            <RunActions run={run} totalCents={subtotalCents} />
-            {list}
-          </Stack>
-        </Row>
-      ) : (
-        <>
-          {about}
-          {inviting && <Invitation run={run} />}
-          {list}
-        </>
-      )}
+      <Columns
+        stacked={!twoColumns}
+        first={
+          <>
+            <AboutRun run={run} cafe={cafe} />
+            {inviting && <Invitation run={run} />}
+          </>
+        }
+        second={
+          <>
+            {twoColumns && actions}
+            <Heading>{itemCount === 0 ? 'Nothing added yet' : `${itemCount} in this run`}</Heading>
+            {itemCount > 0 && <RunLines run={run} entries={entries} />}
+            {itemCount === 0 && open && (
+              <Text color="muted">Each drink appears here as it is added.</Text>
+            )}
+            {inviting && <CloseRun run={run} />}
+            {!isHost && (open ? <HandOver run={run} /> : <OwnOrderLink />)}
+          </>
+        }
+      />
     </Screen>
-  );
-}
-
-function describeHost({ stage, isHost, hostName, closesAt, asOf }: WardRun, place: string): string {
-  if (stage !== 'open') return place;
-  const payer = isHost ? 'you pay' : `${hostName} pays`;
-  return `Open until ${payer}, or ${describeMoment(closesAt, asOf)} at the latest`;
-}
-
-function StageNotice({
-  run: { stage, isHost, hostName, order },
-}: {
-  run: WardRun;
-}): ReactElement | null {
-  if (stage === 'paying') {
-    const title = isHost ? 'Your payment is not confirmed yet' : `${hostName} is paying`;
-    return <Notice title={title} message="Nothing can change for now." announced />;
-  }
-  if (stage === 'closed')
-    return <Notice title="This run has closed" message="Nothing from it is being made." />;
-  if (order?.status !== 'cancelled') return null;
-  return (
-    <Notice
-      tone="warning"
-      title={`Order ${order.number} was cancelled`}
-      message="The run is open again. Nothing is made until it is paid for."
-      announced
-    />
   );
 }
 

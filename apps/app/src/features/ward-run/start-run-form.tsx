@@ -8,12 +8,9 @@ import { Form } from '../../platform/form';
 import { api } from '../../state/api';
 import { enterRun } from '../../state/ward-run';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Chip } from '../../ui/chip';
-import { ChoiceGroup } from '../../ui/choice';
+import { ChoiceGroup, ChoiceRow } from '../../ui/choice';
 import { FormField } from '../../ui/form-field';
-import { Notice } from '../../ui/notice';
-import { describeError } from '../../ui/states';
+import { ErrorNotice } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { useSubmit } from '../../ui/use-submit';
 
@@ -26,14 +23,15 @@ interface StartRunFormProps {
 
 export function StartRunForm({ cafes, cafeId: from, last }: StartRunFormProps): ReactElement {
   const [chosen, choose] = useState(from ?? last?.cafeId);
-  const cafeId = (cafes.find(({ id }) => id === chosen) ?? cafes[0])?.id ?? '';
+  const suggested = cafes.find(({ asap }) => asap.available) ?? cafes[0];
+  const cafeId = (cafes.find(({ id }) => id === chosen) ?? suggested)?.id ?? '';
   const form = useForm({ defaultValues: { name: last?.name ?? '' } });
   const { submit, busy, failure } = useSubmit(form, async ({ name }) => {
     const { link } = await api('POST /api/me/ward-runs', { body: { cafeId, name } });
     go('WardRun', { runId: await enterRun(link) });
   });
   return (
-    <Card>
+    <>
       <Form onSubmit={submit}>
         <FormField
           control={form.control}
@@ -47,19 +45,20 @@ export function StartRunForm({ cafes, cafeId: from, last }: StartRunFormProps): 
       <Text variant="label" aria-hidden>
         Cafe
       </Text>
-      <ChoiceGroup label="Cafe" kind="radio" layout="chips">
-        {cafes.map(({ id, name }) => (
-          <Chip
+      <ChoiceGroup label="Cafe" kind="radio">
+        {cafes.map(({ id, name, asap }) => (
+          <ChoiceRow
             key={id}
-            role="radio"
+            kind="radio"
             label={name}
-            selected={id === cafeId}
+            detail={asap.available ? `Open · about ${asap.minutes} min` : asap.message}
+            checked={id === cafeId}
             onPress={() => choose(id)}
           />
         ))}
       </ChoiceGroup>
-      {failure && <Notice tone="danger" message={describeError(failure)} />}
+      <ErrorNotice error={failure} />
       <Button label="Start a ward run" busy={busy} onPress={submit} />
-    </Card>
+    </>
   );
 }

@@ -5,7 +5,7 @@ import { useOnline } from '../../state/online';
 import { offeredAmount } from './amount-choice';
 import { useAttempt } from './top-up-attempt';
 
-export interface TopUp {
+export interface TopUpDraft {
   amountCents: number;
   /** The site has amounts to offer, and a way to pay for them. */
   offered: boolean;
@@ -16,7 +16,7 @@ export interface TopUp {
   setConfirming: (confirming: boolean) => void;
 }
 
-export function useTopUp(site: Site, wallet: Wallet): TopUp {
+export function useTopUpDraft(site: Site, wallet: Wallet): TopUpDraft {
   const online = useOnline();
   const attempt = useAttempt();
   const [wanted, chooseAmount] = useState(attempt?.amountCents ?? null);

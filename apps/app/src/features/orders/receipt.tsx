@@ -1,9 +1,6 @@
 import type { Order } from '@cafe/contract/orders';
 import type { Payment } from '@cafe/contract/payments';
-import { describeMoment } from '@cafe/domain/moment';
 import { formatMoney } from '@cafe/domain/money';
-import Clock from 'lucide-react-native/icons/clock';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAvoidedAllergens } from '../../state/preferences';
@@ -13,21 +10,9 @@ import { Amount } from '../../ui/amount';
 import { Badge } from '../../ui/badge';
 import { RowsCard } from '../../ui/card';
 import { Row, Stack } from '../../ui/layout';
-import { LineRow, ListRow } from '../../ui/list-row';
+import { LineRow } from '../../ui/line-row';
 import { SPACE } from '../../ui/tokens';
 import { InvoiceLink } from './invoice-link';
-
-export function PickupDetails({ order }: { order: Order }): ReactElement {
-  const time = describeMoment(order.pickupAt, order.asOf);
-  const name = order.groupName ?? order.customerName;
-  const when = order.pickupMode === 'asap' ? 'As soon as possible' : 'At the time you chose';
-  return (
-    <RowsCard>
-      <ListRow icon={MapPin} title={order.cafe.name} detail={order.cafe.locationHint} />
-      <ListRow icon={Clock} title={name ? `${time} for ${name}` : time} detail={when} />
-    </RowsCard>
-  );
-}
 
 export function Receipt({ order }: { order: Order }): ReactElement {
   const avoided = useAvoidedAllergens();

@@ -1,0 +1,35 @@
+import type { User } from '@cafe/contract/identity';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import UserIcon from 'lucide-react-native/icons/user';
+import { type ReactElement, useState } from 'react';
+import { TextButton } from '../../ui/button';
+import { RowsCard } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { PasswordDialog } from './password-dialog';
+import { ProfileDialog } from './profile-dialog';
+
+export function Profile({ user }: { user: User }): ReactElement {
+  const [editing, setEditing] = useState<'profile' | 'password' | null>(null);
+  const close = (): void => setEditing(null);
+  return (
+    <>
+      <RowsCard>
+        <ListRow
+          icon={UserIcon}
+          title={user.displayName}
+          detail={user.email}
+          trailing={
+            <TextButton
+              label="Edit"
+              aria-label="Edit profile"
+              onPress={() => setEditing('profile')}
+            />
+          }
+        />
+        <ListRow icon={KeyRound} title="Change password" onPress={() => setEditing('password')} />
+      </RowsCard>
+      {editing === 'profile' && <ProfileDialog user={user} onClose={close} />}
+      {editing === 'password' && <PasswordDialog onClose={close} />}
+    </>
+  );
+}

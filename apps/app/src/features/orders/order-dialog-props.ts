@@ -1,0 +1,6 @@
+import type { Order } from '@cafe/contract/orders';
+
+export interface OrderDialogProps {
+  order: Order;
+  onClose: () => void;
+}

@@ -1,0 +1,64 @@
+import type { Cafe } from '@cafe/contract/cafes';
+import type { WardRun } from '@cafe/contract/ward-runs';
+import { describeMoment } from '@cafe/domain/moment';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useOnline } from '../../state/online';
+import { useLeftOutOfRun } from '../../state/ward-run';
+import { AllergenCorrection } from '../../ui/allergen-correction';
+import { RowsCard } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { OfflineNotice } from '../../ui/states';
+
+/** Where the run goes, who pays, and anything that has happened to it. */
+export function AboutRun({ run, cafe }: { run: WardRun; cafe: Cafe | null }): ReactElement {
+  const { isHost, hostName, closesAt, asOf } = run;
+  const online = useOnline();
+  const leftOut = useLeftOutOfRun((words) => words[run.id]);
+  const open = run.stage === 'open';
+  return (
+    <>
+      {!online && <OfflineNotice message={`This is the run as it was at ${asOf.time}.`} />}
+      <AllergenCorrection lines={run.lines} />
+      {open && leftOut ? (
+        <Notice tone="warning" title="Left out of this run" message={leftOut} />
+      ) : null}
+      <StageNotice run={run} />
+      {cafe && (
+        <RowsCard>
+          <ListRow icon={MapPin} title={cafe.name} detail={cafe.locationHint} />
+          {open && (
+            <ListRow
+              icon={Clock}
+              title={`Nothing is made until ${isHost ? 'you pay' : `${hostName} pays`}`}
+              detail={`The run closes then, or ${describeMoment(closesAt, asOf)} at the latest`}
+            />
+          )}
+        </RowsCard>
+      )}
+    </>
+  );
+}
+
+function StageNotice({ run }: { run: WardRun }): ReactElement | null {
+  const { stage, isHost, hostName, order } = run;
+  if (stage === 'paying') {
+    const title = isHost ? 'Your payment is not confirmed yet' : `${hostName} is paying`;
+    return <Notice title={title} message="Nothing can change for now." announced />;
+  }
+  if (stage === 'closed')
+    return (
+      <Notice title="This run has closed" message="Nothing from it is being made." announced />
+    );
+  if (order?.status !== 'cancelled') return null;
+  return (
+    <Notice
+      tone="warning"
+      title={`Order ${order.number} was cancelled`}
+      message="The run is open again. Nothing is made until it is paid for."
+      announced
+    />
+  );
+}
