@@ -22,7 +22,6 @@ const DECLINED = '4000 0000 0000 0002';
 const NEVER_ANSWERED = '4000 0000 0000 0119';
 
 const link = (page: Page, name: string | RegExp) => page.getByRole('link', { name });
-const checkbox = (page: Page, name: string) => page.getByRole('checkbox', { name });
 const close = (page: Page) => page.getByRole('button', { name: 'Close', exact: true }).click();
 
 // The service worker would take requests out of reach of `page.route`.
@@ -47,8 +46,7 @@ test('every screen is accessible to a visitor with a nut allergy, ordering at 11
   await button(page, 'Diet and allergens').click();
   await inspect('Show only');
   await button(page, 'Allergens I avoid').click();
-  await checkbox(page, 'Almond').click();
-  await checkbox(page, 'Peanut').click();
+  await page.getByRole('checkbox', { name: 'All nuts' }).click();
   await inspect('No warning does not mean safe');
   await button(page, 'Done').click();
   await button(page, 'Search the menu').click();

@@ -131,6 +131,22 @@ test('the last known status survives an offline reload, with its time', async ({
   await expect(button(page, 'Cancel order')).toBeDisabled();
 });
 
+test('with no signal, Orders still leads to the number of an order just placed', async ({
+  page,
+  context,
+}) => {
+  await signIn(page);
+  await checkOut(page);
+  await button(page, 'Place order').click();
+  await orderReceived(page);
+  await workerInControl(page);
+  await page.waitForFunction(() => localStorage.getItem('cafe.queries')?.includes('"received"'));
+  await context.setOffline(true);
+  await page.goto('/orders');
+  await page.getByRole('link', { name: /^Order 0001/ }).click();
+  await expect(title(page)).toHaveText('Received');
+});
+
 test('a guest opens the tax invoice, and cancels for a refund', async ({ page, site }) => {
   const charged = await charges(site);
   await orderAsGuest(page);
