@@ -16,20 +16,32 @@ function pathsIn(tab?: TabName): Record<string, string> {
   return Object.fromEntries(screensIn(tab).map((name) => [name, ROUTES[name].path]));
 }
 
+const TAB_PATHS = Object.fromEntries(
+  TAB_NAMES.map((tab) => [tabRoute(tab), { screens: pathsIn(tab) }]),
+);
+const config: LinkingOptions<ParamListBase>['config'] = {
+  screens: { ...pathsIn(), Tabs: { screens: TAB_PATHS } as object },
+};
+
 export function createLinking(): LinkingOptions<ParamListBase> {
-  const tabs = TAB_NAMES.map((tab) => [
-    tabRoute(tab),
-    { initialRouteName: TAB_HOMES[tab], screens: pathsIn(tab) },
-  ]);
-  const screens: Record<string, string | object> = {
-    ...pathsIn(),
-    Tabs: { screens: Object.fromEntries(tabs) },
-  };
-  return { prefixes: linkPrefixes(), config: { screens } };
+  return { prefixes: linkPrefixes(), config, getStateFromPath: stateAt };
+}
+
+/**
+ * Puts a tab's first screen underneath, for Back. The library's `initialRouteName` would too, but
+ * it compares names by locale, and loading the rules for that delays the first screen.
+ */
+function stateAt(path: string): ReturnType<typeof getStateFromPath> {
+  const state = getStateFromPath(path, config);
+  const screen = state && findFocusedRoute(state);
+  const tab = ROUTES[screen?.name as ScreenName]?.tab;
+  if (!screen || !tab || screen.name === TAB_HOMES[tab]) return state;
+  const stack = { index: 1, routes: [{ name: TAB_HOMES[tab] }, screen] };
+  return { routes: [{ name: 'Tabs', state: { routes: [{ name: tabRoute(tab), state: stack }] } }] };
 }
 
 /** The tab that an address leads to, if any. */
 export function tabAt(path: string): TabName | undefined {
-  const state = getStateFromPath(path, createLinking().config);
+  const state = stateAt(path);
   return state && ROUTES[findFocusedRoute(state)?.name as ScreenName]?.tab;
 }

@@ -12,7 +12,7 @@ import { hideSplash } from '../platform/lifecycle';
 import { watchReleases } from '../platform/releases';
 import { CrashBoundary } from '../ui/crash-boundary';
 import { AboveTabBar } from '../ui/screen';
-import { useBreakpoint, useColors } from '../ui/theme';
+import { buildStylesAhead, useBreakpoint, useColors } from '../ui/theme';
 import { DARK } from '../ui/tokens';
 import { go, navigationRef } from './go';
 import { lazyComponent } from './lazy-component';
@@ -32,14 +32,16 @@ const releases = watchReleases(mayReload);
 
 /** Keeps the splash up until the first screen has its code, and resolves once that is painted. */
 async function showFirstScreen(): Promise<void> {
-  await loadScreens([navigationRef.getCurrentRoute()?.name as ScreenName]);
+  const first = navigationRef.getCurrentRoute()?.name as ScreenName;
+  // Someone signed in is still on their way from Welcome to a tab, which is no screen.
+  if (first in SCREEN_CODE) await loadScreens([first]);
   const chosen = hideSplash();
   if (chosen) go(chosen as 'PickupTime' | 'SignIn' | 'Register');
   await afterPaint();
 }
 
 async function fetchAhead(): Promise<void> {
-  if (Platform.OS === 'web') await loadOrderingPath();
+  if (Platform.OS === 'web') await loadOrderingPath().then(buildStylesAhead);
   // Last, since it downloads every other screen over the same Wi-Fi.
   releases.install();
 }

@@ -31,7 +31,9 @@ export function useColors(): Colors {
   return use(ColorsContext);
 }
 
-/** Returns a hook for the theme's style sheet, which is built once. */
+const unbuilt: ((colors: Colors) => unknown)[] = [];
+
+/** Returns a hook for the theme's style sheet, which is built once, when it is first needed. */
 export function makeStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
   build: (colors: Colors) => Sheet,
 ): () => Sheet {
@@ -41,11 +43,16 @@ export function makeStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
     sheets.set(colors, sheet);
     return sheet;
   };
-  // A browser restyles the page for each new sheet, which is better done before a tap than during one.
-  sheetFor(colorsFor(Appearance.getColorScheme()));
+  unbuilt.push(sheetFor);
   return function useStyles(): Sheet {
     return sheetFor(useColors());
   };
+}
+
+/** A browser restyles the page for each new sheet, which is better done before a tap than during one. */
+export function buildStylesAhead(): void {
+  const colors = colorsFor(Appearance.getColorScheme());
+  for (const build of unbuilt.splice(0)) build(colors);
 }
 
 export function useBreakpoint(): Breakpoint {

@@ -7,7 +7,7 @@ import { makeStyles, useBreakpoint } from '../../ui/theme';
 import { SPACE, TARGET } from '../../ui/tokens';
 import type { Section } from './sections';
 
-const CHIPS_A_WINDOW = 8;
+const CHIPS_A_WINDOW = 6;
 
 interface CategoryChipsProps {
   sections: readonly Section[];

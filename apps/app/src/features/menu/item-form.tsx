@@ -8,7 +8,7 @@ import {
 } from '@cafe/domain/cart';
 import type { MenuEntry } from '@cafe/domain/menu';
 import { formatMoney } from '@cafe/domain/money';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 import { announce, reveal } from '../../platform/accessibility';
 import type { NamedLine } from '../../state/cart-store';
@@ -26,6 +26,8 @@ import { freshLine, stillOffered, toggleOption } from './choices';
 import { AllergenNotice, AllergyAlert } from './item-allergens';
 import { ItemFacts, ItemHero } from './item-intro';
 import { OptionChoices } from './option-group';
+
+const GROUPS_A_WINDOW = 2;
 
 /** Where a finished line goes: the cart, or a ward run. */
 interface Destination {
@@ -55,6 +57,8 @@ export function ItemForm({ entry, editing, destination, onBack }: ItemFormProps)
   const avoided = useAvoidedAllergens();
   const [draft, setDraft] = useState<NamedLine>(() => editing ?? freshLine(entry));
   const [tried, setTried] = useState(false);
+  // On a phone, whatever is below the window follows once the top is painted.
+  const whole = useDeferredValue(true, computer || groups.length < GROUPS_A_WINDOW);
   const saving = useRef(false);
   const scroll = useRef<ScrollView>(null);
   const note = useRef<TextInput>(null);
@@ -117,6 +121,29 @@ export function ItemForm({ entry, editing, destination, onBack }: ItemFormProps)
       </Row>
     </Stack>
   );
+  const rest = (
+    <>
+      {!computer && !pinned && allergens}
+      <TextField
+        ref={note}
+        label="Note for the cafe"
+        value={draft.note}
+        onChangeText={(typed) => change({ note: typed })}
+        error={messageFor('note_too_long')}
+        multiline
+        trailing={
+          <Text variant="small" color="muted" figures>
+            {line.note.length}/{MAX_NOTE_LENGTH}
+          </Text>
+        }
+      />
+      <AllergyAlert
+        alert={draft.allergyAlert}
+        onChange={(allergyAlert) => change({ allergyAlert })}
+      />
+      {remove && <TextButton label="Remove from cart" color="danger" onPress={remove} />}
+    </>
+  );
   return (
     <Screen
       hero={!computer && hero}
@@ -141,7 +168,7 @@ export function ItemForm({ entry, editing, destination, onBack }: ItemFormProps)
         </View>
         <View style={[styles.stack, computer && styles.column]}>
           {destination.fields}
-          {groups.map((group) => (
+          {(whole ? groups : groups.slice(0, GROUPS_A_WINDOW)).map((group) => (
             <OptionChoices
               key={group.id}
               ref={(view) => void groupViews.current.set(group.id, view)}
@@ -155,25 +182,7 @@ export function ItemForm({ entry, editing, destination, onBack }: ItemFormProps)
               onToggle={(id) => change({ optionIds: toggleOption(group, line.optionIds, id) })}
             />
           ))}
-          {!computer && !pinned && allergens}
-          <TextField
-            ref={note}
-            label="Note for the cafe"
-            value={draft.note}
-            onChangeText={(typed) => change({ note: typed })}
-            error={messageFor('note_too_long')}
-            multiline
-            trailing={
-              <Text variant="small" color="muted" figures>
-                {line.note.length}/{MAX_NOTE_LENGTH}
-              </Text>
-            }
-          />
-          <AllergyAlert
-            alert={draft.allergyAlert}
-            onChange={(allergyAlert) => change({ allergyAlert })}
-          />
-          {remove && <TextButton label="Remove from cart" color="danger" onPress={remove} />}
+          {whole && rest}
         </View>
       </View>
     </Screen>
