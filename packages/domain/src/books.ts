@@ -28,7 +28,15 @@ export const REFUND_STATUS_LABELS: Record<RefundStatus, string> = {
   paid_out: 'Paid out by hand',
 };
 
-export const REPORT_NAMES = ['sales', 'items', 'gst', 'service', 'credit', 'gateways'] as const;
+export const REPORT_NAMES = [
+  'sales',
+  'items',
+  'gst',
+  'refunds',
+  'service',
+  'credit',
+  'gateways',
+] as const;
 export type ReportName = (typeof REPORT_NAMES)[number];
 
 /** Credit and gateway money belong to no cafe. */

@@ -1,13 +1,13 @@
 import type { ReportTable } from '@cafe/contract/admin/reports';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../platform/database/schema';
-import { during, type Period } from './period';
+import { during, type ReportPeriod } from './period';
 import { addUp, column, totalled } from './table';
 import { takingsByMethod } from './takings';
 
 const COLUMNS = [column('line', 'Line', 'text'), column('amount', 'Amount')];
 
-export async function creditReport(db: Db, period: Period): Promise<ReportTable[]> {
+export async function creditReport(db: Db, period: ReportPeriod): Promise<ReportTable[]> {
   const ledger = await ledgerIn(db, period);
   const credit = (await takingsByMethod(db, period)).filter(({ method }) => method === 'credit');
   const [spent, returned] = [addUp(credit, 'sales'), addUp(credit, 'refunds')];
@@ -49,7 +49,7 @@ export async function creditReport(db: Db, period: Period): Promise<ReportTable[
 
 type Ledger = Record<'opening' | 'topUps' | 'orders' | 'payouts' | 'since' | 'balances', number>;
 
-function ledgerIn(db: Db, period: Period): Promise<Ledger> {
+function ledgerIn(db: Db, period: ReportPeriod): Promise<Ledger> {
   const inPeriod = during(period, sql`created_at`);
   const change = (which: RawBuilder<unknown>): RawBuilder<number> =>
     sql`coalesce(sum(delta_cents) filter (where ${which}), 0)`;

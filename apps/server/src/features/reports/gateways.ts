@@ -2,7 +2,7 @@ import type { ReportRow, ReportTable } from '@cafe/contract/admin/reports';
 import { METHOD_LABELS } from '@cafe/domain/books';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/schema';
-import { dayOf, daysOf, during, type Period } from './period';
+import { dayOf, daysOf, during, type ReportPeriod } from './period';
 import { addUp, column, totalled } from './table';
 
 type Kind =
@@ -29,7 +29,7 @@ const BY_GATEWAY = [
   column('amount', 'Total'),
 ];
 
-export async function gatewaysReport(db: Db, period: Period): Promise<ReportTable[]> {
+export async function gatewaysReport(db: Db, period: ReportPeriod): Promise<ReportTable[]> {
   const movements = await movementsIn(db, period);
   const line = (label: string, added: Kind[], taken: Kind[] = []): ReportRow => {
     const [card = 0, paypal = 0] = ['card', 'paypal'].map(
@@ -75,7 +75,7 @@ export async function gatewaysReport(db: Db, period: Period): Promise<ReportTabl
   ];
 }
 
-function byDay(period: Period, movements: Movement[]): ReportTable {
+function byDay(period: ReportPeriod, movements: Movement[]): ReportTable {
   const rows = daysOf(period).map((day) => {
     const own = movements.filter((movement) => movement.day === day);
     const charged: Kind[] = ['charged_for_orders', 'charged_for_top_ups'];
@@ -112,7 +112,7 @@ function centsOf(movements: Movement[], method: string, kinds: Kind[]): number {
 }
 
 /** Goes by dates alone, never by a refund's present status, so that settling one changes no earlier period. */
-async function movementsIn(db: Db, period: Period): Promise<Movement[]> {
+async function movementsIn(db: Db, period: ReportPeriod): Promise<Movement[]> {
   const settledDay = dayOf(period, sql`settled_at`);
   const { rows } = await sql<Movement>`
     with owed as (

@@ -1,7 +1,8 @@
 import type { ReportRow, ReportTable } from '@cafe/contract/admin/reports';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/schema';
-import { during, type Period, saleRefundsIn, soldIn } from './period';
+import { cafeNameIn, during, type ReportPeriod, saleRefundsIn, soldIn } from './period';
+import { NET_SALES } from './sales';
 import { addUp, column, totalled } from './table';
 
 interface ItemTakings {
@@ -15,12 +16,11 @@ interface ItemTakings {
 
 const lineCents = sql`unit_price_cents * quantity - order_lines.discount_cents`;
 
-export async function itemsReport(db: Db, period: Period): Promise<ReportTable[]> {
+export async function itemsReport(db: Db, period: ReportPeriod): Promise<ReportTable[]> {
   const items = await takingsByItem(db, period);
-  const cafeNames = new Map(period.cafes.map(({ id, name }) => [id, name]));
   const rows: ReportRow[] = items.map(({ cafeId, gstFree, ...item }) => ({
     ...item,
-    cafe: cafeNames.get(cafeId) ?? null,
+    cafe: cafeNameIn(period, cafeId),
     tax: gstFree ? 'GST-free' : 'Taxable',
     net: item.sales - item.refunds,
   }));
@@ -36,9 +36,7 @@ export async function itemsReport(db: Db, period: Period): Promise<ReportTable[]
         column('cafe', 'Cafe', 'text'),
         column('tax', 'GST', 'text'),
         column('quantity', 'Sold', 'count'),
-        column('sales', 'Sales'),
-        column('refunds', 'Refunds'),
-        column('net', 'Net sales'),
+        ...NET_SALES,
       ],
       rows,
     }),
@@ -46,7 +44,7 @@ export async function itemsReport(db: Db, period: Period): Promise<ReportTable[]
 }
 
 /** A line is refunded when staff refund it alone, or else when its order is cancelled. */
-async function takingsByItem(db: Db, period: Period): Promise<ItemTakings[]> {
+async function takingsByItem(db: Db, period: ReportPeriod): Promise<ItemTakings[]> {
   const { rows } = await sql<ItemTakings>`
     with refunded as (
       select orders.id, cafe_id, max(refunds.created_at) filter (where reason = 'cancelled') as cancelled_at
@@ -63,7 +61,7 @@ async function takingsByItem(db: Db, period: Period): Promise<ItemTakings[]> {
   return rows;
 }
 
-async function allRefunds(db: Db, period: Period): Promise<number> {
+async function allRefunds(db: Db, period: ReportPeriod): Promise<number> {
   const { rows } = await sql<{ cents: number | null }>`
     select sum(refunds.amount_cents) as cents from ${saleRefundsIn(period)}`.execute(db);
   return rows[0]?.cents ?? 0;

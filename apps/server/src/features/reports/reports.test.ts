@@ -21,6 +21,10 @@ function agreedNetSales(tables: Record<string, ReportTable>) {
   for (const id of ['gst-by-month', 'gst-by-cafe'])
     expect(tables[id].total, id).toMatchObject({ net, gst });
   expect(tables['gateways-by-day'].total.net).toBe(tables['gateway-money'].total.amount);
+  expect(tables.refunds.total).toMatchObject({
+    amount: refunds,
+    gst: tables['gst-by-month'].total.gstRefunded,
+  });
   expect(tables['credit-proof'].total.amount).toBe(0);
   return net;
 }
@@ -88,6 +92,9 @@ test("nothing that happens on 1 February changes January's money", async () => {
   };
   const closed = await januarysMoney();
   expect(closed['refunds-owed'].total.amount).toBe(330);
+  expect(closed.refunds.rows).toMatchObject([
+    { day: '2027-01-31', order: '0003', method: 'Card', amount: 330, gst: 30, paidOn: null },
+  ]);
 
   await site.pass(20 * MINUTE);
   await refund(collected.id, 220);

@@ -6,14 +6,16 @@ import type { Services } from '../../platform/services';
 import { creditReport } from './credit';
 import { gatewaysReport } from './gateways';
 import { itemsReport } from './items';
-import { type Period, periodOf } from './period';
+import { periodOf, type ReportPeriod } from './period';
+import { refundsReport } from './refunds';
 import { gstReport, salesReport } from './sales';
 import { serviceReport } from './service';
 
-const REPORTS: Record<ReportName, (db: Db, period: Period) => Promise<ReportTable[]>> = {
+const REPORTS: Record<ReportName, (db: Db, period: ReportPeriod) => Promise<ReportTable[]>> = {
   sales: salesReport,
   items: itemsReport,
   gst: gstReport,
+  refunds: refundsReport,
   service: serviceReport,
   credit: creditReport,
   gateways: gatewaysReport,

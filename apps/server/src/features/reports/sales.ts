@@ -1,11 +1,11 @@
 import type { ReportRow, ReportTable } from '@cafe/contract/admin/reports';
 import { METHOD_LABELS, PAYMENT_METHODS } from '@cafe/domain/books';
 import type { Db } from '../../platform/database/schema';
-import { daysOf, type Period } from './period';
+import { daysOf, type ReportPeriod } from './period';
 import { addUp, column, totalled } from './table';
 import { type Takings, takingsByMethod, takingsIn } from './takings';
 
-const NET_SALES = [
+export const NET_SALES = [
   column('sales', 'Sales'),
   column('refunds', 'Refunds'),
   column('net', 'Net sales'),
@@ -28,7 +28,7 @@ const GST = [
 
 const MONTH = new Intl.DateTimeFormat('en-AU', { month: 'long', year: 'numeric', timeZone: 'UTC' });
 
-export async function salesReport(db: Db, period: Period): Promise<ReportTable[]> {
+export async function salesReport(db: Db, period: ReportPeriod): Promise<ReportTable[]> {
   const takings = await takingsIn(db, period);
   const methods = await takingsByMethod(db, period);
   return [
@@ -65,14 +65,14 @@ export async function salesReport(db: Db, period: Period): Promise<ReportTable[]
   ];
 }
 
-export async function gstReport(db: Db, period: Period): Promise<ReportTable[]> {
+export async function gstReport(db: Db, period: ReportPeriod): Promise<ReportTable[]> {
   const takings = await takingsIn(db, period);
   const months = new Set(daysOf(period).map((day) => day.slice(0, 7)));
   return [
     totalled({
       id: 'gst-by-month',
       title: 'GST by month',
-      note: 'GST is what each tax invoice and refund shows, added up. Some items are GST-free, so it can be less than one eleventh of sales.',
+      note: 'GST is what each tax invoice and refund shows, added up. Some items are GST-free, so it can be less than one eleventh of sales. On a BAS, net sales go towards G1 and net GST towards 1A.',
       columns: [column('month', 'Month', 'text'), ...GST],
       rows: [...months].map((month) => ({
         month: MONTH.format(new Date(month)),
@@ -89,7 +89,7 @@ export async function gstReport(db: Db, period: Period): Promise<ReportTable[]> 
   ];
 }
 
-function byCafe({ cafes }: Period, takings: Takings[]): ReportRow[] {
+function byCafe({ cafes }: ReportPeriod, takings: Takings[]): ReportRow[] {
   return cafes.map(({ id, name }) => ({
     cafe: name,
     ...figures(takings, ({ cafeId }) => cafeId === id),

@@ -1,8 +1,9 @@
 import type { ReportRow, ReportTable } from '@cafe/contract/admin/reports';
 import { describeMinute } from '@cafe/domain/hours';
+import { WEEKDAY_NAMES } from '@cafe/domain/week';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/schema';
-import { atItsCafes, type Period } from './period';
+import { atItsCafes, type ReportPeriod } from './period';
 import { addUp, column, totalled } from './table';
 
 interface Hour {
@@ -19,7 +20,7 @@ interface Hour {
   actualMinutes: number;
 }
 
-const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const WEEKDAYS = WEEKDAY_NAMES.map((name) => name.slice(0, 3));
 
 const READY_TIMES = [
   column('made', 'Orders made', 'count'),
@@ -29,7 +30,7 @@ const READY_TIMES = [
   column('actual', 'Actual wait', 'minutes'),
 ];
 
-export async function serviceReport(db: Db, period: Period): Promise<ReportTable[]> {
+export async function serviceReport(db: Db, period: ReportPeriod): Promise<ReportTable[]> {
   const facts = await hoursIn(db, period);
   const hours = tradingHours(facts).map((hour) => ({
     hour: describeMinute(hour * 60),
@@ -69,7 +70,7 @@ export async function serviceReport(db: Db, period: Period): Promise<ReportTable
   ];
 }
 
-async function hoursIn(db: Db, period: Period): Promise<Hour[]> {
+async function hoursIn(db: Db, period: ReportPeriod): Promise<Hour[]> {
   const madeAsap = sql`filter (where pickup_mode = 'asap' and ready_at is not null)`;
   const { rows } = await sql<Hour>`
     select cafe_id, date_part('isodow', pickup_date) as weekday,

@@ -1,7 +1,7 @@
 import type { PaymentMethod } from '@cafe/domain/books';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/schema';
-import { dayOf, during, type Period, saleRefundsIn, soldIn } from './period';
+import { dayOf, during, type ReportPeriod, saleRefundsIn, soldIn } from './period';
 
 /** A cafe's sales on a day, or its refunds. Amounts include GST, and sales are after discounts. */
 export interface Takings {
@@ -15,7 +15,7 @@ export interface Takings {
   gstRefunded: number;
 }
 
-export async function takingsIn(db: Db, period: Period): Promise<Takings[]> {
+export async function takingsIn(db: Db, period: ReportPeriod): Promise<Takings[]> {
   const { rows } = await sql<Takings>`
     select ${dayOf(period, sql`paid_at`)} as day, cafe_id, count(*) as orders,
       sum(discount_cents) as discounts, sum(total_cents) as sales, sum(gst_cents) as gst_collected,
@@ -36,7 +36,7 @@ export interface MethodTakings {
 }
 
 /** An order's payments succeed at the instant that it becomes a sale. */
-export async function takingsByMethod(db: Db, period: Period): Promise<MethodTakings[]> {
+export async function takingsByMethod(db: Db, period: ReportPeriod): Promise<MethodTakings[]> {
   const { rows } = await sql<MethodTakings>`
     select method, count(*) as payments, sum(amount_cents) as sales, 0 as refunds
     from orders join payments on payments.order_id = orders.id
