@@ -1,4 +1,11 @@
-import { describePeriod, MINUTES_A_DAY, minuteSpan, type Period, type WeeklyPeriod } from './hours';
+import {
+  describePeriod,
+  isAllDay,
+  MINUTES_A_DAY,
+  minuteSpan,
+  type Period,
+  type WeeklyPeriod,
+} from './hours';
 
 /** Weekday 1 comes first. */
 export const WEEKDAY_NAMES = [
@@ -12,11 +19,6 @@ export const WEEKDAY_NAMES = [
 ];
 
 const MINUTES_A_WEEK = 7 * MINUTES_A_DAY;
-
-function isAllDay(period: Period): boolean {
-  const [start, end] = minuteSpan(period);
-  return start === 0 && end === MINUTES_A_DAY;
-}
 
 export function describeDay(periods: readonly Period[]): string {
   if (periods.length === 0) return 'Closed';

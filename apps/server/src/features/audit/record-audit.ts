@@ -9,7 +9,7 @@ interface AuditEntry {
   area: AuditArea;
   /** Such as "Changed Flat white at Atrium Espresso". It outlives accounts, so name no customer. */
   summary: string;
-  /** One line for each thing that changed, such as "Price: $5.00 to $5.20". */
+  /** One line for each thing that changed, such as "Price: $5.00 → $5.20". */
   details?: string[];
 }
 

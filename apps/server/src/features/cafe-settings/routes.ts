@@ -5,9 +5,16 @@ import { insertCafe } from '../cafes/save-cafe';
 import { changeCafe } from './change-cafe';
 
 export const adminCafeRoutes: Handlers<typeof adminCafeEndpoints> = {
-  'GET /api/admin/cafes': async ({ db }) => ({
-    cafes: await db.selectFrom('cafes').selectAll().orderBy('sortOrder').orderBy('name').execute(),
-  }),
+  'GET /api/admin/cafes': async ({ db }) => {
+    const cafes = await db
+      .selectFrom('cafes')
+      .selectAll()
+      .orderBy('sortOrder')
+      .orderBy('name')
+      .execute();
+    for (const { exceptions } of cafes) exceptions.sort((a, b) => a.date.localeCompare(b.date));
+    return { cafes };
+  },
 
   'POST /api/admin/cafes': (services, { account, body }) =>
     transact(services, (tx) => insertCafe(tx, account, body)),

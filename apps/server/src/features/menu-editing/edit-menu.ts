@@ -6,7 +6,7 @@ import { type Tx, transact } from '../../platform/transaction';
 import { type Actor, recordAudit } from '../audit/record-audit';
 import { flagAllergenCorrections } from '../counter/allergen-corrections';
 import { menuChanged } from '../menu/queries';
-import { describeChanges } from './describe-changes';
+import { describeMenuChanges } from './describe-menu-changes';
 import { loadAdminMenu } from './load-menu';
 import { saveMenu } from './save-menu';
 
@@ -50,7 +50,7 @@ export function editMenu(
 }
 
 function auditLines(before: AdminMenu, after: AdminMenu): string[] {
-  const changes = describeChanges(before, after);
+  const changes = describeMenuChanges(before, after);
   if (changes.length === 1) return changes.flatMap(({ details }) => details);
   const lines = changes
     .slice(0, MAX_AUDIT_LINES)

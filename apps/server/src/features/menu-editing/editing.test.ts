@@ -23,7 +23,7 @@ test('an edit reaches customers and the audit log, and saving it again changes n
     { summary: 'Added Iced latte at Test Cafe', details: ['Category: Everything', 'Price: $5.00'] },
     {
       summary: 'Changed Iced latte at Test Cafe',
-      details: ['Price: $5.00 to $5.20', 'Allergens: "not declared" to "none"'],
+      details: ['Price: $5.00 → $5.20', 'Allergens: not declared → none'],
     },
   ]);
 });

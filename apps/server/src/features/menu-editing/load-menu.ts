@@ -1,5 +1,5 @@
 import type { AdminMenu } from '@cafe/contract/admin/menus';
-import { Refused } from '@cafe/contract/refusals';
+import { noSuchCafe } from '@cafe/contract/refusals';
 import type { Db } from '../../platform/database/schema';
 import { imageUrlOf } from '../menu/images';
 import { groupBy } from '../menu-sheets/group-by';
@@ -11,7 +11,7 @@ export async function loadAdminMenu(db: Db, cafeId: string): Promise<AdminMenu> 
     .select(['name as cafeName', 'menuVersion as version'])
     .where('id', '=', cafeId)
     .executeTakeFirst();
-  if (!cafe) throw new Refused('not_found', { message: 'We could not find that cafe.' });
+  if (!cafe) throw noSuchCafe();
 
   const categories = await db
     .selectFrom('categories')

@@ -4,7 +4,7 @@ import { withoutArchived } from '@cafe/domain/menu-archive';
 import type { Ids } from '../../platform/ids';
 import { groupBy } from '../menu-sheets/group-by';
 import { itemKey, type MenuSheet, nameKey, type SheetItem } from '../menu-sheets/sheet';
-import { describeChanges } from './describe-changes';
+import { describeMenuChanges } from './describe-menu-changes';
 import { NEW_PART, type Part } from './parts';
 
 /** What bringing in a file's items, or another cafe's, would do to a menu. */
@@ -14,7 +14,7 @@ export async function previewMerge(
   ids: Ids,
 ): Promise<MenuPreview> {
   const { merged, rows, problems, reordered } = await merge(menu, sheet, ids);
-  const changes = describeChanges(menu, merged).map((change) => ({
+  const changes = describeMenuChanges(menu, merged).map((change) => ({
     ...change,
     row: rows.get(change.id) ?? null,
   }));
@@ -35,7 +35,7 @@ export async function applyMerge(
 ): Promise<AdminMenu> {
   if (menu.version !== previewedVersion) throw new Refused('preview_outdated');
   const { merged, reordered } = await merge(menu, sheet, ids);
-  return reordered || describeChanges(menu, merged).length > 0 ? merged : menu;
+  return reordered || describeMenuChanges(menu, merged).length > 0 ? merged : menu;
 }
 
 interface Merge extends Pick<MenuPreview, 'problems' | 'reordered'> {

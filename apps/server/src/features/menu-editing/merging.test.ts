@@ -31,7 +31,7 @@ test('a preview says what each row will do, and importing twice changes nothing'
   const preview = await editor.preview(file);
   expect(preview).toMatchObject({
     changes: [
-      { row: 2, name: 'Latte', added: false, details: ['Price: $5.00 to $5.50'] },
+      { row: 2, name: 'Latte', added: false, details: ['Price: $5.00 → $5.50'] },
       { row: 4, name: 'Pie', added: true, details: ['Category: Other', 'Price: $6.00'] },
       { row: null, kind: 'category', name: 'Other', added: true },
     ],
@@ -47,7 +47,7 @@ test('a preview says what each row will do, and importing twice changes nothing'
   const [once, audit] = [await editor.menu(), await editor.audit()];
   expect(once.items[0]).toEqual({ ...latte, priceCents: 550, version: 2 });
   expect(namesOf((await editor.publicMenu()).items)).toEqual(['Latte', 'Tea', 'Pie']);
-  expect(audit.at(-1)?.details).toContain('Changed item Latte. Price: $5.00 to $5.50');
+  expect(audit.at(-1)?.details).toContain('Changed item Latte. Price: $5.00 → $5.50');
 
   expect((await editor.preview(file)).changes).toEqual([]);
   await editor.importFile(file);

@@ -1,34 +1,16 @@
-import type { Category, OptionGroup } from '@cafe/domain/menu';
 import { MAX_GROUPS_PER_ITEM } from '@cafe/domain/menu-limits';
 import { leftOut } from './layouts/row';
 import { arrange, isReordered } from './plan/arrange';
-import { changesBetween, type FieldChange } from './plan/changes';
 import { type Match, matchItems } from './plan/match-items';
 import { categoryPlacer, mergeItem } from './plan/merge-item';
 import { shareGroups } from './plan/share-groups';
 import { type WantedGroup, wantedGroups } from './plan/wanted-groups';
-import type { RatedItem, RatedMenu, SheetItem, SheetProblem } from './sheet';
-
-interface Changed<Thing> {
-  before: Thing;
-  after: Thing;
-  changes: FieldChange<Thing>[];
-}
-
-interface Difference<Thing> {
-  added: Thing[];
-  changed: Changed<Thing>[];
-}
+import type { RatedMenu, SheetItem, SheetProblem } from './sheet';
 
 export interface ImportPlan {
   /** The whole menu after the import, in display order. Positions come from here. */
   menu: RatedMenu;
-  categories: Difference<Category>;
-  /** An option that is in a changed group's `before` but not in its `after` comes off the menu. */
-  optionGroups: Difference<OptionGroup>;
-  /** The sheet's items, each in one list. One whose group is edited in place may be unchanged. */
-  items: Difference<RatedItem> & { unchanged: RatedItem[] };
-  /** The sheet's row for each of those items, by id. */
+  /** The sheet's row for each of its items, by id. */
   rows: Map<string, number>;
   /** Whether existing items or categories change places. */
   reordered: boolean;
@@ -70,13 +52,8 @@ export function planImport(
     optionGroups: groups,
   };
 
-  const items = difference(current.items, sheet);
-  const touched = new Set([...items.added, ...items.changed.map(({ after }) => after)]);
   return {
     menu,
-    categories: difference(current.categories, menu.categories),
-    optionGroups: difference(current.optionGroups, groups),
-    items: { ...items, unchanged: sheet.filter((item) => !touched.has(item)) },
     rows: new Map(planned.map(({ said, item }) => [item.id, said.row])),
     reordered: isReordered(current, menu),
     problems,
@@ -97,19 +74,4 @@ function withGroups(
     problems.push(leftOut(said.row, said.name, cause));
     return [];
   });
-}
-
-function difference<Thing extends { id: string }>(
-  current: readonly Thing[],
-  planned: readonly Thing[],
-): Difference<Thing> {
-  const byId = new Map(current.map((thing) => [thing.id, thing]));
-  return {
-    added: planned.filter(({ id }) => !byId.has(id)),
-    changed: planned.flatMap((after) => {
-      const before = byId.get(after.id);
-      const changes = before ? changesBetween(before, after) : [];
-      return before && changes.length > 0 ? [{ before, after, changes }] : [];
-    }),
-  };
 }

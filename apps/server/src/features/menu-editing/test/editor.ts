@@ -1,4 +1,5 @@
 import type { GroupInput, ItemInput } from '@cafe/contract/admin/menus';
+import { ITEM_DEFAULTS } from '@cafe/domain/item-defaults';
 import { addCafe } from '../../../test/test-cafe';
 import { addAccount } from '../../../test/test-people';
 import { startSite, type TestSite } from '../../../test/test-site';
@@ -63,18 +64,10 @@ export async function startEditing(existing?: TestSite) {
       site.db.selectFrom('auditEntries').select(['summary', 'details']).orderBy('id').execute(),
     async addItem(name: string, more: Partial<ItemInput> = {}) {
       const body = {
+        ...ITEM_DEFAULTS,
         categoryId: cafe.categoryId,
         name,
-        description: '',
         priceCents: 500,
-        imageUrl: null,
-        optionGroupIds: [],
-        gstFree: false,
-        rewardEligible: true,
-        allergens: null,
-        dietaryTags: [],
-        kilojoules: null,
-        healthRating: null,
         ...more,
       };
       const { id } = await api('POST /api/admin/cafes/:cafeId/menu/items', { params, body });

@@ -60,7 +60,7 @@ export interface Columns {
 
 const PRICE_UNIT = /(?<=price)(?:aud|each|inc(?:l|luding)?gst)+$/;
 const STORE_PRICE = /^price\s+(\S.*)$/i;
-const MODIFIER = /^modifier(?: set)? ?[-–] ?"?(.+?)"?$/i;
+const MODIFIER = /^modifier(?:[ _]set)?[\s_–-]+"?(.+?)"?$/i;
 const LONGEST_HEADING = 200;
 
 /** `undefined` when these cells are not a menu's headings. */

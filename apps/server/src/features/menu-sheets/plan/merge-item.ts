@@ -1,26 +1,15 @@
+import { ITEM_DEFAULTS } from '@cafe/domain/item-defaults';
 import type { Category } from '@cafe/domain/menu';
 import { DEFAULT_CATEGORY, nameKey, type RatedItem } from '../sheet';
-import { mergeDeclaration, mergeLabels, saidOr } from './changes';
 import type { Match } from './match-items';
-
-const NEW_ITEM = {
-  description: '',
-  imageUrl: null,
-  soldOut: false,
-  gstFree: false,
-  rewardEligible: true,
-  allergens: null,
-  dietaryTags: [],
-  kilojoules: null,
-  healthRating: null,
-} satisfies Partial<RatedItem>;
+import { mergeDeclaration, mergeLabels, saidOr } from './merge-fields';
 
 /** The item as the sheet describes it, and as it was wherever the sheet does not say. */
 export function mergeItem(
   { said, current }: Match,
   ids: Pick<RatedItem, 'id' | 'categoryId' | 'optionGroupIds'>,
 ): RatedItem {
-  const before = current ?? NEW_ITEM;
+  const before = current ?? { ...ITEM_DEFAULTS, soldOut: false };
   return {
     ...before,
     ...ids,

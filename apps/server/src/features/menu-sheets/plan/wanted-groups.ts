@@ -1,6 +1,6 @@
 import type { Option, OptionGroup } from '@cafe/domain/menu';
 import { nameKey, type SheetGroup, type SheetItem } from '../sheet';
-import { mergeDeclaration } from './changes';
+import { mergeDeclaration } from './merge-fields';
 
 /** A group as one item should have it. */
 export interface WantedGroup {

@@ -1,3 +1,4 @@
+import { ITEM_DEFAULTS } from '@cafe/domain/item-defaults';
 import type { Option, OptionGroup } from '@cafe/domain/menu';
 import { planImport } from '../plan-import';
 import { readMenuSheet } from '../read-menu-sheet';
@@ -16,20 +17,12 @@ export function chooseOne(name: string, options: Option[]): OptionGroup {
 
 export function item(name: string, priceCents: number, more: Partial<RatedItem> = {}): RatedItem {
   return {
+    ...ITEM_DEFAULTS,
     id: name.toLowerCase(),
     categoryId: 'coffee',
     name,
-    description: '',
     priceCents,
-    imageUrl: null,
     soldOut: false,
-    optionGroupIds: [],
-    gstFree: false,
-    rewardEligible: false,
-    allergens: null,
-    dietaryTags: [],
-    kilojoules: null,
-    healthRating: null,
     ...more,
   };
 }
@@ -44,7 +37,7 @@ export const CAFE: RatedMenu = {
       optionGroupIds: ['size', 'milk'],
       description: 'Smooth and mild',
       imageUrl: '/api/images/latte',
-      rewardEligible: true,
+      rewardEligible: false,
       allergens: { contains: [], mayContain: [] },
     }),
     item('Mocha', 550, { optionGroupIds: ['size', 'milk'] }),

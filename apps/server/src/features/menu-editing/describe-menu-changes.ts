@@ -24,7 +24,7 @@ const USUALLY: Record<string, string> = {
 };
 
 /** What differs between two states of a menu, in the words of a preview and of the audit log. */
-export function describeChanges(before: AdminMenu, after: AdminMenu): MenuChange[] {
+export function describeMenuChanges(before: AdminMenu, after: AdminMenu): MenuChange[] {
   const names = new Map(
     [before, after]
       .flatMap((menu) => [...menu.categories, ...menu.optionGroups])
@@ -64,9 +64,7 @@ function compare<Thing>(
     const usual = USUALLY[label] ?? 'none';
     if (!earlier) return label === 'Name' || now === usual ? [] : [`${label}: ${now}`];
     const then = earlier.get(label);
-    if (then === now) return [];
-    const quote = `${then}${now}`.includes(' ') ? '"' : '';
-    return [`${label}: ${quote}${then}${quote} to ${quote}${now}${quote}`];
+    return then === now ? [] : [`${label}: ${then} → ${now}`];
   });
 }
 
@@ -106,7 +104,7 @@ function itemDetails(
   );
   if (!was) return details;
   if (was.description !== item.description) {
-    details.push(`Description: "${was.description}" to "${item.description}"`);
+    details.push(`Description: ${was.description || 'none'} → ${item.description || 'none'}`);
   }
   if (was.imageUrl !== item.imageUrl) details.push(item.imageUrl ? 'New photo' : 'Photo removed');
   if (groupsOf(was) === groupsOf(item) && `${was.optionGroupIds}` !== `${item.optionGroupIds}`) {
