@@ -10,7 +10,7 @@ import { createRoot } from 'react-dom/client';
 import { RouterProvider } from 'react-router/dom';
 import { queryClient } from './api/query-client';
 import { router } from './shell/router';
-import { ConfirmHost } from './ui/confirm';
+import { QuestionDialog } from './ui/ask';
 import { resolveColours, theme } from './ui/theme';
 
 createRoot(document.getElementById('root') as HTMLElement).render(
@@ -18,8 +18,12 @@ createRoot(document.getElementById('root') as HTMLElement).render(
     <MantineProvider theme={theme} cssVariablesResolver={resolveColours} defaultColorScheme="auto">
       <QueryClientProvider client={queryClient}>
         <RouterProvider router={router} />
-        <ConfirmHost />
-        <Notifications position="top-right" style={{ pointerEvents: 'none' }} />
+        <QuestionDialog />
+        <Notifications
+          position="top-center"
+          notificationMaxHeight="80vh"
+          style={{ pointerEvents: 'none' }}
+        />
       </QueryClientProvider>
     </MantineProvider>
   </StrictMode>,

@@ -1,8 +1,11 @@
 import { type Client, createClient, type Reply, type Route } from '@cafe/contract/client';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
-import { sessionToken } from './session';
+import { useSession } from './session';
 
-export const api: Client = createClient({ baseUrl: '', sessionToken: sessionToken.get });
+export const api: Client = createClient({
+  baseUrl: '',
+  sessionToken: () => useSession.getState().token,
+});
 
 type Input<R extends Route> = Parameters<typeof api<R>> extends [R, ...infer Rest] ? Rest : never;
 

@@ -1,13 +1,17 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { refusalOf } from './errors';
-import { setSessionToken } from './session';
+import { useSession } from './session';
 
 export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({ onError: leaveIfSignedOut }),
   mutationCache: new MutationCache({
     onError: leaveIfSignedOut,
     // Any change may show on any page, and a refusal may mean that the page was out of date.
-    onSettled: () => void queryClient.invalidateQueries(),
+    // A change stays pending until the page has caught up, unless the server is not answering.
+    async onSettled(_reply: unknown, error: Error | null): Promise<void> {
+      const caughtUp = queryClient.invalidateQueries();
+      if (!error || refusalOf(error)) await caughtUp;
+    },
   }),
   defaultOptions: {
     queries: {
@@ -20,7 +24,7 @@ export const queryClient: QueryClient = new QueryClient({
 });
 
 export function forgetSession(): void {
-  setSessionToken(null);
+  useSession.setState({ token: null });
   queryClient.removeQueries();
 }
 

@@ -1,12 +1,10 @@
-import { createStore } from './store';
-
-const KEY = 'back-office-session';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** Kept for this tab only, since hospital computers are shared. */
-export const sessionToken = createStore(sessionStorage.getItem(KEY));
-
-export function setSessionToken(token: string | null): void {
-  if (token === null) sessionStorage.removeItem(KEY);
-  else sessionStorage.setItem(KEY, token);
-  sessionToken.set(token);
-}
+export const useSession = create<{ token: string | null }>()(
+  persist((): { token: string | null } => ({ token: null }), {
+    name: 'back-office-session',
+    storage: createJSONStorage(() => sessionStorage),
+  }),
+);

@@ -5,9 +5,10 @@ import { Anchor, Card, Group, Stack, Text } from '@mantine/core';
 import { CircleCheck } from 'lucide-react';
 import type { ComponentType, ReactNode } from 'react';
 import { Link } from 'react-router';
+import { DialogButton } from '../ui/dialog-button';
 import { PageHeader, Section } from '../ui/page';
 import { EmptyState, ErrorNotice, QueryState } from '../ui/states';
-import { CloseOrder, PayOut } from './matter-actions';
+import { CloseOrder, type MatterFormProps, PayOut, SettlePayment } from './matter-forms';
 import { useMatters } from './use-matters';
 
 interface Kind {
@@ -15,7 +16,7 @@ interface Kind {
   advice: string;
   /** What its time is the time of. */
   since: string;
-  Action?: ComponentType<{ matter: Matter }>;
+  action?: [label: string, Form: ComponentType<MatterFormProps>];
 }
 
 const KINDS: Record<AttentionKind, Kind> = {
@@ -30,21 +31,21 @@ const KINDS: Record<AttentionKind, Kind> = {
     advice:
       'Two hours past pickup and never marked ready. Ask the cafe what happened, then close each one.',
     since: 'Pickup',
-    Action: CloseOrder,
+    action: ['Close order', CloseOrder],
   },
   refund_payout: {
     title: 'Refunds to pay by hand',
     advice:
       'The gateway refused these. Contact the customer, pay them another way, then record it here.',
     since: 'Owed since',
-    Action: PayOut,
+    action: ['Record payout', PayOut],
   },
   balance_payout: {
     title: 'Balances to pay by hand',
     advice:
       'Credit of deleted accounts that the gateway would not refund. The contact is erased once it is paid.',
     since: 'Owed since',
-    Action: PayOut,
+    action: ['Record payout', PayOut],
   },
   failing_refund: {
     title: 'Refunds that keep failing',
@@ -55,8 +56,9 @@ const KINDS: Record<AttentionKind, Kind> = {
   stuck_payment: {
     title: 'Stuck payments',
     advice:
-      'The gateway has not said whether it charged these. If it did, an order is refunded and a top-up is credited automatically.',
+      'The gateway has not said whether it charged these. If it did, an order is refunded and a top-up is credited automatically. Settle one yourself only if it is still here after two hours.',
     since: 'Started',
+    action: ['Settle payment', SettlePayment],
   },
   card_removal: {
     title: 'Cards not yet removed',
@@ -105,7 +107,8 @@ export default function AttentionPage(): ReactNode {
 }
 
 function MatterRow({ matter }: { matter: Matter }): ReactNode {
-  const { Action, since } = KINDS[matter.kind];
+  const { action, since } = KINDS[matter.kind];
+  const [label = '', ActionForm] = action ?? [];
   return (
     <Group
       role="group"
@@ -124,7 +127,7 @@ function MatterRow({ matter }: { matter: Matter }): ReactNode {
           )}
           {matter.amountCents !== null && ` · ${formatMoney(matter.amountCents)}`}
         </Text>
-        <Text>{matter.person || (Action && 'No contact details are held')}</Text>
+        <Text>{matter.person || (action && 'No contact details are held')}</Text>
         <Text size="sm" c="dimmed">
           {matter.detail}
         </Text>
@@ -132,7 +135,11 @@ function MatterRow({ matter }: { matter: Matter }): ReactNode {
           {since}: {matter.since}
         </Text>
       </Stack>
-      {Action && <Action matter={matter} />}
+      {ActionForm && (
+        <DialogButton label={label} title={`${label}: ${matter.subject}`}>
+          {(close) => <ActionForm matter={matter} onDone={close} />}
+        </DialogButton>
+      )}
     </Group>
   );
 }

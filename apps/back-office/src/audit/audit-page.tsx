@@ -1,15 +1,16 @@
 import type { AuditEntry } from '@cafe/contract/admin/audit';
-import type { AuditArea } from '@cafe/domain/audit';
-import { Badge, Card, Group, NativeSelect, Text, TextInput } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
-import { History, Search } from 'lucide-react';
-import { type ReactNode, useState } from 'react';
+import { AUDIT_AREAS, type AuditArea } from '@cafe/domain/audit';
+import { Badge, Card, Group, NativeSelect, Text } from '@mantine/core';
+import { History } from 'lucide-react';
+import type { ReactNode } from 'react';
 import { api } from '../api/api';
-import { DateFilter } from '../ui/filter-inputs';
+import { DateInput } from '../ui/date-input';
 import { PageHeader } from '../ui/page';
-import { ShowMore, usePages } from '../ui/paging';
+import { PagedList } from '../ui/paged-list';
 import { Row, Rows } from '../ui/rows';
-import { EmptyState, QueryState } from '../ui/states';
+import { SearchInput } from '../ui/search-input';
+import { EmptyState } from '../ui/states';
+import { useFilters } from '../ui/use-filters';
 
 const AREAS: Record<AuditArea, string> = {
   orders: 'Orders and refunds',
@@ -21,72 +22,60 @@ const AREAS: Record<AuditArea, string> = {
 };
 
 export default function AuditPage(): ReactNode {
-  const [typed, setTyped] = useState('');
-  const [area, setArea] = useState<AuditArea | ''>('');
-  const [until, setUntil] = useState('');
-  const [search] = useDebouncedValue(typed, 250);
-  const filter = { search, area: area || undefined, until: until || undefined };
-  const query = usePages(['audit', filter], (before) =>
-    api('GET /api/admin/audit', { query: { ...filter, before } }),
-  );
+  const [filters, setFilters] = useFilters();
+  const { search, until } = filters;
+  const area = AUDIT_AREAS.find((known) => known === filters.area);
   return (
     <>
       <PageHeader title="Audit log" description="Who changed or refunded what, newest first." />
-      <Group mb="md">
-        <TextInput
-          type="search"
+      <Group mb="md" className="filters">
+        <SearchInput
           label="Who or what"
-          leftSection={<Search size={18} />}
-          flex="2 1 240px"
-          maxLength={254}
-          value={typed}
-          onChange={({ target }) => setTyped(target.value)}
+          value={search}
+          onChange={(typed) => setFilters({ search: typed })}
         />
         <NativeSelect
           label="Area"
-          flex="1 1 150px"
           data={[
             { value: '', label: 'Everything' },
             ...Object.entries(AREAS).map(([value, label]) => ({ value, label })),
           ]}
-          value={area}
-          onChange={({ target }) => setArea(target.value as AuditArea | '')}
+          value={area ?? ''}
+          onChange={({ target }) => setFilters({ area: target.value })}
         />
-        <DateFilter label="On or before" value={until} onChange={setUntil} />
+        <DateInput
+          label="On or before"
+          value={until}
+          onChange={(day) => setFilters({ until: day })}
+        />
       </Group>
       <Card py="xs">
-        <QueryState query={query}>
-          {(pages) =>
-            pages[0]?.entries.length === 0 ? (
-              <EmptyState icon={History} title="Nothing to show">
-                {search || area || until
-                  ? 'Try fewer words, another area or a later date.'
-                  : 'Changes made in the back office appear here.'}
-              </EmptyState>
-            ) : (
-              <Rows>
-                {pages
-                  .flatMap(({ entries }) => entries)
-                  .map((entry) => (
-                    <Entry key={entry.id} entry={entry} />
-                  ))}
-              </Rows>
-            )
+        <PagedList
+          queryKey={['audit', filters]}
+          fetchPage={(before) =>
+            api('GET /api/admin/audit', { query: { search, area, until, before } })
           }
-        </QueryState>
+          entriesOf={({ entries }) => entries}
+          empty={
+            <EmptyState icon={History} title="Nothing to show">
+              {search || area || until
+                ? 'Try fewer words, another area or a later date.'
+                : 'Changes made in the back office appear here.'}
+            </EmptyState>
+          }
+        >
+          {(entries) => <Rows>{entries.map(entryRow)}</Rows>}
+        </PagedList>
       </Card>
-      <ShowMore query={query} />
     </>
   );
 }
 
-function Entry({
-  entry: { summary, details, actorName, actorEmail, at, year, area },
-}: {
-  entry: AuditEntry;
-}): ReactNode {
+function entryRow(entry: AuditEntry): ReactNode {
+  const { id, summary, details, actorName, actorEmail, at, year, area } = entry;
   return (
     <Row
+      key={id}
       title={summary}
       detail={
         <>
@@ -98,7 +87,9 @@ function Entry({
         </>
       }
     >
-      <Badge color="gray">{AREAS[area]}</Badge>
+      <Badge color="gray" visibleFrom="sm">
+        {AREAS[area]}
+      </Badge>
     </Row>
   );
 }

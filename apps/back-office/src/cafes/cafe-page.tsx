@@ -1,15 +1,13 @@
 import type { AdminCafe, CafeChange } from '@cafe/contract/admin/cafes';
-import { Refused } from '@cafe/contract/refusals';
 import { Button } from '@mantine/core';
 import { QrCode } from 'lucide-react';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { api } from '../api/api';
 import { Form } from '../ui/form';
 import { PageHeader } from '../ui/page';
 import { useSaveForm } from '../ui/use-save-form';
 import { CafeFields } from './cafe-fields';
-import { StrandedDialog, type StrandedQuestion } from './stranded-dialog';
+import { saveCafe } from './save-cafe';
 import { WithCafe } from './with-cafe';
 
 export default function CafePage(): ReactNode {
@@ -17,27 +15,11 @@ export default function CafePage(): ReactNode {
 }
 
 function CafeEditor({ cafe }: { cafe: AdminCafe }): ReactNode {
-  const [question, setQuestion] = useState<StrandedQuestion | null>(null);
-
-  async function save(body: CafeChange): Promise<void> {
-    const { saved, stranded } = await api('PUT /api/admin/cafes/:cafeId', {
-      params: { cafeId: cafe.id },
-      body,
-      timeoutMs: 60_000,
-    });
-    if (saved) return;
-    const action = await new Promise<Parameters<StrandedQuestion['answer']>[0]>((answer) =>
-      setQuestion({ orders: stranded, answer }),
-    );
-    setQuestion(null);
-    if (!action)
-      throw new Refused('invalid_request', {
-        message: 'Not saved. Change the hours, or save again to decide about the orders.',
-      });
-    return save({ ...body, decision: { action, orderIds: stranded.map(({ id }) => id) } });
-  }
-
-  const editing = useSaveForm<CafeChange, void>({ values: cafe, save, doneMessage: 'Cafe saved' });
+  const editing = useSaveForm<CafeChange, void>({
+    values: cafe,
+    save: (body) => saveCafe(cafe.id, body),
+    doneMessage: 'Cafe saved',
+  });
   return (
     <>
       <PageHeader
@@ -49,10 +31,9 @@ function CafeEditor({ cafe }: { cafe: AdminCafe }): ReactNode {
           </Button>
         }
       />
-      <Form of={editing} submitLabel="Save cafe">
+      <Form of={editing} submitLabel="Save cafe" guarded>
         <CafeFields form={editing.form} />
       </Form>
-      {question && <StrandedDialog {...question} />}
     </>
   );
 }

@@ -1,10 +1,11 @@
 import type { AdminCafe } from '@cafe/contract/admin/cafes';
 import { describeDay, WEEKDAY_NAMES } from '@cafe/domain/week';
-import { Button, Card, Group, SimpleGrid, Stack, Text } from '@mantine/core';
-import { Plus, QrCode, Store } from 'lucide-react';
+import { Button, Card, Group, SimpleGrid, Stack, Text, Title } from '@mantine/core';
+import { CalendarOff, Plus, QrCode, Store } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useApi } from '../api/api';
+import { formatDay } from '../ui/days';
 import { PageHeader, Section } from '../ui/page';
 import { EmptyState, QueryState } from '../ui/states';
 import { CafeStatus } from './cafe-status';
@@ -16,9 +17,21 @@ export default function CafesPage(): ReactNode {
       <PageHeader
         title="Cafes"
         actions={
-          <Button component={Link} to="/cafes/new" leftSection={<Plus size={20} />}>
-            Add a cafe
-          </Button>
+          <>
+            {Boolean(query.data?.cafes.length) && (
+              <Button
+                component={Link}
+                to="holiday"
+                variant="default"
+                leftSection={<CalendarOff size={20} />}
+              >
+                Set holiday hours
+              </Button>
+            )}
+            <Button component={Link} to="new" leftSection={<Plus size={20} />}>
+              Add a cafe
+            </Button>
+          </>
         }
       />
       <QueryState query={query}>
@@ -44,22 +57,30 @@ export default function CafesPage(): ReactNode {
 
 function CafeCard({ cafe }: { cafe: AdminCafe }): ReactNode {
   const now = useApi('GET /api/cafes').data?.cafes.find(({ id }) => id === cafe.id);
+  const today = useApi('GET /api/admin/today').data?.today;
+  const holidays = cafe.exceptions.filter(({ date }) => today && date >= today);
   return (
     <Section
       title={cafe.name}
       description={cafe.locationHint}
       actions={now && <CafeStatus cafe={now} />}
     >
-      <Stack gap={4}>
-        {runsOfDays(cafe).map(({ first, last, hours }) => (
-          <Group key={first} wrap="nowrap" align="flex-start">
-            <Text c="dimmed" flex="0 0 88px">
-              {first === last ? first : `${first} to ${last}`}
-            </Text>
-            <Text>{hours}</Text>
-          </Group>
-        ))}
-      </Stack>
+      <HoursList
+        lines={runsOfDays(cafe).map(({ first, last, hours }) => [
+          first === last ? first : `${first} to ${last}`,
+          hours,
+        ])}
+      />
+      {holidays.length > 0 && (
+        <div>
+          <Title order={3} mb={4}>
+            Coming holidays
+          </Title>
+          <HoursList
+            lines={holidays.map(({ date, periods }) => [formatDay(date), describeDay(periods)])}
+          />
+        </div>
+      )}
       <Group gap="sm" mt="auto">
         <Button component={Link} to={`/cafes/${cafe.id}`} variant="light">
           Edit cafe
@@ -74,6 +95,21 @@ function CafeCard({ cafe }: { cafe: AdminCafe }): ReactNode {
         </Button>
       </Group>
     </Section>
+  );
+}
+
+function HoursList({ lines }: { lines: [days: string, hours: string][] }): ReactNode {
+  return (
+    <Stack gap={4}>
+      {lines.map(([days, hours]) => (
+        <Group key={days} align="flex-start" gap="0 16px">
+          <Text c="dimmed" w={128}>
+            {days}
+          </Text>
+          <Text flex="1 1 10rem">{hours}</Text>
+        </Group>
+      ))}
+    </Stack>
   );
 }
 

@@ -5,7 +5,10 @@ import { type ReactNode, useId } from 'react';
 
 interface DayHoursProps {
   /** Starts each control's name, such as "Monday". */
-  day: string;
+  name: string;
+  /** What leads the row, and what ends it. */
+  before: ReactNode;
+  after?: ReactNode;
   periods: Period[];
   onChange(periods: Period[]): void;
   errorAt(position: number, end: keyof Period): ReactNode;
@@ -26,7 +29,34 @@ function kindOf([first, second]: Period[]): string {
     : 'Open';
 }
 
-export function DayHours({ day, periods, onChange, errorAt }: DayHoursProps): ReactNode {
+interface DayNameProps {
+  width: number;
+  note?: string;
+  children: string;
+}
+
+export function DayName({ width, note, children }: DayNameProps): ReactNode {
+  return (
+    <Stack gap={0} w={width} mih={42} justify="center">
+      <Text fw={600}>{children}</Text>
+      {note && (
+        <Text size="sm" c="dimmed">
+          {note}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+/** One day's hours, as a row of `Rows`. */
+export function DayHours({
+  name: day,
+  before,
+  after,
+  periods,
+  onChange,
+  errorAt,
+}: DayHoursProps): ReactNode {
   const kind = kindOf(periods);
   const rows = periods.map((period, position) => ({
     period,
@@ -34,7 +64,8 @@ export function DayHours({ day, periods, onChange, errorAt }: DayHoursProps): Re
     name: position === 0 ? day : `${day} period ${position + 1}`,
   }));
   return (
-    <>
+    <Group component="li" py="xs" align="flex-start" gap="sm">
+      {before}
       <NativeSelect
         aria-label={`${day} hours`}
         w={170}
@@ -72,7 +103,8 @@ export function DayHours({ day, periods, onChange, errorAt }: DayHoursProps): Re
           ))}
         </Stack>
       )}
-    </>
+      {after}
+    </Group>
   );
 }
 

@@ -29,7 +29,7 @@ export default function NewCafePage(): ReactNode {
   return (
     <>
       <PageHeader title="Add a cafe" back={{ to: '/cafes', label: 'Cafes' }} />
-      <Form of={adding} submitLabel="Add cafe">
+      <Form of={adding} submitLabel="Add cafe" guarded>
         <CafeFields form={adding.form} />
       </Form>
     </>

@@ -1,12 +1,13 @@
 import type { DatedHours, Period, WeeklyPeriod } from '@cafe/domain/hours';
 import { WEEKDAY_NAMES } from '@cafe/domain/week';
-import { Button, Group, Input, Text, TextInput } from '@mantine/core';
+import { Button, Group, Input } from '@mantine/core';
 import type { FormErrors } from '@mantine/form';
 import { CopyCheck, Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { DateInput } from '../ui/date-input';
 import { Section } from '../ui/page';
 import { Rows } from '../ui/rows';
-import { DayHours } from './day-hours';
+import { DayHours, DayName } from './day-hours';
 
 interface ListProps<Item> {
   value?: Item[];
@@ -51,19 +52,16 @@ export function WeeklyHours({
         {WEEKDAY_NAMES.map((day, position) => {
           const periods = periodsOf(position + 1);
           return (
-            <Group component="li" key={day} py="xs" align="flex-start" gap="sm">
-              <Text fw={600} w={96} lh="42px">
-                {day}
-              </Text>
-              <DayHours
-                day={day}
-                periods={periods}
-                onChange={(changed) => setDays([position + 1], changed)}
-                errorAt={(at, end) =>
-                  errors[`hours.${value.indexOf(periods[at] as WeeklyPeriod)}.${end}`]
-                }
-              />
-            </Group>
+            <DayHours
+              key={day}
+              name={day}
+              before={<DayName width={96}>{day}</DayName>}
+              periods={periods}
+              onChange={(changed) => setDays([position + 1], changed)}
+              errorAt={(at, end) =>
+                errors[`hours.${value.indexOf(periods[at] as WeeklyPeriod)}.${end}`]
+              }
+            />
           );
         })}
       </Rows>
@@ -105,35 +103,37 @@ export function Holidays({
       {rows.length > 0 && (
         <Rows>
           {rows.map(({ date, periods, position, name }) => (
-            <Group component="li" key={name} py="xs" align="flex-start" gap="sm">
-              <TextInput
-                type="date"
-                aria-label={`${name} date`}
-                w={170}
-                value={date}
-                error={
-                  errors[`exceptions.${position}.date`] ?? errors[`exceptions.${position}.periods`]
-                }
-                onChange={({ target }) =>
-                  onChange(value.with(position, { date: target.value, periods }))
-                }
-              />
-              <DayHours
-                day={name}
-                periods={periods}
-                onChange={(changed) => onChange(value.with(position, { date, periods: changed }))}
-                errorAt={(at, end) => errors[`exceptions.${position}.periods.${at}.${end}`]}
-              />
-              <Button
-                variant="subtle"
-                color="red"
-                ml="auto"
-                aria-label={`Remove ${name}`}
-                onClick={() => onChange(value.toSpliced(position, 1))}
-              >
-                Remove
-              </Button>
-            </Group>
+            <DayHours
+              key={name}
+              name={name}
+              before={
+                <DateInput
+                  aria-label={`${name} date`}
+                  w={200}
+                  autoFocus={date === ''}
+                  value={date}
+                  error={
+                    errors[`exceptions.${position}.date`] ??
+                    errors[`exceptions.${position}.periods`]
+                  }
+                  onChange={(day) => onChange(value.with(position, { date: day, periods }))}
+                />
+              }
+              after={
+                <Button
+                  variant="subtle"
+                  color="red"
+                  ml="auto"
+                  aria-label={`Remove ${name}`}
+                  onClick={() => onChange(value.toSpliced(position, 1))}
+                >
+                  Remove
+                </Button>
+              }
+              periods={periods}
+              onChange={(changed) => onChange(value.with(position, { date, periods: changed }))}
+              errorAt={(at, end) => errors[`exceptions.${position}.periods.${at}.${end}`]}
+            />
           ))}
         </Rows>
       )}

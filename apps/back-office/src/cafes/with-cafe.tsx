@@ -1,18 +1,23 @@
 import type { AdminCafe } from '@cafe/contract/admin/cafes';
-import { Store } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { useApi } from '../api/api';
-import { EmptyState, QueryState } from '../ui/states';
+import { PageHeader } from '../ui/page';
+import { QueryState } from '../ui/states';
+
+const back = { to: '/cafes', label: 'Cafes' };
 
 /** Loads the cafe that the address names. */
 export function WithCafe({ children }: { children(cafe: AdminCafe): ReactNode }): ReactNode {
   const { cafeId } = useParams();
   return (
-    <QueryState query={useApi('GET /api/admin/cafes')}>
+    <QueryState
+      query={useApi('GET /api/admin/cafes')}
+      header={<PageHeader title="Cafe" back={back} />}
+    >
       {({ cafes }) => {
         const cafe = cafes.find(({ id }) => id === cafeId);
-        return cafe ? children(cafe) : <EmptyState icon={Store} title="There is no such cafe" />;
+        return cafe ? children(cafe) : <PageHeader title="There is no such cafe" back={back} />;
       }}
     </QueryState>
   );

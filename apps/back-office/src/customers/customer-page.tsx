@@ -1,13 +1,15 @@
+import type { CustomerOrder } from '@cafe/contract/admin/customers';
 import type { LedgerEntry } from '@cafe/contract/wallet';
 import { formatMoney } from '@cafe/domain/money';
-import { STATUS_LABELS } from '@cafe/domain/order-status';
-import { Anchor, Card, SimpleGrid, Stack, Text } from '@mantine/core';
+import { SimpleGrid, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { Link, useParams } from 'react-router';
+import { useParams } from 'react-router';
 import { api, useApi } from '../api/api';
+import { ORDER_STATUS_NAMES } from '../orders/order-badge';
 import { GrantReward } from '../rewards/grant-reward';
+import { Figure, Figures } from '../ui/figure';
 import { PageHeader, Section } from '../ui/page';
-import { ShowMore, usePages } from '../ui/paging';
+import { PagedList } from '../ui/paged-list';
 import { Row, Rows } from '../ui/rows';
 import { QueryState } from '../ui/states';
 
@@ -19,34 +21,34 @@ const REASONS: Record<LedgerEntry['reason'], string> = {
   payout: 'Paid out',
 };
 
+const back = { to: '/customers', label: 'Customers' };
+
 export default function CustomerPage(): ReactNode {
   const { userId = '' } = useParams();
+  const query = useApi('GET /api/admin/customers/:userId', { params: { userId } });
   return (
-    <QueryState query={useApi('GET /api/admin/customers/:userId', { params: { userId } })}>
-      {({ displayName, email, balanceCents, stamps, rewards }) => (
+    <QueryState query={query} header={<PageHeader title="Customer" back={back} />}>
+      {(customer) => (
         <>
           <PageHeader
-            title={displayName}
-            description={email}
-            back={{ to: '/customers', label: 'Customers' }}
-            actions={<GrantReward userId={userId} name={displayName} />}
+            title={customer.displayName}
+            description={customer.email}
+            back={back}
+            actions={<GrantReward customer={customer} />}
           />
           <Stack>
-            <SimpleGrid cols={{ base: 1, xs: 3 }}>
-              <Figure label="Credit" value={formatMoney(balanceCents)} />
-              <Figure label="Stamps" value={stamps} />
-              <Figure label="Unspent rewards" value={rewards.length}>
-                {rewards.map(({ id, description, expiresAt }) => (
+            <Figures>
+              <Figure label="Credit" value={formatMoney(customer.balanceCents)} />
+              <Figure label="Stamps" value={customer.stamps} />
+              <Figure label="Unspent rewards" value={customer.rewards.length}>
+                {customer.rewards.map(({ id, description, expiresAt }) => (
                   <Text key={id} size="sm">
                     {description}, until {expiresAt.date}
                   </Text>
                 ))}
               </Figure>
-            </SimpleGrid>
-            <SimpleGrid cols={{ base: 1, md: 2 }}>
-              <Orders userId={userId} />
-              <Ledger userId={userId} />
-            </SimpleGrid>
+            </Figures>
+            <History userId={userId} />
           </Stack>
         </>
       )}
@@ -54,87 +56,66 @@ export default function CustomerPage(): ReactNode {
   );
 }
 
-function Figure({
-  label,
-  value,
-  children,
-}: {
-  label: string;
-  value: ReactNode;
-  children?: ReactNode;
-}): ReactNode {
+function History(params: { userId: string }): ReactNode {
   return (
-    <Card>
-      <Text c="dimmed" size="sm">
-        {label}
-      </Text>
-      <Text fz="xl" fw={800}>
-        {value}
-      </Text>
-      {children}
-    </Card>
+    <SimpleGrid cols={{ base: 1, md: 2 }}>
+      <Section title="Orders">
+        <PagedList
+          queryKey={['customer orders', params]}
+          fetchPage={(before) =>
+            api('GET /api/admin/customers/:userId/orders', { params, query: { before } })
+          }
+          entriesOf={({ orders }) => orders}
+          empty={<Text c="dimmed">No orders yet.</Text>}
+        >
+          {(orders) => <Rows>{orders.map(orderRow)}</Rows>}
+        </PagedList>
+      </Section>
+      <Section title="Credit ledger">
+        <PagedList
+          queryKey={['customer ledger', params]}
+          fetchPage={(before) =>
+            api('GET /api/admin/customers/:userId/ledger', { params, query: { before } })
+          }
+          entriesOf={({ entries }) => entries}
+          empty={<Text c="dimmed">No top-ups yet.</Text>}
+        >
+          {(entries) => <Rows>{entries.map(ledgerRow)}</Rows>}
+        </PagedList>
+      </Section>
+    </SimpleGrid>
   );
 }
 
-function Orders({ userId }: { userId: string }): ReactNode {
-  const query = usePages(['customer orders', userId], (before) =>
-    api('GET /api/admin/customers/:userId/orders', { params: { userId }, query: { before } }),
-  );
+function orderRow({
+  id,
+  number,
+  cafeName,
+  status,
+  placedAt,
+  totalCents,
+}: CustomerOrder): ReactNode {
   return (
-    <Section title="Orders" description={query.data?.[0]?.orders.length === 0 && 'No orders yet.'}>
-      <QueryState query={query}>
-        {(pages) => (
-          <Rows>
-            {pages
-              .flatMap(({ orders }) => orders)
-              .map(({ id, number, cafeName, status, placedAt, totalCents }) => (
-                <Row
-                  key={id}
-                  title={
-                    <Anchor component={Link} to={`/orders/${id}`} fw={600}>
-                      {number ?? 'Unpaid'} · {cafeName}
-                    </Anchor>
-                  }
-                  detail={`${placedAt.date}, ${placedAt.time} · ${status === 'pending_payment' ? 'Awaiting payment' : STATUS_LABELS[status]}`}
-                >
-                  {formatMoney(totalCents)}
-                </Row>
-              ))}
-          </Rows>
-        )}
-      </QueryState>
-      <ShowMore query={query} />
-    </Section>
-  );
-}
-
-function Ledger({ userId }: { userId: string }): ReactNode {
-  const query = usePages(['customer ledger', userId], (before) =>
-    api('GET /api/admin/customers/:userId/ledger', { params: { userId }, query: { before } }),
-  );
-  return (
-    <Section
-      title="Credit ledger"
-      description={query.data?.[0]?.entries.length === 0 && 'No top-ups yet.'}
+    <Row
+      key={id}
+      title={`${number ?? 'Unpaid'} · ${cafeName}`}
+      to={`/orders/${id}`}
+      detail={`${placedAt.date}, ${placedAt.time} · ${ORDER_STATUS_NAMES[status]}`}
     >
-      <QueryState query={query}>
-        {(pages) => (
-          <Rows>
-            {pages
-              .flatMap(({ entries }) => entries)
-              .map(({ id, reason, orderNumber, createdAt, deltaCents, balanceAfterCents }) => (
-                <Row
-                  key={id}
-                  title={`${REASONS[reason]} ${orderNumber ?? ''}`}
-                  detail={`${createdAt.date}, ${createdAt.time} · Balance ${formatMoney(balanceAfterCents)}`}
-                >
-                  {`${deltaCents > 0 ? '+' : ''}${formatMoney(deltaCents)}`}
-                </Row>
-              ))}
-          </Rows>
-        )}
-      </QueryState>
-      <ShowMore query={query} />
-    </Section>
+      {formatMoney(totalCents)}
+    </Row>
+  );
+}
+
+function ledgerRow(entry: LedgerEntry): ReactNode {
+  const { id, reason, orderNumber, createdAt, deltaCents, balanceAfterCents } = entry;
+  return (
+    <Row
+      key={id}
+      title={`${REASONS[reason]} ${orderNumber ?? ''}`}
+      detail={`${createdAt.date}, ${createdAt.time} · Balance ${formatMoney(balanceAfterCents)}`}
+    >
+      {`${deltaCents > 0 ? '+' : ''}${formatMoney(deltaCents)}`}
+    </Row>
   );
 }

@@ -1,70 +1,56 @@
+import type { Customer } from '@cafe/contract/admin/customers';
 import { formatMoney } from '@cafe/domain/money';
-import { Anchor, Badge, Card, Text, TextInput } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
+import { Badge, Card, Text } from '@mantine/core';
 import { Search } from 'lucide-react';
-import { type ReactNode, useState } from 'react';
-import { Link } from 'react-router';
+import type { ReactNode } from 'react';
 import { api } from '../api/api';
 import { GrantReward } from '../rewards/grant-reward';
 import { PageHeader } from '../ui/page';
-import { ShowMore, usePages } from '../ui/paging';
+import { PagedList } from '../ui/paged-list';
 import { Row, Rows } from '../ui/rows';
-import { EmptyState, QueryState } from '../ui/states';
+import { SearchInput } from '../ui/search-input';
+import { EmptyState } from '../ui/states';
+import { useFilters } from '../ui/use-filters';
 
 export default function CustomersPage(): ReactNode {
-  const [typed, setTyped] = useState('');
-  const [search] = useDebouncedValue(typed, 250);
-  const query = usePages(['customers', search], (before) =>
-    api('GET /api/admin/customers', { query: { search, before } }),
-  );
+  const [{ search }, setFilters] = useFilters();
   return (
     <>
       <PageHeader
         title="Customers"
         description="Everyone with an account, newest first. Guests appear only under Orders."
-        actions={<GrantReward name="all customers" />}
+        actions={<GrantReward />}
       />
-      <TextInput
-        type="search"
+      <SearchInput
         label="Name or email"
-        leftSection={<Search size={18} />}
         maw={440}
         mb="md"
-        maxLength={254}
-        value={typed}
-        onChange={({ target }) => setTyped(target.value)}
+        value={search}
+        onChange={(typed) => setFilters({ search: typed })}
       />
       <Card py="xs">
-        <QueryState query={query}>
-          {(pages) =>
-            pages[0]?.customers.length === 0 ? (
-              <EmptyState icon={Search} title="Nobody matches">
-                Try part of their name or email.
-              </EmptyState>
-            ) : (
-              <Rows>
-                {pages
-                  .flatMap(({ customers }) => customers)
-                  .map(({ id, displayName, email, role, balanceCents }) => (
-                    <Row
-                      key={id}
-                      title={
-                        <Anchor component={Link} to={id} fw={600}>
-                          {displayName}
-                        </Anchor>
-                      }
-                      detail={email}
-                    >
-                      {role !== 'customer' && <Badge color="gray">Team</Badge>}
-                      <Text>{formatMoney(balanceCents)} credit</Text>
-                    </Row>
-                  ))}
-              </Rows>
-            )
+        <PagedList
+          queryKey={['customers', search]}
+          fetchPage={(before) => api('GET /api/admin/customers', { query: { search, before } })}
+          entriesOf={({ customers }) => customers}
+          empty={
+            <EmptyState icon={Search} title="Nobody matches">
+              Try part of their name or email.
+            </EmptyState>
           }
-        </QueryState>
+        >
+          {(customers) => <Rows>{customers.map(customerRow)}</Rows>}
+        </PagedList>
       </Card>
-      <ShowMore query={query} />
     </>
+  );
+}
+
+function customerRow({ id, displayName, email, role, balanceCents }: Customer): ReactNode {
+  return (
+    <Row key={id} title={displayName} to={id} detail={email}>
+      {role !== 'customer' && <Badge color="gray">Team</Badge>}
+      <Text>{formatMoney(balanceCents)} credit</Text>
+    </Row>
   );
 }

@@ -1,11 +1,12 @@
 import type { AdminMenu } from '@cafe/contract/admin/menus';
-import { Button, Stack, Text } from '@mantine/core';
 import { Archive } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { BusyButton } from '../ui/busy-button';
+import { count } from '../ui/count';
 import { Section } from '../ui/page';
+import { Row, Rows } from '../ui/rows';
 import { EmptyState } from '../ui/states';
 import { type Part, useArchiving } from './use-menu';
-import { count } from './words';
 
 export function ArchiveTab({
   menu: { categories, items, optionGroups },
@@ -44,27 +45,21 @@ export function ArchiveTab({
       title="Off the menu"
       description="Customers cannot see these. Past orders are unchanged."
     >
-      <ul className="menu-rows">
+      <Rows>
         {rows.map(([part, note]) => (
-          <li key={part.id} className="menu-row">
-            <Stack gap={0} flex={1} miw={0}>
-              <Text fw={600}>{part.name}</Text>
-              <Text size="sm" c="dimmed">
-                {note}
-              </Text>
-            </Stack>
-            <Button
+          <Row key={part.id} title={part.name} detail={note}>
+            <BusyButton
               variant="default"
               size="sm"
               aria-label={`Restore ${part.name}`}
-              loading={archiving.isPending && archiving.variables.id === part.id}
+              busy={archiving.isPending && archiving.variables.id === part.id}
               onClick={() => archiving.mutate(part)}
             >
               Restore
-            </Button>
-          </li>
+            </BusyButton>
+          </Row>
         ))}
-      </ul>
+      </Rows>
     </Section>
   );
 }

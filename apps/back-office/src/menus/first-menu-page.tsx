@@ -19,8 +19,8 @@ export default function FirstMenuPage(): ReactNode {
               icon={Store}
               title="Add a cafe first"
               action={
-                <Button component={Link} to="/cafes">
-                  Go to Cafes
+                <Button component={Link} to="/cafes/new">
+                  Add a cafe
                 </Button>
               }
             >

@@ -4,12 +4,14 @@ import { formatMoney } from '@cafe/domain/money';
 import { Badge, Button, Group, Stack, Text } from '@mantine/core';
 import { Plus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
+import { count } from '../ui/count';
 import { Section } from '../ui/page';
+import { Row, Rows } from '../ui/rows';
 import { AllergenNote } from './allergen-note';
 import { EditorDrawer } from './editors/editor-drawer';
 import { GroupEditor } from './editors/group-editor';
 import { SoldOutSwitch } from './sold-out-switch';
-import { count, describeChoice } from './words';
+import { describeChoice } from './words';
 
 const NAMES_SHOWN = 3;
 
@@ -42,22 +44,22 @@ export function GroupsTab({ whole }: { whole: AdminMenu }): ReactNode {
             </Button>
           }
         >
-          <ul className="menu-rows">
+          <Rows>
             {one.options.map((option) => (
-              <li key={option.id} className="menu-row">
-                <Stack gap={0} flex="1 1 160px" miw={0}>
-                  <Text fw={600}>{option.name}</Text>
-                  <AllergenNote of={option.allergens} />
-                </Stack>
+              <Row
+                key={option.id}
+                title={option.name}
+                detail={<AllergenNote of={option.allergens} />}
+              >
                 {option.preselected && <Badge>Preselected</Badge>}
-                <Text w={72} ta="right">
+                <Text miw={72} ta="right">
                   {option.priceDeltaCents > 0 && '+'}
                   {formatMoney(option.priceDeltaCents)}
                 </Text>
                 <SoldOutSwitch of={option} />
-              </li>
+              </Row>
             ))}
-          </ul>
+          </Rows>
         </Section>
       ))}
       <EditorDrawer

@@ -4,29 +4,29 @@ import { ChevronDown, Upload } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, useNavigate } from 'react-router';
 import { api } from '../api/api';
+import { CafeSelect } from '../cafes/cafe-select';
+import { download } from '../ui/download';
 import { PageHeader } from '../ui/page';
-import { saveFile } from '../ui/save-file';
 import { QueryState } from '../ui/states';
 import { ArchiveTab } from './archive-tab';
-import { CafeSelect } from './cafe-select';
 import { GroupsTab } from './groups-tab';
 import { ItemsTab } from './items/items-tab';
 import './menus.css';
-import { showFailure, useCafeId, useMenu } from './use-menu';
+import { useCafeId, useMenu } from './use-menu';
 
 export default function MenuPage(): ReactNode {
   const cafeId = useCafeId();
   const query = useMenu();
   const navigate = useNavigate();
-  const download = (format: 'csv' | 'xlsx'): void => {
-    api('GET /api/admin/cafes/:cafeId/menu/export', {
-      params: { cafeId },
-      query: { format },
-      raw: true,
-    })
-      .then((reply) => saveFile(reply, `${query.data?.cafeName} menu.${format}`))
-      .catch(showFailure);
-  };
+  const exportAs = (format: 'csv' | 'xlsx'): Promise<void> =>
+    download(
+      api('GET /api/admin/cafes/:cafeId/menu/export', {
+        params: { cafeId },
+        query: { format },
+        raw: true,
+      }),
+      `${query.data?.cafeName} menu.${format}`,
+    );
   return (
     <>
       <PageHeader
@@ -47,7 +47,7 @@ export default function MenuPage(): ReactNode {
             >
               Import
             </Button>
-            <Menu position="bottom-end">
+            <Menu position="bottom-end" withinPortal={false} withInitialFocusPlaceholder={false}>
               <Menu.Target>
                 <Button
                   variant="default"
@@ -58,10 +58,10 @@ export default function MenuPage(): ReactNode {
                 </Button>
               </Menu.Target>
               <Menu.Dropdown>
-                <Menu.Item fz="md" onClick={() => download('xlsx')}>
+                <Menu.Item fz="md" onClick={() => exportAs('xlsx')}>
                   Export for Excel
                 </Menu.Item>
-                <Menu.Item fz="md" onClick={() => download('csv')}>
+                <Menu.Item fz="md" onClick={() => exportAs('csv')}>
                   Export as CSV
                 </Menu.Item>
                 <Menu.Item fz="md" component={Link} to="copy">
@@ -79,7 +79,7 @@ export default function MenuPage(): ReactNode {
 
 function MenuTabs({ menu }: { menu: AdminMenu }): ReactNode {
   return (
-    <Tabs defaultValue="items" keepMounted={false} classNames={{ tab: 'menu-tab' }}>
+    <Tabs defaultValue="items" keepMounted={false}>
       <Tabs.List mb="md">
         <Tabs.Tab value="items">Items</Tabs.Tab>
         <Tabs.Tab value="groups">Option groups</Tabs.Tab>

@@ -1,27 +1,9 @@
-.menu-tab {
-  min-height: 44px;
-  font-size: var(--mantine-font-size-md);
-  font-weight: 600;
-}
-
-.menu-tab:hover {
-  background: var(--primary-tint);
-}
-
-.menu-rows {
-  margin: 0;
-  padding: 0;
-  list-style: none;
-}
-
 .menu-row {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
   gap: 4px 16px;
   padding-block: 8px;
-  border-top: 1px solid var(--line);
-  font-variant-numeric: tabular-nums;
 }
 
 .menu-row-main {
@@ -80,35 +62,6 @@ html:has(.menu-toolbar) {
   .menu-toolbar {
     position: static;
   }
-}
-
-/* These forms are long, so their buttons stay in view. */
-.menu-editor {
-  scroll-padding-block: 80px 120px;
-}
-
-.menu-editor .mantine-Drawer-body .save-bar {
-  position: sticky;
-  padding-block: var(--mantine-spacing-sm);
-  border-top: 1px solid var(--line);
-  background: var(--card);
-}
-
-.preview-line {
-  flex-wrap: nowrap;
-  align-items: baseline;
-  overflow-wrap: anywhere;
-}
-
-.preview-line b {
-  margin-right: 12px;
-  font-weight: 650;
-}
-
-.preview-row {
-  flex: 0 0 72px;
-  color: var(--muted);
-  font-size: var(--mantine-font-size-sm);
 }
 
 .sold-out-switch {

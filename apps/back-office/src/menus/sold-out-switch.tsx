@@ -1,7 +1,8 @@
 import { Switch } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { api } from '../api/api';
-import { useCafeId, useQuickChange } from './use-menu';
+import { useAction } from '../ui/use-action';
+import { useCafeId } from './use-menu';
 
 export function SoldOutSwitch({
   of: { id, name, soldOut },
@@ -9,7 +10,7 @@ export function SoldOutSwitch({
   of: { id: string; name: string; soldOut: boolean };
 }): ReactNode {
   const cafeId = useCafeId();
-  const change = useQuickChange(async (wanted: boolean) => {
+  const change = useAction(async (wanted: boolean) => {
     await api('PUT /api/admin/cafes/:cafeId/menu/sold-out/:id', {
       params: { cafeId, id },
       body: { soldOut: wanted },

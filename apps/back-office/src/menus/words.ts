@@ -8,10 +8,6 @@ export const RATINGS: Record<HealthRating, { label: string; colour: string }> = 
   red: { label: 'Red', colour: 'red' },
 };
 
-export function count(amount: number, noun: string): string {
-  return `${amount.toLocaleString('en-AU')} ${noun}${amount === 1 ? '' : 's'}`;
-}
-
 export function describeDeclaration(declaration: Declaration): string {
   if (!declaration) return 'Allergens not declared';
   return describeWarning(combineDeclarations([declaration])).join(' ') || 'No listed allergens';

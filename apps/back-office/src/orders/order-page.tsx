@@ -1,15 +1,15 @@
 import type { OrderRecord } from '@cafe/contract/admin/orders';
 import type { CancelReason } from '@cafe/domain/order-status';
-import { Anchor, Button, Grid, Stack, Text, Timeline } from '@mantine/core';
-import { type ReactNode, useState } from 'react';
-import { Link, useParams } from 'react-router';
+import { Anchor, Grid, Stack, Text, Timeline } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { Link, useLocation, useParams } from 'react-router';
 import { api, useApi } from '../api/api';
-import { DownloadButton } from '../ui/download-button';
-import { PageHeader, Section } from '../ui/page';
+import { DownloadButton } from '../ui/download';
+import { type BackLink, PageHeader, Section } from '../ui/page';
 import { QueryState } from '../ui/states';
 import { ORDER_STATUS_NAMES, OrderBadge } from './order-badge';
 import { OrderItems, OrderPayments } from './order-money';
-import { RefundDialog } from './refund-dialog';
+import { Refund } from './refund';
 
 const CANCELLATIONS: Record<CancelReason, string> = {
   payment_declined: 'The card was declined',
@@ -26,12 +26,16 @@ const CANCELLATIONS: Record<CancelReason, string> = {
 export default function OrderPage(): ReactNode {
   const { orderId = '' } = useParams();
   const order = useApi('GET /api/admin/orders/:orderId', { params: { orderId } });
-  return <QueryState query={order}>{(record) => <Order order={record} />}</QueryState>;
+  // The list leaves its filters here, for the way back.
+  const back = { to: `/orders${useLocation().state?.search ?? ''}`, label: 'Orders' };
+  return (
+    <QueryState query={order} header={<PageHeader title="Order" back={back} />}>
+      {(record) => <Order order={record} back={back} />}
+    </QueryState>
+  );
 }
 
-function Order({ order }: { order: OrderRecord }): ReactNode {
-  // The order as it stood when the dialog opened, so that sending it again cannot refund twice.
-  const [refunding, setRefunding] = useState<OrderRecord | null>(null);
+function Order({ order, back }: { order: OrderRecord; back: BackLink }): ReactNode {
   const params = { orderId: order.id };
   const actions = (
     <>
@@ -43,9 +47,7 @@ function Order({ order }: { order: OrderRecord }): ReactNode {
           Tax invoice
         </DownloadButton>
       )}
-      {order.status === 'collected' && order.keptCents > 0 && (
-        <Button onClick={() => setRefunding(order)}>Refund</Button>
-      )}
+      {order.status === 'collected' && order.keptCents > 0 && <Refund order={order} />}
     </>
   );
   return (
@@ -53,7 +55,7 @@ function Order({ order }: { order: OrderRecord }): ReactNode {
       <PageHeader
         title={order.number ? `Order ${order.number}` : 'Unpaid order'}
         description={`${order.cafeName} · pickup ${order.pickupAt}`}
-        back={{ to: '/orders', label: 'Orders' }}
+        back={back}
         actions={actions}
       />
       <Grid>
@@ -81,7 +83,6 @@ function Order({ order }: { order: OrderRecord }): ReactNode {
           </Stack>
         </Grid.Col>
       </Grid>
-      {refunding && <RefundDialog order={refunding} onClose={() => setRefunding(null)} />}
     </>
   );
 }

@@ -31,7 +31,7 @@ const STEPS: { step: keyof Setup; title: string; why: string; action: string; to
   {
     step: 'staff',
     title: 'Invite a barista',
-    why: 'They get a link that leads to their cafe’s queue.',
+    why: 'They get a link to their cafe’s queue. This step is done once one of them accepts.',
     action: 'Invite staff',
     to: '/team',
   },

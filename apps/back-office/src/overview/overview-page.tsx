@@ -1,8 +1,11 @@
-import { Anchor, Stack, Text } from '@mantine/core';
+import { Alert, Anchor, Stack, Text } from '@mantine/core';
+import { TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useApi } from '../api/api';
+import { useMatters } from '../attention/use-matters';
 import { CafeStatus } from '../cafes/cafe-status';
+import { count } from '../ui/count';
 import { PageHeader, Section } from '../ui/page';
 import { Row, Rows } from '../ui/rows';
 import { QueryState } from '../ui/states';
@@ -13,12 +16,20 @@ export default function OverviewPage(): ReactNode {
   const setup = useApi('GET /api/admin/setup');
   const today = useApi('GET /api/admin/today').data?.today;
   const { cafes = [], asOf } = useApi('GET /api/cafes').data ?? {};
+  const matters = useMatters().data?.length ?? 0;
   return (
     <>
       <PageHeader title="Overview" description={asOf && `${asOf.date}, ${asOf.time}`} />
       <QueryState query={setup}>
         {(steps) => (
           <Stack>
+            {matters > 0 && (
+              <Alert color="yellow" icon={<TriangleAlert />} role="status">
+                <Anchor component={Link} to="/attention" c="var(--text)" fw={600}>
+                  {count(matters, 'thing')} {matters === 1 ? 'needs' : 'need'} attention
+                </Anchor>
+              </Alert>
+            )}
             <Checklist setup={steps} />
             {steps.order && today && <SalesToday today={today} />}
             {cafes.length > 0 && (
@@ -27,11 +38,8 @@ export default function OverviewPage(): ReactNode {
                   {cafes.map((cafe) => (
                     <Row
                       key={cafe.id}
-                      title={
-                        <Anchor component={Link} to={`/cafes/${cafe.id}`} fw={600}>
-                          {cafe.name}
-                        </Anchor>
-                      }
+                      title={cafe.name}
+                      to={`/cafes/${cafe.id}`}
                       detail={cafe.todayHours}
                     >
                       {cafe.asap.available && <Text>About {cafe.asap.minutes} min wait</Text>}

@@ -1,15 +1,7 @@
 import type { ReportColumn, ReportRow } from '@cafe/contract/admin/reports';
 import { formatMoney } from '@cafe/domain/money';
-
-// A report's days are already in the site's zone, so the device's zone must not shift them.
-const inUtc = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
-  new Intl.DateTimeFormat('en-AU', { day: 'numeric', month: 'short', timeZone: 'UTC', ...options });
-const LONG_DAY = inUtc({ weekday: 'short', year: 'numeric' });
-const SHORT_DAY = inUtc({});
-
-export function formatDay(isoDate: string): string {
-  return LONG_DAY.format(new Date(isoDate)).replaceAll(',', '');
-}
+import dayjs from 'dayjs';
+import { formatDay } from '../ui/days';
 
 export function formatCell(
   kind: ReportColumn['kind'],
@@ -25,6 +17,6 @@ export function formatCell(
 
 /** Shorter, for a chart's axis. */
 export function formatTick(kind: ReportColumn['kind'], value: string | number): string {
-  if (kind === 'date') return SHORT_DAY.format(new Date(value));
+  if (kind === 'date') return dayjs(value).format('D MMM');
   return formatCell(kind, value).replace(/[.:]00?(?!\d)/, '');
 }

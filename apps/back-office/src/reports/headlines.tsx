@@ -1,6 +1,6 @@
 import type { ReportTable } from '@cafe/contract/admin/reports';
-import { Card, SimpleGrid, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { Figure, Figures } from '../ui/figure';
 import { formatCell } from './format-cell';
 
 /** By table, the columns whose totals head the report. */
@@ -18,17 +18,10 @@ export function Headlines({ tables }: { tables: ReportTable[] }): ReactNode {
   );
   if (figures.length === 0) return null;
   return (
-    <SimpleGrid cols={{ base: 2, md: 4 }}>
-      {figures.map(({ label, value }) => (
-        <Card key={label} padding="md">
-          <Text size="sm" c="dimmed">
-            {label}
-          </Text>
-          <Text fz={{ base: 'lg', sm: 'xl' }} fw={700}>
-            {value}
-          </Text>
-        </Card>
+    <Figures>
+      {figures.map((figure) => (
+        <Figure key={figure.label} {...figure} />
       ))}
-    </SimpleGrid>
+    </Figures>
   );
 }

@@ -1,3 +1,5 @@
+import dayjs, { type Dayjs } from 'dayjs';
+
 export interface NamedPeriod {
   label: string;
   from: string;
@@ -9,24 +11,26 @@ const JULY = 6;
 
 /** The periods that people usually want, the default first. */
 export function usualPeriods(today: string): [NamedPeriod, ...NamedPeriod[]] {
-  const now = new Date(today);
-  const [month, day] = [now.getUTCMonth(), now.getUTCDate()];
-  const date = (ofMonth: number, ofDay: number): string =>
-    new Date(Date.UTC(now.getUTCFullYear(), ofMonth, ofDay)).toISOString().slice(0, 10);
-  const monthsBefore = (label: string, next: number, count: number): NamedPeriod => ({
+  const now = dayjs(today);
+  const thisMonth = now.startOf('month');
+  const quarter = thisMonth.subtract(now.month() % 3, 'month');
+  const july = thisMonth.month(JULY).subtract(now.month() < JULY ? 1 : 0, 'year');
+  const period = (label: string, from: Dayjs, to: Dayjs = now): NamedPeriod => ({
     label,
-    from: date(next - count, 1),
-    to: date(next, 0),
+    from: from.format('YYYY-MM-DD'),
+    to: to.format('YYYY-MM-DD'),
   });
-  const july = month >= JULY ? JULY : JULY - 12;
+  const monthsBefore = (label: string, next: Dayjs, months: number): NamedPeriod =>
+    period(label, next.subtract(months, 'month'), next.subtract(1, 'day'));
   return [
-    { label: 'Last 30 days', from: date(month, day - 29), to: today },
-    { label: 'Today', from: today, to: today },
-    { label: 'Last 7 days', from: date(month, day - 6), to: today },
-    { label: 'This month', from: date(month, 1), to: today },
-    monthsBefore('Last month', month, 1),
-    monthsBefore('Last quarter', month - (month % 3), 3),
-    { label: 'This financial year', from: date(july, 1), to: today },
+    period('Last 30 days', now.subtract(29, 'day')),
+    period('Today', now),
+    period('Yesterday', now.subtract(1, 'day'), now.subtract(1, 'day')),
+    period('Last 7 days', now.subtract(6, 'day')),
+    period('This month', thisMonth),
+    monthsBefore('Last month', thisMonth, 1),
+    monthsBefore('Last quarter', quarter, 3),
+    period('This financial year', july),
     monthsBefore('Last financial year', july, 12),
   ];
 }

@@ -27,7 +27,7 @@ const CHARTS: Partial<Record<string, Chart>> = {
   'gateways-by-day': { caption: 'Net at the gateways', series: ['net'] },
 };
 
-export function ReportChart({ table }: { table: ReportTable }): ReactNode {
+export default function ReportChart({ table }: { table: ReportTable }): ReactNode {
   const narrow = useMatches({ base: true, md: false });
   const chart = CHARTS[table.id];
   const [category] = table.columns;
@@ -46,7 +46,7 @@ export function ReportChart({ table }: { table: ReportTable }): ReactNode {
     allowDecimals: false,
   };
   return (
-    <figure style={{ margin: 0 }}>
+    <figure style={{ margin: 0, overflow: 'clip' }}>
       <Text component="figcaption" size="sm" fw={600} mb="sm">
         {chart.caption}
       </Text>

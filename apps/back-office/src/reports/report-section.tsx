@@ -4,36 +4,48 @@ import type {
   ReportRow,
   ReportTable,
 } from '@cafe/contract/admin/reports';
-import { Button, Table } from '@mantine/core';
+import { Anchor, Button, Table } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
+import { Link } from 'react-router';
 import { api } from '../api/api';
-import { DownloadButton } from '../ui/download-button';
+import { DownloadButton } from '../ui/download';
 import { Section } from '../ui/page';
 import { WideTable } from '../ui/wide-table';
 import { formatCell } from './format-cell';
-import { ReportChart } from './report-chart';
 
-/** A table longer than this shows only its total until it is opened, so that the tables below stay in reach. */
+// The chart library is most of this page's code, and the figures need not wait for it.
+const ReportChart = lazy(() => import('./report-chart'));
+
+/** A longer table starts folded, so that the tables below stay in reach. */
 const LONG_TABLE = 24;
-const FIRST_ITEMS = 20;
+const FIRST_ROWS = 20;
+/** The columns of long text. */
+const WRAPPED = ['line', 'item', 'reason'];
 
 interface ReportSectionProps {
   table: ReportTable;
   query: ReportQuery;
+  /** Of the one cafe that the report covers. */
+  cafeName: string | undefined;
   timeoutMs: number;
 }
 
-export function ReportSection({ table, query, timeoutMs }: ReportSectionProps): ReactNode {
+export function ReportSection({
+  table,
+  query,
+  cafeName,
+  timeoutMs,
+}: ReportSectionProps): ReactNode {
   const [opened, { toggle }] = useDisclosure();
   const { id, title, note, columns, rows, total } = table;
   const long = rows.length > LONG_TABLE;
-  const folded = columns[0]?.kind === 'date' ? [] : rows.slice(0, FIRST_ITEMS);
+  const folded = id.endsWith('-by-day') ? [] : rows.slice(0, FIRST_ROWS);
   const shade = id === 'busy-hours' ? shadeByCount(table) : undefined;
   const download = (
     <DownloadButton
       aria-label={`CSV of ${title}`}
-      fileName={`${id}-${query.from}-to-${query.to}.csv`}
+      fileName={`${title}, ${cafeName ?? 'all cafes'}, ${query.from} to ${query.to}.csv`}
       fetchFile={() =>
         api('GET /api/admin/report/:tableId/csv', {
           params: { tableId: id },
@@ -48,7 +60,9 @@ export function ReportSection({ table, query, timeoutMs }: ReportSectionProps): 
   );
   return (
     <Section title={title} description={note} actions={download}>
-      <ReportChart table={table} />
+      <Suspense>
+        <ReportChart table={table} />
+      </Suspense>
       <WideTable label={title} verticalSpacing={6} highlightOnHover>
         <Table.Thead>
           <Table.Tr>
@@ -60,8 +74,8 @@ export function ReportSection({ table, query, timeoutMs }: ReportSectionProps): 
           </Table.Tr>
         </Table.Thead>
         <Table.Tbody>
-          {(long && !opened ? folded : rows).map((row) => (
-            <Row key={JSON.stringify(row)} columns={columns} row={row} shade={shade} />
+          {[...(long && !opened ? folded : rows).entries()].map(([place, row]) => (
+            <Row key={place} columns={columns} row={row} shade={shade} />
           ))}
         </Table.Tbody>
         <Table.Tfoot style={{ borderTop: '2px solid var(--outline)' }}>
@@ -108,9 +122,15 @@ function Row({ columns, row, weight = 400, shade }: RowProps): ReactNode {
             ta={alignmentOf(column)}
             fw={weight}
             bg={shade?.(row, column.key)}
-            style={{ whiteSpace: column.key === 'line' ? undefined : 'nowrap' }}
+            style={{ whiteSpace: WRAPPED.includes(column.key) ? undefined : 'nowrap' }}
           >
-            {formatCell(column.kind, row[column.key])}
+            {column.key === 'order' && row.orderId ? (
+              <Anchor component={Link} to={`/orders/${row.orderId}`}>
+                {row.order}
+              </Anchor>
+            ) : (
+              formatCell(column.kind, row[column.key])
+            )}
           </Cell>
         );
       })}

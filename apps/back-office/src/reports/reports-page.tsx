@@ -6,11 +6,12 @@ import { CircleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useApi } from '../api/api';
 import { refusalOf } from '../api/errors';
-import { CafeFilter, DateFilter } from '../ui/filter-inputs';
+import { CafeSelect } from '../cafes/cafe-select';
+import { DateInput } from '../ui/date-input';
+import { formatDay } from '../ui/days';
 import { PageHeader } from '../ui/page';
 import { ErrorNotice, QueryState } from '../ui/states';
 import { useFilters } from '../ui/use-filters';
-import { formatDay } from './format-cell';
 import { Headlines } from './headlines';
 import { usualPeriods } from './periods';
 import { ReportSection } from './report-section';
@@ -19,6 +20,7 @@ const TITLES: Record<ReportName, string> = {
   sales: 'Sales',
   items: 'Items',
   gst: 'GST',
+  refunds: 'Refunds',
   service: 'Busy hours and waits',
   credit: 'Credit',
   gateways: 'Reconciliation',
@@ -41,15 +43,15 @@ export default function ReportsPage(): ReactNode {
 function Reports({ today, timeZone }: { today: string; timeZone: string }): ReactNode {
   const [filters, setFilters] = useFilters();
   const periods = usualPeriods(today);
-  const { from = periods[0].from, to = periods[0].to, cafeId } = filters;
+  const { from = periods[0].from, to = periods[0].to } = filters;
   const report = REPORT_NAMES.find((name) => name === filters.report) ?? 'sales';
+  const cafeId = isSiteWide(report) ? undefined : filters.cafeId;
   const period = periods.find((usual) => usual.from === from && usual.to === to);
   return (
     <>
-      <Group mb="md" align="flex-end">
+      <Group mb="md" className="filters screen-only">
         <NativeSelect
           label="Period"
-          flex="1 1 160px"
           value={period?.label ?? ''}
           data={[
             ...periods.map(({ label }) => label),
@@ -60,30 +62,28 @@ function Reports({ today, timeZone }: { today: string; timeZone: string }): Reac
             setFilters({ from: chosen?.from, to: chosen?.to });
           }}
         />
-        <CafeFilter
+        <CafeSelect
+          label="Cafe"
+          none="All cafes"
           value={cafeId}
           disabled={isSiteWide(report)}
           onChange={(id) => setFilters({ cafeId: id })}
         />
-        <DateFilter
+        <DateInput
           label="First day"
           value={from}
           onChange={(day) => day && setFilters({ from: day })}
         />
-        <DateFilter
-          label="Last day"
-          value={to}
-          onChange={(day) => day && setFilters({ to: day })}
-        />
+        <DateInput label="Last day" value={to} onChange={(day) => day && setFilters({ to: day })} />
       </Group>
       <Tabs
         value={report}
         onChange={(name) => setFilters({ report: name ?? '' })}
         activateTabWithKeyboard={false}
       >
-        <Tabs.List aria-label="Reports" mb="md">
+        <Tabs.List aria-label="Reports" mb="md" className="screen-only">
           {REPORT_NAMES.map((name) => (
-            <Tabs.Tab key={name} value={name} fz="md" fw={600} mih={44}>
+            <Tabs.Tab key={name} value={name}>
               {TITLES[name]}
             </Tabs.Tab>
           ))}
@@ -104,6 +104,8 @@ interface ReportProps {
 
 function Report({ query, today, timeZone }: ReportProps): ReactNode {
   const report = useApi('GET /api/admin/report', { query, timeoutMs: TIMEOUT_MS });
+  const cafes = useApi('GET /api/admin/cafes').data?.cafes;
+  const cafeName = cafes?.find(({ id }) => id === query.cafeId)?.name;
   const [problem] = refusalOf(report.error)?.problems ?? [];
   if (problem) {
     return (
@@ -117,13 +119,20 @@ function Report({ query, today, timeZone }: ReportProps): ReactNode {
       {({ tables }) => (
         <Stack>
           <ErrorNotice error={report.error} />
-          <Text size="sm" c="dimmed">
-            {formatDay(query.from)} to {formatDay(query.to)}, {timeZone} time.
+          <Text size="sm" c="dimmed" role="status">
+            {cafeName ?? 'All cafes'}, {formatDay(query.from)} to {formatDay(query.to)}, {timeZone}{' '}
+            time.
             {query.to >= today && ' Today is not over, so these figures may still change.'}
           </Text>
           <Headlines tables={tables} />
           {tables.map((table) => (
-            <ReportSection key={table.id} table={table} query={query} timeoutMs={TIMEOUT_MS} />
+            <ReportSection
+              key={table.id}
+              table={table}
+              query={query}
+              cafeName={cafeName}
+              timeoutMs={TIMEOUT_MS}
+            />
           ))}
         </Stack>
       )}

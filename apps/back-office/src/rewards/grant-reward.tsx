@@ -1,33 +1,27 @@
+import type { Customer } from '@cafe/contract/admin/customers';
 import type { Grant } from '@cafe/contract/admin/site';
-import { Button, Modal, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { Text } from '@mantine/core';
 import { Gift } from 'lucide-react';
 import { nanoid } from 'nanoid';
 import { type ReactNode, useState } from 'react';
 import { api } from '../api/api';
+import { count } from '../ui/count';
+import { DialogButton } from '../ui/dialog-button';
 import { Form } from '../ui/form';
-import { showDone } from '../ui/states';
+import { showDone } from '../ui/toasts';
 import { useSaveForm } from '../ui/use-save-form';
 import { PrizeFields } from './prize-fields';
 
-/** With no `userId`, it goes to every customer. */
-export function GrantReward({
-  userId = null,
-  name,
-}: {
-  userId?: string | null;
-  name: string;
-}): ReactNode {
-  const [opened, dialog] = useDisclosure();
+/** With no `customer`, it goes to every customer. */
+export function GrantReward({ customer }: { customer?: Customer }): ReactNode {
   return (
-    <>
-      <Button variant="default" leftSection={<Gift size={20} />} onClick={dialog.open}>
-        {userId ? 'Grant a reward' : 'Reward all customers'}
-      </Button>
-      <Modal opened={opened} onClose={dialog.close} title={`Grant a reward to ${name}`}>
-        <GrantForm userId={userId} onDone={dialog.close} />
-      </Modal>
-    </>
+    <DialogButton
+      label={customer ? 'Grant a reward' : 'Reward all customers'}
+      title={`Grant a reward to ${customer?.displayName ?? 'all customers'}`}
+      leftSection={<Gift size={20} />}
+    >
+      {(close) => <GrantForm userId={customer?.id ?? null} onDone={close} />}
+    </DialogButton>
   );
 }
 
@@ -43,12 +37,12 @@ function GrantForm({ userId, onDone }: { userId: string | null; onDone(): void }
     values,
     save: (body) => api('POST /api/admin/rewards', { body, timeoutMs: 60_000 }),
     onSaved({ granted }): void {
-      showDone(`Reward granted to ${granted} ${granted === 1 ? 'customer' : 'customers'}`);
+      showDone(`Reward granted to ${count(granted, 'customer')}`);
       onDone();
     },
   });
   return (
-    <Form of={granting} submitLabel="Grant reward" guarded={false}>
+    <Form of={granting} submitLabel="Grant reward">
       <Text c="dimmed">It appears under Rewards in the app, and cannot be taken back.</Text>
       <PrizeFields form={granting.form} />
     </Form>

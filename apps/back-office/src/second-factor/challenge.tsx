@@ -1,7 +1,7 @@
 import { Anchor, Code, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { signOut } from '../api/sign-out';
 import { Doorway } from '../shell/brand';
+import { signOut } from '../shell/sign-out';
 import { PageHeader } from '../ui/page';
 import { CodeForm } from './code-form';
 import { Enrol } from './enrol';

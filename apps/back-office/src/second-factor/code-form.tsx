@@ -10,7 +10,7 @@ export function CodeForm({ children }: { children?: ReactNode }): ReactNode {
     save: (body) => api('POST /api/me/second-factor/code', { body }),
   });
   return (
-    <Form of={giving} submitLabel="Continue" guarded={false}>
+    <Form of={giving} submitLabel="Continue">
       {children}
       <TextInput
         label="6-digit code"

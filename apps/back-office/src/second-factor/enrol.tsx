@@ -16,7 +16,7 @@ export function Enrol(): ReactNode {
   });
   if (!enrolment) {
     return (
-      <Form of={starting} submitLabel="Set up authenticator" guarded={false}>
+      <Form of={starting} submitLabel="Set up authenticator">
         <TextInput
           label="Confirm your password"
           type="password"

@@ -18,7 +18,7 @@ export function Brand(): ReactNode {
 /** The frame of a page that is shown before signing in. */
 export function Doorway({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Container component="main" size={460} py="10vh">
+    <Container component="main" size={460} py="10vh" tabIndex={-1}>
       <Stack>
         <Brand />
         <Card padding="xl">{children}</Card>

@@ -1,39 +1,30 @@
-import { Anchor, AppShell, Box, Burger, Group, NavLink, Text } from '@mantine/core';
+import { Anchor, AppShell, Box, Burger, Drawer, Group, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { ExternalLink, LogOut } from 'lucide-react';
-import { type ReactNode, useRef } from 'react';
-import { Outlet, NavLink as RouterLink, ScrollRestoration } from 'react-router';
-import { useApi } from '../api/api';
-import { signOut } from '../api/sign-out';
+import { type ReactNode, Suspense } from 'react';
+import { Outlet, ScrollRestoration } from 'react-router';
+import { Loading } from '../ui/states';
 import { Brand } from './brand';
-import { PAGES } from './pages';
+import { Navigation } from './navigation';
 
 export function Layout(): ReactNode {
-  const user = useApi('GET /api/me').data;
   const [menuOpen, menu] = useDisclosure();
-  const main = useRef<HTMLElement>(null);
-  const enterPage = (): void => {
-    menu.close();
-    main.current?.focus({ preventScroll: true });
-  };
   return (
     <AppShell
       header={{ height: 60 }}
-      navbar={{ width: 232, breakpoint: 'sm', collapsed: { mobile: !menuOpen } }}
+      navbar={{ width: 232, breakpoint: 'md', collapsed: { mobile: true } }}
       padding={{ base: 'md', md: 'xl' }}
       style={{ '--app-shell-border-color': 'var(--line)' }}
     >
       <AppShell.Header className="screen-only">
-        <Group h="100%" px="lg" wrap="nowrap">
+        <Group h="100%" px={{ base: 'md', sm: 'lg' }} wrap="nowrap">
           <Anchor href="#page" className="skip-link">
             Skip to the page
           </Anchor>
           <Burger
-            opened={menuOpen}
-            onClick={menu.toggle}
-            hiddenFrom="sm"
+            onClick={menu.open}
+            hiddenFrom="md"
             aria-label="Navigation"
-            aria-expanded={menuOpen}
+            aria-haspopup="dialog"
           />
           <Brand />
           <Text c="dimmed" visibleFrom="xs">
@@ -44,45 +35,21 @@ export function Layout(): ReactNode {
       <AppShell.Navbar
         p="sm"
         className="screen-only"
-        visibleFrom={menuOpen ? undefined : 'sm'}
+        visibleFrom="md"
         style={{ overflowY: 'auto' }}
       >
-        <AppShell.Section grow>
-          {PAGES.map(({ path, nav }) => {
-            if (!nav) return null;
-            const [label, Icon, Count] = nav;
-            return (
-              <NavLink
-                key={path}
-                component={RouterLink}
-                to={path}
-                label={label}
-                leftSection={<Icon size={20} />}
-                rightSection={Count && <Count />}
-                onClick={enterPage}
-              />
-            );
-          })}
-        </AppShell.Section>
-        <AppShell.Section>
-          <NavLink
-            href="/"
-            target="_blank"
-            label="Ordering site"
-            leftSection={<ExternalLink size={20} />}
-          />
-          <NavLink
-            component="button"
-            label="Sign out"
-            description={user?.displayName}
-            leftSection={<LogOut size={20} />}
-            onClick={signOut}
-          />
-        </AppShell.Section>
+        <Navigation />
       </AppShell.Navbar>
-      <AppShell.Main id="page" tabIndex={-1} ref={main}>
+      <Drawer opened={menuOpen} onClose={menu.close} title="Back office" position="left" size="xs">
+        <nav>
+          <Navigation onFollow={menu.close} />
+        </nav>
+      </Drawer>
+      <AppShell.Main id="page" tabIndex={-1}>
         <Box maw={1120} mx="auto">
-          <Outlet />
+          <Suspense fallback={<Loading />}>
+            <Outlet />
+          </Suspense>
         </Box>
       </AppShell.Main>
       <ScrollRestoration />

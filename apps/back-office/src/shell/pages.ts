@@ -47,6 +47,7 @@ export const PAGES: Page[] = [
   },
   { path: '/cafes', load: () => import('../cafes/cafes-page'), nav: ['Cafes', Store] },
   { path: '/cafes/new', load: () => import('../cafes/new-cafe-page') },
+  { path: '/cafes/holiday', load: () => import('../cafes/holiday-page') },
   { path: '/cafes/:cafeId', load: () => import('../cafes/cafe-page') },
   { path: '/cafes/:cafeId/poster', load: () => import('../cafes/poster-page') },
   { path: '/team', load: () => import('../team/team-page'), nav: ['Team', Users] },

@@ -1,51 +1,54 @@
 import { Button } from '@mantine/core';
-import { CircleAlert, Compass } from 'lucide-react';
+import { lazy, Suspense } from 'react';
 import { createBrowserRouter, Link } from 'react-router';
-import { EmptyState, Loading } from '../ui/states';
+import { PageHeader } from '../ui/page';
+import { Loading } from '../ui/states';
+import { Doorway } from './brand';
 import { Gate } from './gate';
 import { PAGES } from './pages';
 
 const notFound = (
-  <EmptyState
-    icon={Compass}
-    title="There is no such page"
-    action={
-      <Button component={Link} to="/">
-        Go to the overview
-      </Button>
-    }
-  />
+  <>
+    <PageHeader title="There is no such page" description="The link may be old, or mistyped." />
+    <Button component={Link} to="/">
+      Go to the overview
+    </Button>
+  </>
 );
 
 const failed = (
-  <EmptyState
-    icon={CircleAlert}
-    title="This page could not be shown"
-    action={<Button onClick={() => location.reload()}>Reload</Button>}
-  >
-    Check your connection, then reload. Everything that you saved is safe.
-  </EmptyState>
+  <>
+    <PageHeader
+      title="This page could not be shown"
+      description="Check your connection, then reload. Everything that you saved is safe."
+    />
+    <Button onClick={() => location.reload()}>Reload</Button>
+  </>
 );
+
+const JoinPage = lazy(() => import('../team/join-page'));
+
+// React's `lazy`, since the router's own leaves a blank page when the code cannot be fetched.
+const pages = PAGES.map(({ path, load }) => ({
+  path,
+  Component: lazy(load),
+  errorElement: failed,
+}));
 
 export const router = createBrowserRouter(
   [
     {
-      path: '/join',
-      HydrateFallback: Loading,
-      errorElement: failed,
-      lazy: async () => ({ Component: (await import('../team/join-page')).default }),
-    },
-    {
-      Component: Gate,
-      HydrateFallback: Loading,
-      errorElement: failed,
+      errorElement: <Doorway>{failed}</Doorway>,
       children: [
-        ...PAGES.map(({ path, load }) => ({
-          path,
-          errorElement: failed,
-          lazy: async () => ({ Component: (await load()).default }),
-        })),
-        { path: '*', element: notFound },
+        {
+          path: '/join',
+          element: (
+            <Suspense fallback={<Loading />}>
+              <JoinPage />
+            </Suspense>
+          ),
+        },
+        { Component: Gate, children: [...pages, { path: '*', element: notFound }] },
       ],
     },
   ],

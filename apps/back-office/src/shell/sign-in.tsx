@@ -4,7 +4,7 @@ import { withDeviceToken } from '@cafe/domain/account';
 import { Anchor, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { api } from '../api/api';
-import { setSessionToken } from '../api/session';
+import { useSession } from '../api/session';
 import { Form } from '../ui/form';
 import { PageHeader } from '../ui/page';
 import { useSaveForm } from '../ui/use-save-form';
@@ -30,7 +30,7 @@ export function SignIn(): ReactNode {
   const signingIn = useSaveForm({
     values: { email: '', password: '' },
     save: signIn,
-    onSaved: setSessionToken,
+    onSaved: (token) => useSession.setState({ token }),
   });
   const { form } = signingIn;
   return (
@@ -39,7 +39,6 @@ export function SignIn(): ReactNode {
       <Form
         of={signingIn}
         submitLabel="Sign in"
-        guarded={false}
         actions={<Anchor href="/forgot-password">Forgot your password?</Anchor>}
       >
         <TextInput

@@ -30,7 +30,7 @@ export default function SitePage(): ReactNode {
       <PageHeader
         title="Site"
         description="Settings that every cafe shares."
-        actions={<GrantReward name="all customers" />}
+        actions={<GrantReward />}
       />
       <QueryState query={query}>{(site) => <SiteForm site={site} />}</QueryState>
     </>
@@ -45,7 +45,7 @@ function SiteForm({ site }: { site: AdminSite }): ReactNode {
   });
   const { form } = editing;
   return (
-    <Form of={editing} submitLabel="Save site">
+    <Form of={editing} submitLabel="Save site" guarded>
       <Section title="Details">
         <SimpleGrid cols={{ base: 1, md: 2 }}>
           <TextInput

@@ -1,24 +1,24 @@
 import type { AdminCafe } from '@cafe/contract/admin/cafes';
 import type { SentInvitation } from '@cafe/contract/admin/team';
-import { Alert, Button, Group, Modal, NativeSelect, Stack, Text, TextInput } from '@mantine/core';
-import { useClipboard, useDisclosure } from '@mantine/hooks';
+import { Alert, Button, Group, NativeSelect, Stack, Text, TextInput } from '@mantine/core';
+import { useClipboard } from '@mantine/hooks';
 import { UserPlus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { api } from '../api/api';
+import { DialogButton } from '../ui/dialog-button';
 import { Form } from '../ui/form';
 import { useSaveForm } from '../ui/use-save-form';
 
 export function Invite({ cafes }: { cafes: AdminCafe[] }): ReactNode {
-  const [opened, dialog] = useDisclosure();
   return (
-    <>
-      <Button leftSection={<UserPlus size={20} />} onClick={dialog.open}>
-        Invite someone
-      </Button>
-      <Modal opened={opened} onClose={dialog.close} title="Invite someone">
-        <InviteForm cafes={cafes} onDone={dialog.close} />
-      </Modal>
-    </>
+    <DialogButton
+      label="Invite someone"
+      title="Invite someone"
+      variant="filled"
+      leftSection={<UserPlus size={20} />}
+    >
+      {(close) => <InviteForm cafes={cafes} onDone={close} />}
+    </DialogButton>
   );
 }
 
@@ -35,7 +35,7 @@ function InviteForm({ cafes, onDone }: { cafes: AdminCafe[]; onDone(): void }): 
   });
   if (sent) return <Sent invitation={sent} onDone={onDone} />;
   return (
-    <Form of={inviting} submitLabel="Send invitation" guarded={false}>
+    <Form of={inviting} submitLabel="Send invitation">
       <TextInput
         label="Email"
         inputMode="email"

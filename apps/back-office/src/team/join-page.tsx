@@ -39,7 +39,7 @@ function Join({ token }: { token: string }): ReactNode {
           title="You’re on the team"
           description={`Sign in as ${joined.email}, with your password. Bookmark the next page.`}
         />
-        <Button component="a" href={href} autoFocus>
+        <Button component="a" href={href}>
           {label}
         </Button>
       </>
@@ -53,7 +53,7 @@ function Join({ token }: { token: string }): ReactNode {
       />
     );
   return (
-    <QueryState query={query}>
+    <QueryState query={query} header={<PageHeader title="Your invitation" />}>
       {(invitation) => (
         <JoinForm token={token} invitation={invitation} onJoined={() => setJoined(invitation)} />
       )}
@@ -93,7 +93,6 @@ function JoinForm({
       <Form
         of={joining}
         submitLabel="Accept invitation"
-        guarded={false}
         actions={
           hasAccount && (
             <Anchor href="/forgot-password" target="_blank">

@@ -1,20 +1,22 @@
 import type { AdminCafe } from '@cafe/contract/admin/cafes';
 import type { Team } from '@cafe/contract/admin/team';
-import { Avatar, Badge, Button, NativeSelect, Stack } from '@mantine/core';
-import { useMutation } from '@tanstack/react-query';
+import { Avatar, Badge, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { api, useApi } from '../api/api';
+import { CafeSelect } from '../cafes/cafe-select';
 import { YourSecondFactor } from '../second-factor/your-second-factor';
-import { confirm } from '../ui/confirm';
+import { ask } from '../ui/ask';
+import { BusyButton } from '../ui/busy-button';
 import { PageHeader, Section } from '../ui/page';
 import { Row, Rows } from '../ui/rows';
-import { ErrorNotice, QueryState, showDone } from '../ui/states';
+import { QueryState } from '../ui/states';
+import { useAction } from '../ui/use-action';
 import { Invite } from './invite';
 
 export default function TeamPage(): ReactNode {
   const team = useApi('GET /api/admin/team');
   return (
-    <QueryState query={useApi('GET /api/admin/cafes')}>
+    <QueryState query={useApi('GET /api/admin/cafes')} header={<PageHeader title="Team" />}>
       {({ cafes }) => (
         <>
           <PageHeader
@@ -28,7 +30,7 @@ export default function TeamPage(): ReactNode {
                 <Section title="Staff and administrators">
                   <Rows>
                     {members.map((member) => (
-                      <Member key={member.id} member={member} cafes={cafes} />
+                      <Member key={member.id} member={member} />
                     ))}
                   </Rows>
                 </Section>
@@ -54,65 +56,50 @@ export default function TeamPage(): ReactNode {
   );
 }
 
-function Member({
-  member,
-  cafes,
-}: {
-  member: Team['members'][number];
-  cafes: AdminCafe[];
-}): ReactNode {
+function Member({ member }: { member: Team['members'][number] }): ReactNode {
   const { id: userId, displayName, email, staffCafeId } = member;
-  const moving = useMutation({
-    mutationFn: (cafeId: string) =>
-      api('PUT /api/admin/team/:userId', { params: { userId }, body: { staffCafeId: cafeId } }),
-    onSuccess: () => showDone(`${displayName} moved`),
+  const isMe = useApi('GET /api/me').data?.id === userId;
+  const moving = useAction(async (cafeId: string) => {
+    await api('PUT /api/admin/team/:userId', { params: { userId }, body: { staffCafeId: cafeId } });
+    return `${displayName} moved`;
   });
-  const removing = useMutation({
-    mutationFn: () => api('DELETE /api/admin/team/:userId', { params: { userId } }),
-    onSuccess: () => showDone(`${displayName} removed`),
+  const removing = useAction(async () => {
+    await api('DELETE /api/admin/team/:userId', { params: { userId } });
+    return `${displayName} removed`;
   });
   async function remove(): Promise<void> {
-    const sure = await confirm({
-      title: `Remove ${displayName}?`,
+    const sure = await ask({
+      title: `Remove ${isMe ? 'yourself' : displayName}?`,
       body: `${email} is signed out at once. The account and its credit stay, as a customer’s.`,
-      confirmLabel: 'Remove from team',
-      danger: true,
+      choices: [{ label: 'Remove from team', answer: true, danger: true }],
     });
     if (sure) removing.mutate();
   }
   return (
     <Row
-      icon={<Avatar name={displayName} color="green" aria-hidden />}
-      title={displayName}
-      detail={
-        <>
-          {email}
-          <ErrorNotice error={removing.error ?? moving.error} />
-        </>
-      }
+      icon={<Avatar name={displayName} color="green" visibleFrom="xs" aria-hidden />}
+      title={isMe ? `${displayName} (you)` : displayName}
+      detail={email}
     >
       {staffCafeId === null ? (
         <Badge>Administrator{member.hasSecondFactor && ' · second factor'}</Badge>
       ) : (
-        <NativeSelect
+        <CafeSelect
           aria-label={`Cafe of ${displayName}`}
           w={200}
-          miw={0}
-          data={cafes.map(({ id, name }) => ({ value: id, label: name }))}
           value={moving.isPending ? moving.variables : staffCafeId}
-          onChange={({ target }) => moving.mutate(target.value)}
+          onChange={moving.mutate}
         />
       )}
-      <Button
+      <BusyButton
         variant="subtle"
         color="red"
-        flex="none"
         aria-label={`Remove ${displayName}`}
-        loading={removing.isPending}
+        busy={removing.isPending}
         onClick={remove}
       >
         Remove
-      </Button>
+      </BusyButton>
     </Row>
   );
 }
@@ -125,34 +112,25 @@ function Invited({
   cafes: AdminCafe[];
 }): ReactNode {
   const { id, email, staffCafeId, expired, expiresAt } = invitation;
-  const withdrawing = useMutation({
-    mutationFn: () =>
-      api('DELETE /api/admin/invitations/:invitationId', { params: { invitationId: id } }),
-    onSuccess: () => showDone('Invitation withdrawn'),
+  const withdrawing = useAction(async () => {
+    await api('DELETE /api/admin/invitations/:invitationId', { params: { invitationId: id } });
+    return 'Invitation withdrawn';
   });
   const post = cafes.find((cafe) => cafe.id === staffCafeId)?.name ?? 'Administrator';
   return (
-    <Row
-      title={email}
-      detail={
-        <>
-          {post}
-          <ErrorNotice error={withdrawing.error} />
-        </>
-      }
-    >
+    <Row title={email} detail={post}>
       <Badge color={expired ? 'yellow' : 'gray'}>
         {expired ? 'Expired' : `Until ${expiresAt.date}`}
       </Badge>
-      <Button
+      <BusyButton
         variant="subtle"
         color="red"
         aria-label={`Withdraw the invitation to ${email}`}
-        loading={withdrawing.isPending}
+        busy={withdrawing.isPending}
         onClick={() => withdrawing.mutate()}
       >
         Withdraw
-      </Button>
+      </BusyButton>
     </Row>
   );
 }

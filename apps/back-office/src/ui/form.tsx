@@ -1,9 +1,11 @@
-import { Alert, Button, Group, Stack, Text } from '@mantine/core';
-import { CircleAlert, Users } from 'lucide-react';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { useBeforeUnload, useBlocker } from 'react-router';
-import { describeError, refusalOf } from '../api/errors';
-import { confirm } from './confirm';
+import type { Refusal } from '@cafe/contract/refusals';
+import { Alert, Button, Group, Stack, Text, VisuallyHidden } from '@mantine/core';
+import { Users } from 'lucide-react';
+import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import { refusalOf } from '../api/errors';
+import { BusyButton } from './busy-button';
+import { LeaveGuard } from './leave-guard';
+import { ErrorNotice } from './states';
 import type { SaveForm } from './use-save-form';
 
 interface FormProps<Values> {
@@ -20,13 +22,17 @@ export function Form<Values>({
   of,
   submitLabel,
   actions,
-  guarded = true,
+  guarded = false,
   children,
 }: FormProps<Values>): ReactNode {
   const element = useRef<HTMLFormElement>(null);
   const refusal = refusalOf(of.error);
-  useEffect(() => {
-    if (refusal) element.current?.querySelector<HTMLElement>('[aria-invalid=true]')?.focus();
+  const [shownByField, setShownByField] = useState<Refusal>();
+  useLayoutEffect(() => {
+    const field = refusal && element.current?.querySelector<HTMLElement>('[aria-invalid=true]');
+    if (!field) return;
+    field.focus();
+    if (refusal.problems.length > 0) setShownByField(refusal);
   }, [refusal]);
   const unsaved = guarded && of.form.isDirty();
 
@@ -42,19 +48,11 @@ export function Form<Values>({
       <Stack>
         {children}
         <Stack gap="sm" className="save-bar">
-          {refusal?.code === 'edit_conflict' ? (
-            <Conflict resolve={of.resolveConflict} />
-          ) : (
-            of.error && (
-              <Alert color="red" icon={<CircleAlert />}>
-                {describeError(of.error)}
-              </Alert>
-            )
-          )}
+          <Failure of={of} quiet={refusal !== undefined && refusal === shownByField} />
           <Group gap="sm">
-            <Button type="submit" loading={of.saving}>
+            <BusyButton type="submit" busy={of.saving}>
               {submitLabel}
-            </Button>
+            </BusyButton>
             {actions}
           </Group>
         </Stack>
@@ -64,12 +62,20 @@ export function Form<Values>({
   );
 }
 
+/** A `quiet` one is only read out, since its field already shows it. */
+function Failure<Values>({ of, quiet }: { of: SaveForm<Values>; quiet: boolean }): ReactNode {
+  const refusal = refusalOf(of.error);
+  if (refusal?.code === 'edit_conflict') return <Conflict resolve={of.resolveConflict} />;
+  if (quiet) return <VisuallyHidden role="alert">{refusal?.problems[0]?.message}</VisuallyHidden>;
+  return <ErrorNotice error={of.error} />;
+}
+
 function Conflict({ resolve }: { resolve(keepMine: boolean): void }): ReactNode {
   return (
     <Alert color="yellow" icon={<Users />} title="Someone else changed this while you were editing">
       <Text size="sm" mb="sm">
-        Nothing was saved, and what you typed is still here. Put your changes on top of theirs,
-        check the result and save again, or drop yours.
+        Nothing was saved, and what you typed is still here. If you keep your changes, they replace
+        theirs wherever you both changed the same thing. Check the result and save again.
       </Text>
       <Group gap="sm">
         <Button variant="default" size="sm" onClick={() => resolve(true)}>
@@ -81,27 +87,4 @@ function Conflict({ resolve }: { resolve(keepMine: boolean): void }): ReactNode 
       </Group>
     </Alert>
   );
-}
-
-/** Asks before typed changes are thrown away. */
-export function confirmDiscard(): Promise<boolean> {
-  return confirm({
-    title: 'Leave without saving?',
-    body: 'Your changes have not been saved.',
-    confirmLabel: 'Discard changes',
-    cancelLabel: 'Keep editing',
-    danger: true,
-  });
-}
-
-function LeaveGuard({ isDirty }: { isDirty(): boolean }): null {
-  useBeforeUnload((event) => event.preventDefault());
-  const { proceed, reset } = useBlocker(
-    ({ currentLocation, nextLocation }) =>
-      isDirty() && currentLocation.pathname !== nextLocation.pathname,
-  );
-  useEffect(() => {
-    if (proceed) void confirmDiscard().then((leave) => (leave ? proceed() : reset?.()));
-  }, [proceed, reset]);
-  return null;
 }

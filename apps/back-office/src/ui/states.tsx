@@ -1,24 +1,43 @@
 import { Alert, Button, Center, Loader, Stack, Text, ThemeIcon } from '@mantine/core';
-import { notifications } from '@mantine/notifications';
-import { Check, CircleAlert, type LucideIcon } from 'lucide-react';
+import { CircleAlert, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { describeError } from '../api/errors';
+import { describeError, refusalOf } from '../api/errors';
+
+interface Query<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch(): unknown;
+}
 
 interface QueryStateProps<Data> {
-  query: { data: Data | undefined; error: Error | null; refetch(): unknown };
+  query: Query<Data>;
+  /** Heads a failure, on a page whose own header needs the data. */
+  header?: ReactNode;
   children(data: Data): ReactNode;
 }
 
 /** Once there is data it stays on screen, so a failed refresh never throws away a form. */
-export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
+export function QueryState<Data>({ query, header, children }: QueryStateProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
   if (!query.error) return <Loading />;
   return (
+    <>
+      {header}
+      <QueryFailure query={query} />
+    </>
+  );
+}
+
+export function QueryFailure({ query }: { query: Query<unknown> }): ReactNode {
+  const code = refusalOf(query.error)?.code;
+  return (
     <Stack align="flex-start">
       <ErrorNotice error={query.error} />
-      <Button variant="default" onClick={() => query.refetch()}>
-        Try again
-      </Button>
+      {code !== 'not_found' && code !== 'invalid_request' && (
+        <Button variant="default" onClick={() => query.refetch()}>
+          Try again
+        </Button>
+      )}
     </Stack>
   );
 }
@@ -65,13 +84,4 @@ export function EmptyState({ icon: Icon, title, children, action }: EmptyStatePr
       {action}
     </Stack>
   );
-}
-
-export function showDone(message: string): void {
-  notifications.show({
-    message: <Text c="var(--text)">{message}</Text>,
-    icon: <Check size={18} />,
-    withCloseButton: false,
-    bg: 'var(--card)',
-  });
 }

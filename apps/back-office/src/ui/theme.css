@@ -38,11 +38,14 @@ body {
 
 /* Keeps a focused field clear of the header and of a form's save bar. */
 html {
-  scroll-padding-block: 80px 120px;
+  scroll-padding-block: 5rem 7.5rem;
 }
 
 .mantine-Card-root,
-.mantine-Paper-root {
+.mantine-Notification-root,
+.mantine-Paper-root,
+.mantine-Popover-dropdown,
+.mantine-Menu-dropdown {
   background: var(--card);
   --paper-border-color: var(--line);
 }
@@ -50,14 +53,16 @@ html {
 /* The theme makes Mantine's white the colour of a card, but these use it for text in the dark. */
 .mantine-Alert-message,
 .mantine-Burger-root,
-.mantine-Notification-title,
-.mantine-SegmentedControl-label {
+.mantine-Tabs-tab {
   --mantine-color-white: var(--text);
 }
 
-.mantine-Input-wrapper[data-variant="default"]:not([data-error]) {
-  --input-bd: var(--outline);
+.mantine-Input-wrapper {
   --input-bg: var(--card);
+}
+
+.mantine-Input-wrapper:not([data-error]) {
+  --input-bd: var(--outline);
 }
 
 .mantine-Input-input:focus-visible {
@@ -94,7 +99,55 @@ html {
   font-weight: 600;
 }
 
+.mantine-Tabs-tab {
+  min-height: 44px;
+  font-size: var(--mantine-font-size-md);
+  font-weight: 600;
+  white-space: normal;
+}
+
+.mantine-Tabs-tab:hover {
+  background: var(--primary-tint);
+}
+
+/* With large text on a narrow screen, controls wrap and shrink where Mantine would clip them. */
+.mantine-Group-root > *,
+.mantine-Button-root,
+.mantine-InputWrapper-root {
+  max-width: 100%;
+}
+
+.mantine-Button-root {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  height: auto;
+  min-height: var(--button-height);
+  padding: 6px min(var(--button-padding-x), 5vw);
+}
+
+.mantine-Badge-root {
+  height: auto;
+  min-height: var(--badge-height);
+}
+
+.mantine-Badge-label,
+.mantine-Button-label {
+  overflow: visible;
+  white-space: normal;
+}
+
+.filters {
+  align-items: flex-start;
+}
+
+.filters > * {
+  flex: 1 1 11rem;
+}
+
+/* These take the focus only to place a screen reader and the next Tab. */
 main:focus,
+section:focus,
 h1:focus {
   outline: none;
 }
@@ -114,7 +167,6 @@ h1:focus {
 }
 
 .mantine-Modal-body .save-bar,
-.mantine-Drawer-body .save-bar,
 .mantine-Card-root .save-bar {
   position: static;
   padding-block: 0;
@@ -122,9 +174,34 @@ h1:focus {
   background: none;
 }
 
+.mantine-Drawer-content {
+  scroll-padding-block: 80px 120px;
+}
+
+.mantine-Drawer-body .save-bar {
+  background: var(--card);
+}
+
+/* It would cover too much of a short screen. */
+@media (max-height: 36em) {
+  .save-bar {
+    position: static;
+  }
+}
+
 @media (max-width: 30em) {
   .mantine-Card-root {
     padding-inline: var(--mantine-spacing-sm);
+  }
+
+  .mantine-Tabs-tab {
+    padding-inline: var(--mantine-spacing-xs);
+  }
+
+  .mantine-Input-wrapper {
+    --input-padding: 10px;
+    --input-left-section-size: 40px;
+    --input-right-section-size: 40px;
   }
 }
 

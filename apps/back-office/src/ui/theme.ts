@@ -4,9 +4,23 @@ const FONT = '"Figtree Variable", system-ui, sans-serif';
 const field = {
   defaultProps: { size: 'md', inputWrapperOrder: ['label', 'input', 'error', 'description'] },
 };
+/** Its choices stay inside their dialog, and scroll as the arrow keys move through them. */
+const list = {
+  defaultProps: {
+    ...field.defaultProps,
+    comboboxProps: { withinPortal: false },
+    withScrollArea: false,
+  },
+  styles: { options: { maxHeight: '14rem', overflowY: 'auto' } },
+};
 const medium = { defaultProps: { size: 'md' } };
-const dialog = { closeButtonProps: { 'aria-label': 'Close', size: 'lg' }, padding: 'lg' };
-const dialogTitle = { title: { fontSize: 19, fontWeight: 700 } };
+const dialog = {
+  closeButtonProps: { 'aria-label': 'Close', size: 'lg' },
+  padding: 'lg',
+  // Its <header> would otherwise be a second banner.
+  attributes: { header: { role: 'none' } },
+};
+const dialogTitle = { title: { fontSize: '1.1875rem', fontWeight: 700, lineHeight: 1.25 } };
 
 export const theme = createTheme({
   fontFamily: FONT,
@@ -19,6 +33,8 @@ export const theme = createTheme({
       h3: { fontSize: '1rem' },
     },
   },
+  // In pixels, so that large text does not also widen every gap.
+  spacing: { xs: '10px', sm: '12px', md: '16px', lg: '20px', xl: '32px' },
   primaryColor: 'green',
   radius: { md: '10px', lg: '14px', xl: '16px' },
   defaultRadius: 'md',
@@ -33,12 +49,11 @@ export const theme = createTheme({
     Checkbox: { defaultProps: { size: 'md', radius: 'sm' } },
     Drawer: { defaultProps: { ...dialog, position: 'right' }, styles: dialogTitle },
     Modal: { defaultProps: { ...dialog, radius: 'xl', centered: true }, styles: dialogTitle },
-    MultiSelect: field,
+    MultiSelect: list,
     NativeSelect: field,
     NumberInput: { defaultProps: { ...field.defaultProps, hideControls: true } },
-    PasswordInput: field,
     Radio: medium,
-    Select: field,
+    Select: list,
     Switch: medium,
     Table: { defaultProps: { verticalSpacing: 'sm', fz: 'md' } },
     Textarea: field,
@@ -66,6 +81,8 @@ const colours: Record<string, string> = {
   '--mantine-color-default-hover': 'var(--page)',
   '--mantine-color-default-color': 'var(--text)',
   '--mantine-color-default-border': 'var(--outline)',
+  '--mantine-color-disabled': 'var(--line)',
+  '--mantine-color-disabled-color': 'var(--muted)',
   '--mantine-primary-color-contrast': 'var(--card)',
   // What Mantine writes on a filled control, which in the dark theme is a light colour.
   '--mantine-color-white': 'var(--card)',

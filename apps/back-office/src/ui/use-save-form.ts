@@ -1,8 +1,8 @@
 import { type UseFormReturnType, useForm } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { refusalOf } from '../api/errors';
-import { showDone } from './states';
+import { showDone } from './toasts';
 
 interface SaveFormOptions<Values, Result> {
   /** As the server has them now, `version` included, and named as in the request's body. */
@@ -30,10 +30,12 @@ export function useSaveForm<Values extends Record<string, unknown>, Result>({
   onSaved,
 }: SaveFormOptions<Values, Result>): SaveForm<Values> {
   const form = useForm<Values>({ initialValues: values });
+  const justSaved = useRef(false);
   const mutation = useMutation({
     mutationFn: save,
     onSuccess(result: Result, sent: Values): void {
       form.resetDirty(sent);
+      justSaved.current = true;
       if (doneMessage) showDone(doneMessage);
       onSaved?.(result);
     },
@@ -63,8 +65,8 @@ export function useSaveForm<Values extends Record<string, unknown>, Result>({
 
   // An edited form keeps its old version, so that saving over someone else's change is refused.
   const followServer = useEffectEvent((_latest: string): void => {
-    if (!form.isDirty() || mutation.isSuccess) adoptLatest(true);
-    if (mutation.isSuccess) mutation.reset();
+    if (!form.isDirty() || justSaved.current) adoptLatest(true);
+    justSaved.current = false;
   });
   const latest = JSON.stringify(values);
   useEffect(() => followServer(latest), [latest]);

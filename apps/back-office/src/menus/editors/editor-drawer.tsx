@@ -1,4 +1,4 @@
-import { Button, Drawer } from '@mantine/core';
+import { Drawer } from '@mantine/core';
 import {
   createContext,
   type ReactNode,
@@ -8,7 +8,9 @@ import {
   useRef,
   useState,
 } from 'react';
-import { confirmDiscard, Form } from '../../ui/form';
+import { BusyButton } from '../../ui/busy-button';
+import { Form } from '../../ui/form';
+import { confirmDiscard } from '../../ui/leave-guard';
 import type { SaveForm } from '../../ui/use-save-form';
 import { type Part, useArchiving } from '../use-menu';
 
@@ -47,7 +49,6 @@ export function EditorDrawer({
       onClose={close}
       closeOnEscape={!asking}
       transitionProps={{ exitDuration: 0 }}
-      classNames={{ content: 'menu-editor' }}
     >
       <OpenFormContext value={form}>{children}</OpenFormContext>
     </Drawer>
@@ -79,20 +80,21 @@ export function EditorForm<Values>({
   return (
     <Form
       of={of}
+      guarded
       submitLabel="Save"
       actions={
         <>
           {actions}
           {part && (
-            <Button
+            <BusyButton
               variant="subtle"
               color="red"
               ml="auto"
-              loading={archiving.isPending}
+              busy={archiving.isPending}
               onClick={() => archive(part)}
             >
               {part.archived ? 'Restore' : 'Archive'}
-            </Button>
+            </BusyButton>
           )}
         </>
       }

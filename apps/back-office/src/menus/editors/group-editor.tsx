@@ -1,22 +1,13 @@
 import type { AdminGroup, GroupInput } from '@cafe/contract/admin/menus';
 import { MAX_MENU_NAME_LENGTH, MAX_OPTIONS_PER_GROUP } from '@cafe/domain/menu-limits';
-import {
-  Button,
-  Checkbox,
-  Group,
-  Input,
-  NumberInput,
-  Paper,
-  SimpleGrid,
-  Stack,
-  TextInput,
-} from '@mantine/core';
+import { Button, Checkbox, Group, Input, Paper, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { randomId } from '@mantine/hooks';
 import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { api } from '../../api/api';
 import { DollarsInput } from '../../ui/dollars-input';
 import { useSaveForm } from '../../ui/use-save-form';
+import { WholeNumberInput } from '../../ui/whole-number-input';
 import { useCafeId } from '../use-menu';
 import { AllergensInput } from './allergens-input';
 import { EditorForm } from './editor-drawer';
@@ -76,7 +67,6 @@ export function GroupEditor({ group, onDone }: GroupEditorProps): ReactNode {
     form.clearErrors();
     form.setFieldValue('options', next);
   };
-  const wholeNumber = { allowDecimal: false, allowNegative: false };
 
   return (
     <EditorForm of={editor} part={group} onDone={onDone}>
@@ -87,13 +77,12 @@ export function GroupEditor({ group, onDone }: GroupEditorProps): ReactNode {
           data-autofocus
           {...form.getInputProps('name')}
         />
-        <NumberInput
+        <WholeNumberInput
           label="Choose at least"
           description="0 makes it optional."
-          {...wholeNumber}
           {...form.getInputProps('minSelect')}
         />
-        <NumberInput label="Choose at most" {...wholeNumber} {...form.getInputProps('maxSelect')} />
+        <WholeNumberInput label="Choose at most" {...form.getInputProps('maxSelect')} />
       </SimpleGrid>
       {options.map((option, place) => (
         <Paper

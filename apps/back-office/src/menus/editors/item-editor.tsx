@@ -1,14 +1,11 @@
 import type { AdminItem, AdminMenu, ItemInput } from '@cafe/contract/admin/menus';
-import { HEALTH_RATINGS } from '@cafe/domain/healthy-options';
-import { DIETARY_TAGS } from '@cafe/domain/menu';
+import { ITEM_DEFAULTS } from '@cafe/domain/item-defaults';
 import { MAX_DESCRIPTION_LENGTH, MAX_MENU_NAME_LENGTH } from '@cafe/domain/menu-limits';
 import {
   Button,
   Checkbox,
   Grid,
-  Group,
   NativeSelect,
-  NumberInput,
   SimpleGrid,
   Textarea,
   TextInput,
@@ -18,41 +15,36 @@ import { useIsMutating } from '@tanstack/react-query';
 import { type ReactNode, useRef } from 'react';
 import { api } from '../../api/api';
 import { DollarsInput } from '../../ui/dollars-input';
-import { type SaveForm, useSaveForm } from '../../ui/use-save-form';
+import { useSaveForm } from '../../ui/use-save-form';
 import { useCafeId } from '../use-menu';
-import { RATINGS } from '../words';
-import { AllergensInput } from './allergens-input';
+import { DietFields } from './diet-fields';
 import { EditorForm } from './editor-drawer';
 import { ItemGroupsInput } from './item-groups-input';
 import { PHOTO_UPLOAD, PhotoInput } from './photo-input';
 
 type Values = Omit<ItemInput, 'priceCents'> & { priceCents: number | null; version: number };
 
-const NEW_ITEM: Omit<Values, 'categoryId'> = {
-  name: '',
-  description: '',
-  priceCents: null,
-  imageUrl: null,
-  optionGroupIds: [],
-  gstFree: false,
-  rewardEligible: true,
-  allergens: null,
-  dietaryTags: [],
-  kilojoules: null,
-  healthRating: null,
-  version: 0,
-};
+const NEW_ITEM = { ...ITEM_DEFAULTS, name: '', priceCents: null, version: 0 };
 
 interface ItemEditorProps {
   menu: AdminMenu;
   item: AdminItem | undefined;
   /** Where a new item starts. */
   categoryId: string;
+  /** Whether it took another item's place in the open drawer, which then gives it no focus. */
+  stepped: boolean;
   onDone(): void;
   onNext: (() => void) | undefined;
 }
 
-export function ItemEditor({ menu, item, categoryId, onDone, onNext }: ItemEditorProps): ReactNode {
+export function ItemEditor({
+  menu,
+  item,
+  categoryId,
+  stepped,
+  onDone,
+  onNext,
+}: ItemEditorProps): ReactNode {
   const cafeId = useCafeId();
   const goingOn = useRef(false);
   const uploading = useIsMutating(PHOTO_UPLOAD) > 0;
@@ -100,15 +92,15 @@ export function ItemEditor({ menu, item, categoryId, onDone, onNext }: ItemEdito
           <TextInput
             label="Name"
             maxLength={MAX_MENU_NAME_LENGTH}
-            autoFocus
+            autoFocus={stepped}
             data-autofocus
             {...form.getInputProps('name')}
           />
         </Grid.Col>
-        <Grid.Col span={{ base: 5, sm: 2.5 }}>
+        <Grid.Col span={{ base: 12, xs: 5, sm: 2.5 }}>
           <DollarsInput label="Price" {...form.getInputProps('priceCents')} />
         </Grid.Col>
-        <Grid.Col span={{ base: 7, sm: 4 }}>
+        <Grid.Col span={{ base: 12, xs: 7, sm: 4 }}>
           <NativeSelect
             label="Category"
             data={menu.categories.map(({ id, name }) => ({ value: id, label: name }))}
@@ -150,51 +142,5 @@ export function ItemEditor({ menu, item, categoryId, onDone, onNext }: ItemEdito
         />
       </SimpleGrid>
     </EditorForm>
-  );
-}
-
-function DietFields({ form }: Pick<SaveForm<Values>, 'form'>): ReactNode {
-  const { allergens, kilojoules, healthRating } = form.values;
-  return (
-    <>
-      <AllergensInput
-        value={allergens}
-        onChange={(next) => form.setFieldValue('allergens', next)}
-      />
-      <Checkbox.Group label="Dietary tags" size="md" {...form.getInputProps('dietaryTags')}>
-        <Group mt={6}>
-          {DIETARY_TAGS.map((tag) => (
-            <Checkbox key={tag} value={tag} label={tag} />
-          ))}
-        </Group>
-      </Checkbox.Group>
-      <SimpleGrid cols={{ base: 1, xs: 2 }}>
-        <NumberInput
-          label="Kilojoules"
-          allowNegative={false}
-          thousandSeparator=","
-          allowedDecimalSeparators={['.']}
-          value={kilojoules ?? ''}
-          error={form.errors.kilojoules}
-          onChange={(typed) =>
-            form.setFieldValue('kilojoules', typed === '' ? null : Number(typed))
-          }
-        />
-        <NativeSelect
-          label="Healthy Options WA colour"
-          data={[
-            { value: '', label: 'None' },
-            ...HEALTH_RATINGS.map((value) => ({ value, label: RATINGS[value].label })),
-          ]}
-          value={healthRating ?? ''}
-          onChange={({ currentTarget }) =>
-            form.setFieldValue(
-              'healthRating',
-              HEALTH_RATINGS.find((rating) => rating === currentTarget.value) ?? null,
-            )
-          }
-        />
-      </SimpleGrid>
-    </>
   );
 }

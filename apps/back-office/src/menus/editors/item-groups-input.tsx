@@ -3,6 +3,7 @@ import { MAX_GROUPS_PER_ITEM } from '@cafe/domain/menu-limits';
 import { formatMoney } from '@cafe/domain/money';
 import { Select, Stack, Text } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
+import { Row, Rows } from '../../ui/rows';
 import { describeChoice } from '../words';
 import { ListButtons } from './list-buttons';
 
@@ -28,23 +29,21 @@ export function ItemGroupsInput({
   return (
     <Stack gap="xs">
       {value.length > 0 && (
-        <ol className="menu-rows">
+        <Rows>
           {value.map((id, place) => {
             const group = groups.find((other) => other.id === id);
             const name = group?.name ?? 'An archived group';
             return (
-              <li key={id} className="menu-row">
-                <Stack gap={0} flex={1} miw={0}>
-                  <Text fw={600}>{name}</Text>
-                  <Text size="sm" c="dimmed">
-                    {group && `${describeChoice(group)}: ${listOptions(group)}`}
-                  </Text>
-                </Stack>
+              <Row
+                key={id}
+                title={name}
+                detail={group && `${describeChoice(group)}: ${listOptions(group)}`}
+              >
                 <ListButtons name={name} list={value} place={place} removable onChange={onChange} />
-              </li>
+              </Row>
             );
           })}
-        </ol>
+        </Rows>
       )}
       <Select
         aria-label="Add an option group"

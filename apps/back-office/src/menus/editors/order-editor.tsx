@@ -2,6 +2,7 @@ import { Button, Text } from '@mantine/core';
 import { GripVertical } from 'lucide-react';
 import { type ReactNode, useRef } from 'react';
 import { api } from '../../api/api';
+import { Rows } from '../../ui/rows';
 import { useSaveForm } from '../../ui/use-save-form';
 import { type Part, useCafeId } from '../use-menu';
 import { EditorForm } from './editor-drawer';
@@ -53,7 +54,7 @@ export function OrderEditor({ categoryId, parts, onDone }: OrderEditorProps): Re
       }
     >
       <Text c="dimmed">Drag a row, or use its arrows.</Text>
-      <ol className="menu-rows">
+      <Rows>
         {ids.map((id, place) => (
           <li
             key={id}
@@ -79,7 +80,7 @@ export function OrderEditor({ categoryId, parts, onDone }: OrderEditorProps): Re
             <ListButtons name={names.get(id) ?? ''} list={ids} place={place} onChange={setIds} />
           </li>
         ))}
-      </ol>
+      </Rows>
     </EditorForm>
   );
 }

@@ -3,6 +3,7 @@ import { Button, FileButton, Group, Stack, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useRef } from 'react';
 import { api } from '../../api/api';
+import { BusyButton } from '../../ui/busy-button';
 import { ErrorNotice } from '../../ui/states';
 import { Picture } from '../items/picture';
 import { readUpload, UPLOAD_TIMEOUT_MS } from '../read-upload';
@@ -40,9 +41,9 @@ export function PhotoInput({ value, onChange }: PhotoInputProps): ReactNode {
               onChange={(photo) => photo && upload.mutate(photo)}
             >
               {(props) => (
-                <Button variant="default" size="sm" loading={upload.isPending} {...props}>
+                <BusyButton variant="default" size="sm" busy={upload.isPending} {...props}>
                   {value ? 'Change photo' : 'Add a photo'}
-                </Button>
+                </BusyButton>
               )}
             </FileButton>
             {value && (

@@ -3,9 +3,10 @@ import { describePeriod } from '@cafe/domain/hours';
 import { Button } from '@mantine/core';
 import { SearchX } from 'lucide-react';
 import { type ReactNode, useCallback, useState } from 'react';
+import { count } from '../../ui/count';
 import { Section } from '../../ui/page';
+import { Rows } from '../../ui/rows';
 import { EmptyState } from '../../ui/states';
-import { count } from '../words';
 import type { Editing } from './item-dialogs';
 import { ItemRow } from './item-row';
 
@@ -71,7 +72,7 @@ export function Categories({ menu, listed, narrowed, onEdit }: CategoriesProps):
             }
           >
             {items.length > 0 && (
-              <ul className="menu-rows">
+              <Rows>
                 {items.map((item) => (
                   <ItemRow
                     key={item.id}
@@ -80,7 +81,7 @@ export function Categories({ menu, listed, narrowed, onEdit }: CategoriesProps):
                     onEdit={editItem}
                   />
                 ))}
-              </ul>
+              </Rows>
             )}
           </Section>
         );

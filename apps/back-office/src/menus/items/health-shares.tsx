@@ -7,7 +7,7 @@ import {
 } from '@cafe/domain/healthy-options';
 import { Badge, Card, Group, Progress, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { count } from '../words';
+import { count } from '../../ui/count';
 
 const STANDINGS: Record<Standing, [label: string, colour: string]> = {
   met: ['Met', 'green'],

@@ -8,7 +8,7 @@ import { OrderEditor } from '../editors/order-editor';
 
 /** With no `id`, an editor adds something new. */
 export type Editing =
-  | { kind: 'item'; id?: string; categoryId: string; addedSoFar?: number }
+  | { kind: 'item'; id?: string; categoryId: string; steps?: number }
   | { kind: 'category'; id?: string }
   | { kind: 'order'; categoryId: string | null };
 
@@ -66,9 +66,10 @@ function editorFor({
     case 'item': {
       const item = whole.items.find(({ id }) => id === editing.id);
       const following = listed.find((_, place) => place > 0 && listed[place - 1] === item);
+      const steps = (editing.steps ?? 0) + 1;
       const next: Editing | undefined = editing.id
-        ? following && { kind: 'item', id: following.id, categoryId: following.categoryId }
-        : { ...editing, addedSoFar: (editing.addedSoFar ?? 0) + 1 };
+        ? following && { kind: 'item', id: following.id, categoryId: following.categoryId, steps }
+        : { ...editing, steps };
       return [
         item ? `Edit ${item.name}` : 'Add an item',
         <ItemEditor
@@ -76,6 +77,7 @@ function editorFor({
           menu={menu}
           item={item}
           categoryId={editing.categoryId}
+          stepped={editing.steps !== undefined}
           onDone={close}
           onNext={next && (() => onChange(next))}
         />,

@@ -5,9 +5,10 @@ import { memo, type ReactNode, useState } from 'react';
 import { api } from '../../api/api';
 import { refusalOf } from '../../api/errors';
 import { DollarsInput } from '../../ui/dollars-input';
+import { useAction } from '../../ui/use-action';
 import { AllergenNote } from '../allergen-note';
 import { SoldOutSwitch } from '../sold-out-switch';
-import { useCafeId, useQuickChange } from '../use-menu';
+import { useCafeId } from '../use-menu';
 import { RATINGS } from '../words';
 import { Picture } from './picture';
 
@@ -54,7 +55,7 @@ interface Draft {
 function QuickPrice({ item }: { item: AdminItem }): ReactNode {
   const params = { cafeId: useCafeId(), id: item.id };
   const [draft, setDraft] = useState<Draft | null>(null);
-  const change = useQuickChange(async (body: AdminItem) => {
+  const change = useAction(async (body: AdminItem) => {
     await api('PUT /api/admin/cafes/:cafeId/menu/items/:id', { params, body });
     return `${item.name} is now ${formatMoney(body.priceCents)}`;
   });

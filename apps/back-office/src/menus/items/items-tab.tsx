@@ -1,9 +1,10 @@
 import type { AdminMenu } from '@cafe/contract/admin/menus';
 import { withoutArchived } from '@cafe/domain/menu-archive';
-import { Button, Group, NativeSelect, Stack, TextInput } from '@mantine/core';
+import { Button, Group, NativeSelect, Stack, TextInput, VisuallyHidden } from '@mantine/core';
 import { ArrowUpDown, BookOpen, Plus, Search } from 'lucide-react';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { Link } from 'react-router';
+import { count } from '../../ui/count';
 import { EmptyState } from '../../ui/states';
 import { Categories } from './categories';
 import { HealthShares } from './health-shares';
@@ -54,7 +55,7 @@ export function ItemsTab({ whole }: { whole: AdminMenu }): ReactNode {
               leftSection={<ArrowUpDown size={18} />}
               onClick={() => setEditing({ kind: 'order', categoryId: null })}
             >
-              Categories
+              Reorder
             </Button>
             {addCategory}
             <Button
@@ -64,6 +65,7 @@ export function ItemsTab({ whole }: { whole: AdminMenu }): ReactNode {
               Add item
             </Button>
           </Group>
+          <VisuallyHidden role="status">{count(listed.length, 'item')} shown</VisuallyHidden>
           <Categories
             menu={menu}
             listed={listed}

@@ -4,12 +4,11 @@ import { Button, Checkbox, Group, SimpleGrid, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { api } from '../../api/api';
+import { CafeSelect } from '../../cafes/cafe-select';
+import { count } from '../../ui/count';
 import { PageHeader, Section } from '../../ui/page';
 import { QueryState } from '../../ui/states';
-import { CafeSelect } from '../cafe-select';
-import '../menus.css';
 import { useCafeId, useMenu } from '../use-menu';
-import { count } from '../words';
 import { Preview } from './preview';
 
 export default function CopyPage(): ReactNode {
@@ -54,7 +53,8 @@ function Copy({ menu }: { menu: AdminMenu }): ReactNode {
       <Group align="flex-end">
         <CafeSelect
           label="Copy to"
-          miw={260}
+          w={260}
+          none={previewing ? undefined : 'Choose a cafe'}
           except={fromCafeId}
           value={toCafeId}
           onChange={setToCafeId}
@@ -81,7 +81,7 @@ function Copy({ menu }: { menu: AdminMenu }): ReactNode {
               return (
                 <Stack key={category.id} gap="xs">
                   {tickBox(category.name, items, true)}
-                  <SimpleGrid cols={{ base: 1, xs: 2, lg: 3 }} verticalSpacing="xs" pl={36}>
+                  <SimpleGrid cols={{ base: 1, xs: 2, lg: 3 }} verticalSpacing="xs" pl="xl">
                     {items.map((item) => tickBox(item.name, [item], false))}
                   </SimpleGrid>
                 </Stack>

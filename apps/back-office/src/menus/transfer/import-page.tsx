@@ -6,7 +6,6 @@ import { FileSpreadsheet } from 'lucide-react';
 import { type ReactNode, useRef, useState } from 'react';
 import { api } from '../../api/api';
 import { PageHeader } from '../../ui/page';
-import '../menus.css';
 import { readUpload, UPLOAD_TIMEOUT_MS } from '../read-upload';
 import { useCafeId, useMenu } from '../use-menu';
 import { Preview } from './preview';

@@ -4,8 +4,11 @@ import { type UseQueryResult, useMutation } from '@tanstack/react-query';
 import { CircleCheck } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useNavigate } from 'react-router';
+import { BusyButton } from '../../ui/busy-button';
 import { Section } from '../../ui/page';
-import { ErrorNotice, Loading, showDone } from '../../ui/states';
+import { Row, Rows } from '../../ui/rows';
+import { ErrorNotice, Loading, QueryFailure } from '../../ui/states';
+import { showDone } from '../../ui/toasts';
 
 interface PreviewProps {
   /** It is read again after a refused attempt, like every query. */
@@ -35,7 +38,7 @@ export function Preview({
       void navigate(`/menus/${cafeId}`);
     },
   });
-  if (query.error) return <ErrorNotice error={query.error} />;
+  if (query.error) return <QueryFailure query={query} />;
   if (!query.data) return <Loading />;
 
   const { version, changes, problems, unchangedItems, reordered } = query.data;
@@ -75,12 +78,12 @@ export function Preview({
         <ErrorNotice error={applying.error} />
         <Group>
           {worthApplying && (
-            <Button
-              loading={applying.isPending || query.isFetching}
+            <BusyButton
+              busy={applying.isPending || query.isFetching}
               onClick={() => applying.mutate(version)}
             >
               {applyLabel}
-            </Button>
+            </BusyButton>
           )}
           <Text role="status">
             Items: {added} added, {items.length - added} changed, {unchangedItems} unchanged.{' '}
@@ -114,17 +117,25 @@ function Lines({
   if (lines.length === 0) return null;
   return (
     <Section title={title} description={description}>
-      <ul className="menu-rows">
+      <Rows>
         {[...lines.slice(0, limit).entries()].map(([place, { row, title: name, text }]) => (
-          <li key={place} className="menu-row preview-line">
-            {row !== null && <span className="preview-row">Row {row}</span>}
-            <span>
-              {name && <b>{name}</b>}
-              {text}
-            </span>
-          </li>
+          <Row
+            key={place}
+            title={name}
+            detail={
+              <Text c="var(--text)" size={name ? 'sm' : 'md'}>
+                {text}
+              </Text>
+            }
+          >
+            {row !== null && (
+              <Text size="sm" c="dimmed">
+                Row {row}
+              </Text>
+            )}
+          </Row>
         ))}
-      </ul>
+      </Rows>
       {lines.length > limit && (
         <Button variant="default" mx="auto" onClick={() => setLimit(lines.length)}>
           Show all {lines.length}

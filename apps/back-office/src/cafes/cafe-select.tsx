@@ -3,16 +3,28 @@ import type { ReactNode } from 'react';
 import { useApi } from '../api/api';
 
 interface CafeSelectProps extends Omit<NativeSelectProps, 'onChange'> {
-  value: string;
+  value: string | undefined;
+  /** What choosing no cafe is called, where that is allowed. */
+  none?: string;
   except?: string;
   onChange(cafeId: string): void;
 }
 
-export function CafeSelect({ except, onChange, ...props }: CafeSelectProps): ReactNode {
+export function CafeSelect({
+  value = '',
+  none,
+  except,
+  onChange,
+  ...props
+}: CafeSelectProps): ReactNode {
   const cafes = useApi('GET /api/admin/cafes').data?.cafes ?? [];
   return (
-    <NativeSelect {...props} onChange={({ currentTarget }) => onChange(currentTarget.value)}>
-      {props.value === '' && <option value="">Choose a cafe</option>}
+    <NativeSelect
+      {...props}
+      value={value}
+      onChange={({ currentTarget }) => onChange(currentTarget.value)}
+    >
+      {none && <option value="">{none}</option>}
       {cafes
         .filter(({ id }) => id !== except)
         .map(({ id, name }) => (

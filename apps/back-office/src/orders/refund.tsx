@@ -2,20 +2,26 @@ import type { OrderRecord } from '@cafe/contract/admin/orders';
 import { Refused, refusedField } from '@cafe/contract/refusals';
 import { formatMoney } from '@cafe/domain/money';
 import { spreadRefund } from '@cafe/domain/tender';
-import { Modal, TextInput } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { TextInput } from '@mantine/core';
+import { type ReactNode, useState } from 'react';
 import { api } from '../api/api';
 import { refusalOf } from '../api/errors';
+import { DialogButton } from '../ui/dialog-button';
 import { DollarsInput } from '../ui/dollars-input';
 import { Form } from '../ui/form';
 import { useSaveForm } from '../ui/use-save-form';
 
-interface RefundDialogProps {
-  order: OrderRecord;
-  onClose(): void;
+export function Refund({ order }: { order: OrderRecord }): ReactNode {
+  return (
+    <DialogButton label="Refund" title={`Refund order ${order.number}`} variant="filled">
+      {(close) => <RefundForm opened={order} onDone={close} />}
+    </DialogButton>
+  );
 }
 
-export function RefundDialog({ order, onClose }: RefundDialogProps): ReactNode {
+function RefundForm({ opened, onDone }: { opened: OrderRecord; onDone(): void }): ReactNode {
+  // The order as it stood when the dialog opened, so that sending it again cannot refund twice.
+  const [order] = useState(opened);
   const refund = useSaveForm({
     values: { amountCents: order.keptCents as number | null, reason: '' },
     save: ({ amountCents, reason }) =>
@@ -24,7 +30,7 @@ export function RefundDialog({ order, onClose }: RefundDialogProps): ReactNode {
         body: { version: order.version, amountCents: amountCents ?? 0, reason },
       }).catch(explain),
     doneMessage: 'Refund recorded',
-    onSaved: onClose,
+    onSaved: onDone,
   });
   const cents = refund.form.values.amountCents ?? 0;
   const paid = order.payments.filter(({ status }) => status === 'succeeded');
@@ -33,26 +39,20 @@ export function RefundDialog({ order, onClose }: RefundDialogProps): ReactNode {
   );
   const possible = cents > 0 && cents <= order.keptCents;
   return (
-    <Modal opened title={`Refund order ${order.number}`} onClose={onClose}>
-      <Form
-        of={refund}
-        submitLabel={possible ? `Refund ${formatMoney(cents)}` : 'Refund'}
-        guarded={false}
-      >
-        <DollarsInput
-          label="Amount"
-          data-autofocus
-          description={possible ? parts.join(', and ') : `Up to ${formatMoney(order.keptCents)}`}
-          {...refund.form.getInputProps('amountCents')}
-        />
-        <TextInput
-          label="Reason"
-          description="Kept in the audit log. A refund cannot be undone."
-          maxLength={140}
-          {...refund.form.getInputProps('reason')}
-        />
-      </Form>
-    </Modal>
+    <Form of={refund} submitLabel={possible ? `Refund ${formatMoney(cents)}` : 'Refund'}>
+      <DollarsInput
+        label="Amount"
+        data-autofocus
+        description={possible ? parts.join(', and ') : `Up to ${formatMoney(order.keptCents)}`}
+        {...refund.form.getInputProps('amountCents')}
+      />
+      <TextInput
+        label="Reason"
+        description="Kept in the audit log. A refund cannot be undone."
+        maxLength={140}
+        {...refund.form.getInputProps('reason')}
+      />
+    </Form>
   );
 }
 

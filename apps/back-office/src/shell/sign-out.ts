@@ -1,5 +1,5 @@
-import { api } from './api';
-import { forgetSession } from './query-client';
+import { api } from '../api/api';
+import { forgetSession } from '../api/query-client';
 
 /** This computer forgets the sign-in even if the server cannot be reached. */
 export function signOut(): void {

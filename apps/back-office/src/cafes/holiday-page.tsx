@@ -1,0 +1,134 @@
+import type { AdminCafe } from '@cafe/contract/admin/cafes';
+import { Refused, refusedField } from '@cafe/contract/refusals';
+import type { Period } from '@cafe/domain/hours';
+import { describeDay } from '@cafe/domain/week';
+import { Button } from '@mantine/core';
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { useNavigate } from 'react-router';
+import { useApi } from '../api/api';
+import { refusalOf } from '../api/errors';
+import { DateInput } from '../ui/date-input';
+import { formatDay } from '../ui/days';
+import { Form } from '../ui/form';
+import { PageHeader, Section } from '../ui/page';
+import { Rows } from '../ui/rows';
+import { QueryState } from '../ui/states';
+import { showDone } from '../ui/toasts';
+import { useSaveForm } from '../ui/use-save-form';
+import { DayHours, DayName } from './day-hours';
+import { saveCafe } from './save-cafe';
+
+type Holiday = {
+  date: string;
+  /** By cafe, for those that have been changed here. */
+  hours: Record<string, Period[]>;
+};
+
+export default function HolidayPage(): ReactNode {
+  const today = useApi('GET /api/admin/today').data?.today ?? '';
+  return (
+    <>
+      <PageHeader
+        title="Set holiday hours"
+        description="Choose a date, then close or shorten that day at any of the cafes."
+        back={{ to: '/cafes', label: 'Cafes' }}
+      />
+      <QueryState query={useApi('GET /api/admin/cafes')}>
+        {({ cafes }) => <HolidayForm cafes={cafes} today={today} />}
+      </QueryState>
+    </>
+  );
+}
+
+function HolidayForm({ cafes, today }: { cafes: AdminCafe[]; today: string }): ReactNode {
+  const navigate = useNavigate();
+  const setting = useSaveForm<Holiday, void>({
+    values: { date: '', hours: {} },
+    save: (holiday) => saveHoliday(cafes, holiday, today),
+    doneMessage: 'Holiday hours saved',
+    onSaved: () => navigate('/cafes'),
+  });
+  const { form } = setting;
+  const { date, hours } = form.values;
+  const closeAll = (): void =>
+    form.setFieldValue('hours', Object.fromEntries(cafes.map(({ id }) => [id, []])));
+  return (
+    <Form of={setting} submitLabel="Save hours" guarded>
+      <DateInput label="Date" maw={280} {...form.getInputProps('date')} />
+      {date && (
+        <Section
+          title={`Hours on ${formatDay(date)}`}
+          description="Hours that began the night before still run."
+          actions={
+            <Button variant="light" size="sm" onClick={closeAll}>
+              Close every cafe
+            </Button>
+          }
+        >
+          <Rows>
+            {cafes.map((cafe) => (
+              <DayHours
+                key={cafe.id}
+                name={cafe.name}
+                before={
+                  <DayName width={260} note={`Usually: ${describeDay(usualHours(cafe, date))}`}>
+                    {cafe.name}
+                  </DayName>
+                }
+                periods={hours[cafe.id] ?? savedHours(cafe, date)}
+                onChange={(periods) =>
+                  form.setFieldValue('hours', { ...hours, [cafe.id]: periods })
+                }
+                errorAt={(at, end) => form.errors[`${cafe.id}.periods.${at}.${end}`]}
+              />
+            ))}
+          </Rows>
+        </Section>
+      )}
+    </Form>
+  );
+}
+
+/** One cafe at a time. Those already saved are passed over, so it can be tried again. */
+async function saveHoliday(cafes: AdminCafe[], holiday: Holiday, today: string): Promise<void> {
+  const { date, hours } = holiday;
+  if (date === '') throw refusedField('invalid_request', 'date', 'Enter a date.');
+  if (date < today) throw refusedField('invalid_request', 'date', 'That day has passed.');
+  if (Object.keys(hours).length === 0) {
+    throw new Refused('invalid_request', { message: 'Change the hours of at least one cafe.' });
+  }
+  for (const cafe of cafes) {
+    const periods = hours[cafe.id];
+    if (!periods || areAlike(periods, savedHours(cafe, date))) continue;
+    const others = cafe.exceptions.filter((other) => other.date !== date);
+    const exceptions = areAlike(periods, usualHours(cafe, date))
+      ? others
+      : [{ date, periods }, ...others];
+    await saveCafe(cafe.id, { ...cafe, exceptions }).catch((error) => blame(cafe, error));
+    showDone(`${cafe.name} saved`);
+  }
+}
+
+/** Renames the faults in a cafe's first holiday date after that cafe's row. */
+function blame(cafe: AdminCafe, error: unknown): never {
+  const refusal = refusalOf(error);
+  if (!refusal) throw error;
+  const problems = refusal.problems.map((problem) => ({
+    ...problem,
+    field: problem.field.replace('exceptions.0', cafe.id),
+  }));
+  throw new Refused(refusal.code, { message: refusal.message, problems });
+}
+
+function usualHours({ hours }: AdminCafe, date: string): Period[] {
+  return hours.filter(({ weekday }) => weekday % 7 === dayjs(date).day());
+}
+
+function savedHours(cafe: AdminCafe, date: string): Period[] {
+  return cafe.exceptions.find((day) => day.date === date)?.periods ?? usualHours(cafe, date);
+}
+
+function areAlike(some: Period[], others: Period[]): boolean {
+  return JSON.stringify(some, ['open', 'close']) === JSON.stringify(others, ['open', 'close']);
+}

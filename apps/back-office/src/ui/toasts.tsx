@@ -1,0 +1,28 @@
+import { Text } from '@mantine/core';
+import { notifications, notificationsStore } from '@mantine/notifications';
+import { Check } from 'lucide-react';
+import { describeError } from '../api/errors';
+
+export function showDone(message: string): void {
+  // A pile of these would cover the page. Failures stay.
+  notifications.updateState(notificationsStore, (shown) =>
+    shown.filter(({ color }) => color === 'red'),
+  );
+  notifications.show({
+    message: <Text c="var(--text)">{message}</Text>,
+    icon: <Check size={18} />,
+    withCloseButton: false,
+  });
+}
+
+/** For a failure that has no form to be shown in. It stays until it is closed. */
+export function showFailure(error: unknown): void {
+  const message = describeError(error);
+  notifications.show({
+    id: message,
+    color: 'red',
+    message: <Text c="var(--text)">{message}</Text>,
+    autoClose: false,
+    closeButtonProps: { 'aria-label': 'Close', size: 'lg' },
+  });
+}
