@@ -1,9 +1,15 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../apps/server/src/demo/sample-logins';
 import { expect } from './site';
 
 export const ADMIN_EMAIL = SAMPLE_LOGINS.find(({ role }) => role === 'admin')?.email ?? '';
+
+/** The first administrator of an empty site. */
+export const MANAGER = {
+  email: 'robyn@example.com',
+  displayName: 'Robyn',
+  password: 'three quiet herons',
+};
 
 export async function submitSignIn(page: Page, email = ADMIN_EMAIL, password = SAMPLE_PASSWORD) {
   await page.getByLabel('Email').fill(email);
@@ -23,25 +29,15 @@ export async function openOffice(
   await expect(page.getByRole('banner')).toBeVisible();
 }
 
-/** Checks the page as it stands against WCAG 2.2 AA in both themes, and that it fits the window. */
-export async function expectAccessible(page: Page) {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-    await expect(page.locator('html')).toHaveAttribute('data-mantine-color-scheme', colorScheme);
-    // Colours are judged once transitions end. A spinner never does.
-    await page.waitForFunction(
-      () => !document.getAnimations().some((each) => each instanceof CSSTransition),
-    );
-    const { violations } = await new AxeBuilder({ page })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-      .analyze();
-    expect(
-      violations.flatMap(({ id, nodes }) =>
-        nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
-      ),
-    ).toEqual([]);
-  }
-  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBeLessThanOrEqual(
-    page.viewportSize()?.width ?? 0,
-  );
-}
+export const link = (page: Page, name: string | RegExp) =>
+  page.getByRole('link', { name, exact: true });
+
+/** Follows a link in the navigation. */
+export const goTo = (page: Page, name: string) =>
+  page.getByRole('navigation').getByRole('link', { name }).click();
+
+/** Gives the import page a CSV file. */
+export const chooseSheet = (page: Page, text: string) =>
+  page
+    .locator('input[type=file]')
+    .setInputFiles({ name: 'menu.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });

@@ -1,7 +1,7 @@
 import { loadSampleSite } from '../../apps/server/src/demo/load-sample-site';
 import { createAdministrator } from '../../apps/server/src/features/team/command-line';
 import { cafeNamed } from '../api-orders';
-import { openOffice } from '../office';
+import { MANAGER, openOffice } from '../office';
 import { test } from '../site';
 import { shoot } from './shoot';
 
@@ -20,15 +20,16 @@ test('the sample site @computer', async ({ page, site }) => {
     await page.goto(`/admin/${path}`);
     await shoot(page, `office-${name}`, shows);
   }
+  await page.goto('/admin/cafes/holiday');
+  await page.getByLabel('Date').fill('26/1/2027');
+  await page.keyboard.press('Tab');
+  await page.getByLabel('Courtyard Kitchen hours').selectOption('Closed');
+  await page.getByLabel('Atrium Espresso closes').fill('13:00');
+  await shoot(page, 'office-holiday', 'Close every cafe');
 });
 
 test('a new site @computer', async ({ page, site }) => {
-  const manager = {
-    email: 'robyn@example.com',
-    displayName: 'Robyn',
-    password: 'three quiet herons',
-  };
-  await createAdministrator(site.services, manager);
-  await openOffice(page, '/', manager.email, manager.password);
+  await createAdministrator(site.services, MANAGER);
+  await openOffice(page, '/', MANAGER.email, MANAGER.password);
   await shoot(page, 'office-checklist', '0 of 5 done');
 });
