@@ -73,7 +73,7 @@ export default function ReportChart({ table }: { table: ReportTable }): ReactNod
         }
         tooltipProps={{ labelFormatter: (label) => formatCell(category.kind, String(label)) }}
         valueFormatter={(value) => formatCell(kind, value)}
-        barChartProps={{ barGap: 1, margin: { top: 8, right: 24 } }}
+        barChartProps={{ barGap: 1, margin: { top: 8, right: 24, left: 12 } }}
         maxBarWidth={chart.ranked ? 22 : 48}
         gridColor="var(--line)"
         textColor="var(--muted)"
