@@ -56,6 +56,16 @@ export function allergenLabel(allergen: Allergen): string {
   return GLUTEN_CEREALS.includes(allergen) ? `${allergen} (gluten)` : allergen;
 }
 
+/** One person's own list, in short: "all nuts, sesame". A ticket names every one. */
+export function summariseAllergens(list: readonly Allergen[]): string {
+  if (!hasAllNuts(list)) return list.map(allergenLabel).join(', ');
+  return ['all nuts', ...list.filter((name) => !NUTS.includes(name)).map(allergenLabel)].join(', ');
+}
+
+export function hasAllNuts(list: readonly Allergen[]): boolean {
+  return NUTS.every((nut) => list.includes(nut));
+}
+
 /** Options only add. One undeclared part makes the whole undeclared, and hides nothing known. */
 export function combineDeclarations(parts: readonly Declaration[]): AllergenWarning {
   const contains = ALLERGENS.filter((name) => parts.some((part) => part?.contains.includes(name)));

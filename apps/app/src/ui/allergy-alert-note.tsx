@@ -1,4 +1,4 @@
-import { type Allergen, allergenLabel } from '@cafe/domain/allergens';
+import { type Allergen, summariseAllergens } from '@cafe/domain/allergens';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { Icon } from './icon';
@@ -12,7 +12,7 @@ export function AllergyAlertNote({ alert }: { alert: readonly Allergen[] }): Rea
     <Row gap="xs">
       <Icon icon={ShieldAlert} color="warning" size={16} />
       <Text variant="smallStrong" color="warning">
-        Allergy alert: {alert.map(allergenLabel).join(', ')}
+        Allergy alert: {summariseAllergens(alert)}
       </Text>
     </Row>
   );

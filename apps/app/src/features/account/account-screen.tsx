@@ -1,4 +1,4 @@
-import { allergenLabel } from '@cafe/domain/allergens';
+import { summariseAllergens } from '@cafe/domain/allergens';
 import Eraser from 'lucide-react-native/icons/eraser';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Shield from 'lucide-react-native/icons/shield';
@@ -41,7 +41,7 @@ export function AccountScreen(): ReactElement {
             <ListRow
               icon={WheatOff}
               title="Allergens I avoid"
-              detail={avoided.map(allergenLabel).join(', ') || 'None chosen'}
+              detail={summariseAllergens(avoided) || 'None chosen'}
               onPress={() => go('Allergens')}
             />
             {!user && (

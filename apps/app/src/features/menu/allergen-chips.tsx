@@ -1,4 +1,4 @@
-import { ALLERGENS, type Allergen, allergenLabel, NUTS } from '@cafe/domain/allergens';
+import { ALLERGENS, type Allergen, allergenLabel, hasAllNuts, NUTS } from '@cafe/domain/allergens';
 import type { ReactElement } from 'react';
 import { ChoiceGroup, ChoiceRow } from '../../ui/choice';
 import { TickChips } from './tick-chips';
@@ -10,7 +10,7 @@ interface AllergenChipsProps {
 
 /** Labels name each nut, so one tick stands for all ten, and none is missed. */
 export function AllergenChips({ ticked, onChange }: AllergenChipsProps): ReactElement {
-  const allNuts = NUTS.every((nut) => ticked.includes(nut));
+  const allNuts = hasAllNuts(ticked);
   const toggleNuts = (): void =>
     onChange(ALLERGENS.filter((name) => (NUTS.includes(name) ? !allNuts : ticked.includes(name))));
   return (

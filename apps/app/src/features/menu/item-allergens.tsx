@@ -3,6 +3,7 @@ import {
   type AllergenWarning,
   allergenLabel,
   describeWarning,
+  summariseAllergens,
   warningFor,
 } from '@cafe/domain/allergens';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -48,9 +49,7 @@ export function AllergyAlert({ alert, onChange }: AllergyAlertProps): ReactEleme
       <RowsCard>
         <ListRow
           icon={ShieldAlert}
-          title={
-            set ? `Allergy alert: ${alert.map(allergenLabel).join(', ')}` : 'Add an allergy alert'
-          }
+          title={set ? `Allergy alert: ${summariseAllergens(alert)}` : 'Add an allergy alert'}
           detail={set ? 'The cafe sees this on your order' : whyAdd}
           onPress={() => setDraft(set ? alert : avoided)}
         />

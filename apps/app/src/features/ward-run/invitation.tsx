@@ -12,7 +12,7 @@ import { useBreakpoint } from '../../ui/theme';
 
 const TITLE = 'Invite colleagues';
 
-/** On a phone it makes way for the list, unless the run was empty when the host arrived. */
+/** On a phone it makes way for the list, but never while a colleague may be scanning it. */
 export function Invitation({ run }: { run: WardRun }): ReactElement {
   const computer = useBreakpoint() === 'computer';
   const [startedEmpty] = useState(run.lines.length === 0);
@@ -26,7 +26,7 @@ export function Invitation({ run }: { run: WardRun }): ReactElement {
       />
     </>
   );
-  if (computer || startedEmpty) {
+  if (computer || (startedEmpty && !run.lines.some(({ canEdit }) => canEdit))) {
     return (
       <Card>
         <Heading>{TITLE}</Heading>
