@@ -21,7 +21,9 @@ function focusFault() {
   if (!ringed) return `${name} has no focus ring`;
   const { left, top, width, height } = focused.getBoundingClientRect();
   const inSight = [0.1, 0.5, 0.9].some((across) =>
-    focused.contains(document.elementFromPoint(left + width * across, top + height / 2)),
+    focused.contains(
+      document.elementFromPoint(left + width * across, top + Math.min(height / 2, 24)),
+    ),
   );
   return inSight ? null : `${name} is hidden while it has the focus`;
 }
@@ -126,6 +128,5 @@ test('a whole order by keyboard alone, with 200% text at 320 px or on a computer
   await pressOn(button(page, 'Running late'));
   await pressOn(button(page, 'Hold it for me'));
   await expectHeard('The cafe has been asked to hold it Collect it by 4:06 pm.');
-  await page.keyboard.press('Tab');
   await expect(button(page, 'Share pickup')).toBeFocused();
 });

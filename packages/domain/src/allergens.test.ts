@@ -5,6 +5,8 @@ import {
   allergenLabel,
   combineDeclarations,
   describeWarning,
+  NUTS,
+  summariseAllergens,
   warningFor,
 } from './allergens';
 import { lineAllergens } from './cart';
@@ -66,4 +68,9 @@ describe('a personal warning about an almond flat white', () => {
     });
     expect(warningFor([], warning)).toBeNull();
   });
+});
+
+test('a list says "all nuts" only when it has every one', () => {
+  expect(summariseAllergens(['wheat', ...NUTS])).toBe('all nuts, wheat (gluten)');
+  expect(summariseAllergens(NUTS.slice(1))).toMatch(/^almond, Brazil nut, .*, walnut$/);
 });

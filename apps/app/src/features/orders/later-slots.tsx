@@ -22,7 +22,7 @@ export function LaterSlots({ slots, today, disabled, onChoose }: LaterSlotsProps
   const shown = all ? slots : slots.slice(0, SLOTS_AT_FIRST);
   return (
     <>
-      <Text color="muted">Choose a new time. You cannot make it earlier again.</Text>
+      <Text color="muted">Choose a new time. This cannot be undone.</Text>
       {[...new Set(shown.map(({ date }) => date))].map((date) => {
         const ofDay = shown.filter((slot) => slot.date === date);
         return (

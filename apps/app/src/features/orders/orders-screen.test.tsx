@@ -38,6 +38,15 @@ test('older orders are paged, and Reorder keeps notes and says what it left out'
   expect(cart()).toMatchObject([{ ...FLAT_WHITE, note: 'Extra hot' }]);
 });
 
+test('a repeat fills the cart with no signal', async () => {
+  const api = await menuOffering(order());
+  await screen.findByRole('button', { name: /Repeat last order.*\$/ });
+  api.offline = true;
+  await press(/Repeat last order/);
+  expect(await screen.findByRole('button', { name: /^Place order/ })).toBeOnTheScreen();
+  expect(cart()).toMatchObject([FLAT_WHITE]);
+});
+
 test('a repeat with nothing left stays on Menu', async () => {
   await menuOffering(order({ lines: [MOCHA] }));
   await press(/Repeat last order/);
@@ -57,7 +66,7 @@ test('a repeat asks about an erased allergy alert, and before replacing a cart',
 
 test('a repeat from a cafe that is closed names it, and asks for a time', async () => {
   await menuOffering(order({ cafe: COURTYARD }));
-  await press(/from Courtyard Kitchen/);
+  await press(/from Courtyard Kitchen, which is closed/);
   expect(await screen.findByText('Choose a pickup time')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Place order/ })).toBeDisabled();
 });

@@ -2,7 +2,9 @@ import type { Order } from '@cafe/contract/orders';
 import { describeMoment } from '@cafe/domain/moment';
 import { isUnderWay } from '@cafe/domain/order-status';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { reveal } from '../../platform/accessibility';
 import { useOnline } from '../../state/online';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
@@ -15,6 +17,13 @@ export function PickupActions({ order }: { order: Order }): ReactElement | null 
   const online = useOnline();
   const [dialog, setDialog] = useState<'late' | 'share' | null>(null);
   const [before, setBefore] = useState<Order | null>(null);
+  const buttons = useRef<View>(null);
+  const canRunLate = order.canChange || !order.heldUntil;
+  // Holding the order removes the button that its dialog would return the focus to.
+  useEffect(() => {
+    if (before && !dialog && !canRunLate) reveal(buttons.current, null);
+  }, [before, dialog, canRunLate]);
+
   if (!isUnderWay(order.status)) return null;
   const { heldUntil, pickupAt, number, asOf } = order;
   const close = (): void => setDialog(null);
@@ -46,12 +55,12 @@ export function PickupActions({ order }: { order: Order }): ReactElement | null 
           announced
         />
       )}
-      <Row gap="sm" wrap>
-        {(order.canChange || !heldUntil) && (
-          <Button label="Running late" {...button} onPress={runLate} />
-        )}
-        <Button label="Share pickup" {...button} onPress={() => setDialog('share')} />
-      </Row>
+      <View ref={buttons}>
+        <Row gap="sm" wrap>
+          {canRunLate && <Button label="Running late" {...button} onPress={runLate} />}
+          <Button label="Share pickup" {...button} onPress={() => setDialog('share')} />
+        </Row>
+      </View>
       {dialog === 'late' && <RunningLateDialog order={order} onClose={close} />}
       {dialog === 'share' && <SharePickupDialog order={order} onClose={close} />}
     </>

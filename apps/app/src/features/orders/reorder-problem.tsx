@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../ui/notice';
 import { describeError } from '../../ui/states';
-import type { useReorder } from './reorder';
+import type { Reordering } from './reorder';
 
-interface ReorderProblemProps {
-  reordering: ReturnType<typeof useReorder>;
-}
-
-export function ReorderProblem({ reordering }: ReorderProblemProps): ReactElement | null {
+export function ReorderProblem({ reordering }: { reordering: Reordering }): ReactElement | null {
   const message = reordering.error ? describeError(reordering.error) : reordering.data;
   if (!message) return null;
   return (

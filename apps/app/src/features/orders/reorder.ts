@@ -17,9 +17,12 @@ export interface Repeatable {
   wardRunId?: string | null;
 }
 
-/** Resolves with why nothing could be reordered, or else `null`. */
-export function useReorder(order: Repeatable): UseMutationResult<string | null, Error, void> {
-  return useMutation({ mutationFn: () => startReorder(order) });
+/** Its data is why nothing could be reordered, or else `null`. */
+export type Reordering = UseMutationResult<string | null, Error, void>;
+
+/** Asks the server for the menu, unless given one that is being kept up to date. */
+export function useReorder(order: Repeatable, menu?: MenuIndex): Reordering {
+  return useMutation({ mutationFn: () => startReorder(order, menu) });
 }
 
 export function rebuild(
@@ -31,12 +34,12 @@ export function rebuild(
   return { lines: named, dropped };
 }
 
-async function startReorder(order: Repeatable): Promise<string | null> {
+async function startReorder(order: Repeatable, menu?: MenuIndex): Promise<string | null> {
   if (order.wardRunId) {
     go('WardRun', { runId: await repeatRun(order.wardRunId) });
     return null;
   }
-  const { lines, dropped } = rebuild(order, (await fetchMenu(order.cafe.id)).index);
+  const { lines, dropped } = rebuild(order, menu ?? (await fetchMenu(order.cafe.id)).index);
   const leftOut = describeDropped(dropped);
   if (lines.length === 0) return leftOut;
   if (!(await acceptsErasedAlerts(order)) || !(await acceptsLosingCart())) return null;

@@ -4,13 +4,13 @@ import { useQuery } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { api } from '../../state/api';
+import { useCafes } from '../../state/cafes';
 import { useLive } from '../../state/live';
 import { useUser } from '../../state/session';
 import { Notice } from '../../ui/notice';
 import { ConcernNote } from './concern-note';
-import { useReorder } from './reorder';
+import { useReorderOffer } from './reorder-offer';
 import { ReorderProblem } from './reorder-problem';
-import { useRepeatFacts } from './repeat-facts';
 import { summarise } from './summarise';
 
 export function RepeatBanner({ cafeId }: { cafeId: string }): ReactElement | null {
@@ -27,11 +27,11 @@ export function RepeatBanner({ cafeId }: { cafeId: string }): ReactElement | nul
 }
 
 function Repeat({ order, cafeId }: { order: Order; cafeId: string }): ReactElement {
-  const reordering = useReorder(order);
-  const { totalCents, concern } = useRepeatFacts(order);
+  const { reordering, totalCents, concern } = useReorderOffer(order);
+  const closed = useCafes().data?.cafes.some(({ id, openNow }) => id === order.cafe.id && !openNow);
   const facts = [
     summarise(order.lines),
-    order.cafe.id !== cafeId && `from ${order.cafe.name}`,
+    order.cafe.id !== cafeId && `from ${order.cafe.name}${closed ? ', which is closed' : ''}`,
     totalCents !== null && formatMoney(totalCents),
   ];
   return (

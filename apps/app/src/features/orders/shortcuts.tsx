@@ -11,8 +11,7 @@ import { TextButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { showToast } from '../../ui/toast';
 import { toastError } from '../../ui/toast-error';
-import { useReorder } from './reorder';
-import { useRepeatFacts } from './repeat-facts';
+import { useReorderOffer } from './reorder-offer';
 import { useUsuals } from './usuals';
 
 /** A member's usuals at this cafe, and the way to a ward run. A guest's menu has neither. */
@@ -30,11 +29,10 @@ export function Shortcuts({ cafeId }: { cafeId: string }): ReactElement | null {
 }
 
 function UsualShortcut({ usual }: { usual: Usual }): ReactElement {
-  const { mutate, isPending } = useReorder(usual);
-  const { concern } = useRepeatFacts(usual);
+  const { reordering, concern } = useReorderOffer(usual);
   const warning = concern ? describeWarning(concern) : [];
   const order = (): void =>
-    mutate(undefined, {
+    reordering.mutate(undefined, {
       onSuccess: (problem) => problem && showToast(problem),
       onError: toastError,
     });
@@ -44,7 +42,7 @@ function UsualShortcut({ usual }: { usual: Usual }): ReactElement {
       aria-label={[`Order ${usual.name}`, ...warning].join('. ')}
       icon={concern ? TriangleAlert : Star}
       color={concern ? 'danger' : 'primary'}
-      onPress={() => isPending || order()}
+      onPress={() => reordering.isPending || order()}
     />
   );
 }

@@ -16,9 +16,8 @@ import { Text } from '../../ui/text';
 import { toastError } from '../../ui/toast-error';
 import { SPACE } from '../../ui/tokens';
 import { ConcernNote } from './concern-note';
-import { useReorder } from './reorder';
+import { useReorderOffer } from './reorder-offer';
 import { ReorderProblem } from './reorder-problem';
-import { useRepeatFacts } from './repeat-facts';
 import { summarise } from './summarise';
 import { UsualNameDialog } from './usual-name-dialog';
 
@@ -37,8 +36,7 @@ export function UsualList({ usuals }: { usuals: Usual[] }): ReactElement {
 function UsualRow({ usual }: { usual: Usual }): ReactElement {
   const { name, cafe, lines } = usual;
   const params = { usualId: usual.id };
-  const reordering = useReorder(usual);
-  const { totalCents, concern } = useRepeatFacts(usual);
+  const { reordering, totalCents, concern } = useReorderOffer(usual);
   const [editing, setEditing] = useState(false);
   const deleting = useMutation({
     mutationFn: () => api('DELETE /api/me/usuals/:usualId', { params }),

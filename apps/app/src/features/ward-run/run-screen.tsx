@@ -31,6 +31,7 @@ function Run({ run }: { run: WardRun }): ReactElement {
   const twoColumns = useBreakpoint() === 'computer' && inviting;
   useArrivalsReadOut(run);
 
+  const nothing = open ? 'Nothing added yet' : 'Nothing was added';
   const actions = (open || isHost) && <RunActions run={run} totalCents={subtotalCents} />;
   const hero = stage === 'ordered' && order && (
     <StatusHero order={order} whose={`${name}, paid by ${isHost ? 'you' : hostName}`} />
@@ -54,7 +55,7 @@ function Run({ run }: { run: WardRun }): ReactElement {
         second={
           <>
             {twoColumns && actions}
-            <Heading>{itemCount === 0 ? 'Nothing added yet' : `${itemCount} in this run`}</Heading>
+            <Heading>{itemCount === 0 ? nothing : `${itemCount} in this run`}</Heading>
             {itemCount > 0 && <RunLines run={run} entries={entries} />}
             {itemCount === 0 && open && (
               <Text color="muted">Each drink appears here as it is added.</Text>

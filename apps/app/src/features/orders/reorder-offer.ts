@@ -3,23 +3,28 @@ import { resolveLine } from '@cafe/domain/cart';
 import { sum } from '@cafe/domain/money';
 import { useMenu } from '../../state/menu';
 import { useAvoidedAllergens } from '../../state/preferences';
-import { type Repeatable, rebuild } from './reorder';
+import { type Reordering, type Repeatable, rebuild, useReorder } from './reorder';
 
-interface RepeatFacts {
+interface ReorderOffer {
+  reordering: Reordering;
   /** `null` unless every line can be made. */
   totalCents: number | null;
   /** What it has, by today's menu, that this person avoids. */
   concern: AllergenWarning | null;
 }
 
-export function useRepeatFacts(order: Repeatable): RepeatFacts {
-  const menu = useMenu(order.cafe.id).data?.index;
+/** A reorder with its price and warnings. It uses the menu that they came from, so needs no signal. */
+export function useReorderOffer(order: Repeatable): ReorderOffer {
+  const { data, isFetching } = useMenu(order.cafe.id);
+  const menu = data?.index;
+  const reordering = useReorder(order, isFetching ? undefined : menu);
   const avoided = useAvoidedAllergens();
   const lines = menu
     ? rebuild(order, menu).lines.flatMap((line) => resolveLine(menu, line) ?? [])
     : [];
   const parts = lines.flatMap(({ entry, options }) => [entry.item, ...options]);
   return {
+    reordering,
     totalCents:
       lines.length === order.lines.length ? sum(lines.map((line) => line.totalCents)) : null,
     concern: warningFor(avoided, combineDeclarations(parts.map(({ allergens }) => allergens))),
