@@ -13,7 +13,7 @@ import { systemClock } from '../platform/clock';
 import { migrate } from '../platform/database/migrate';
 import { randomIds } from '../platform/ids';
 import { createLog } from '../platform/log';
-import { StartupError } from '../platform/startup-error';
+import { FolderInUse, StartupError } from '../platform/startup-error';
 import { openDatabase } from './open-database';
 
 export async function runAdminCreate(options: { email: string; name: string }): Promise<void> {
@@ -65,7 +65,7 @@ async function withDatabase(work: (services: BareServices) => Promise<void>): Pr
 }
 
 function explainBusyFolder(error: unknown): never {
-  if (!(error instanceof StartupError && error.message.includes('is in use'))) throw error;
+  if (!(error instanceof FolderInUse)) throw error;
   throw new StartupError(
     'A running demo is using the embedded database. Stop the demo with Ctrl+C, run this command again, then start the demo again.',
   );

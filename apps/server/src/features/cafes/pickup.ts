@@ -4,8 +4,8 @@ import { sql } from 'kysely';
 import type { Tx } from '../../platform/transaction';
 import { type CafeNow, fullSlots } from './queries';
 
-export function checkSlot(cafe: CafeNow, slot: Date, now: Date, latest?: Date): void {
-  if (!slots(cafe, now, latest).some((offered) => offered.getTime() === slot.getTime())) {
+export function checkSlot(cafe: CafeNow, slot: Date, now: Date): void {
+  if (!slots(cafe, now).some((offered) => offered.getTime() === slot.getTime())) {
     throw refusedField('slot_unavailable', 'pickup');
   }
 }

@@ -1,4 +1,4 @@
-import { Refused } from '@cafe/contract/refusals';
+import { noSuchCafe } from '@cafe/contract/refusals';
 import { DAY, later } from '@cafe/domain/duration';
 import { ABANDONED_AFTER, estimateMinutes, LATER_ORDER_HORIZON } from '@cafe/domain/estimate';
 import { LAST_ORDER_NUMBER } from '@cafe/domain/order-status';
@@ -23,7 +23,7 @@ export async function listCafes(db: Db, zone: string, now: Date): Promise<CafeNo
 
 export async function getCafe(db: Db, zone: string, now: Date, cafeId: string): Promise<CafeNow> {
   const [cafe] = await selectCafes(db, zone, now, sql`where id = ${cafeId}`);
-  if (!cafe) throw new Refused('not_found', { message: 'We could not find that cafe.' });
+  if (!cafe) throw noSuchCafe();
   return cafe;
 }
 

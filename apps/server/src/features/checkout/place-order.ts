@@ -26,7 +26,7 @@ export async function placeOrder(
   if (charge && request.payment) {
     const returnUrl = returnUrlFor(request.payment, origin, `order/${orderId}`);
     const verdict = await attemptPayment(services, charge.payment, {
-      source: charge.payer.source,
+      source: charge.funding.source,
       returnUrl,
     });
     await settleOrderPayment(services, charge.payment, verdict);
@@ -63,12 +63,12 @@ async function resumeOrder(
   if (!mayRecover(order, account) || order.fingerprint !== fingerprint(request))
     throw new Refused('key_reused');
   const payment = await pendingGatewayPayment(services.db, order.id);
-  const payer =
+  const funding =
     payment && request.payment && (await recheckPaymentChoice(services, payment, request.payment));
   return {
     orderId: order.id,
     userId: order.userId,
-    charge: payment && payer ? { payment, payer } : null,
+    charge: payment && funding ? { payment, funding } : null,
   };
 }
 

@@ -9,7 +9,7 @@ import { holdCafe } from '../cafes/queries';
 import { lockOpenAccount } from '../identity/accounts';
 import { insertOrder } from '../orders/insert-order';
 import { lockOrder } from '../orders/lock-order';
-import { accountOnly, checkPaymentChoice, type Payer } from '../payments/payment-choice';
+import { accountOnly, checkPaymentChoice, type Funding } from '../payments/payment-choice';
 import { insertPayment, type PaymentRow } from '../payments/queries';
 import { claimReward } from '../rewards/rewards';
 import { postToLedger } from '../wallet/ledger';
@@ -22,7 +22,7 @@ export interface RecordedOrder {
   orderId: string;
   userId: string | null;
   /** What is left for the gateway to do, if anything. */
-  charge: { payment: PaymentRow; payer: Payer } | null;
+  charge: { payment: PaymentRow; funding: Funding } | null;
 }
 
 /** Step one: write the order down with all that it claims, before any gateway hears of it. */
@@ -43,7 +43,7 @@ export async function recordOrder(
   });
   const { idempotencyKey, creditCents, rewardId = null } = request;
   const restCents = cart.totalCents - creditCents;
-  const payer = await checkPayer(services, userId, request, restCents);
+  const funding = await checkFunding(services, userId, request, restCents);
 
   const recorded = await transact(services, async (tx) => {
     if (!(await holdCafe(tx, cafe))) return null;
@@ -81,18 +81,18 @@ export async function recordOrder(
         amountCents: creditCents,
       });
     }
-    if (!payer) {
+    if (!funding) {
       await receiveOrder(tx, await lockOrder(tx, orderId));
       return { orderId, userId, charge: null };
     }
     const payment = await insertPayment(tx, {
-      ...payer.details,
+      ...funding.details,
       purpose: 'order',
       orderId,
       userId,
       amountCents: restCents,
     });
-    return { orderId, userId, charge: { payment, payer } };
+    return { orderId, userId, charge: { payment, funding } };
   });
   // The hours or the menu changed after the quote, so it is made again.
   return recorded ?? recordOrder(services, account, request);
@@ -123,12 +123,12 @@ export function fingerprint({
   );
 }
 
-async function checkPayer(
+async function checkFunding(
   services: Services,
   userId: string | null,
   request: OrderRequest,
   restCents: number,
-): Promise<Payer | null> {
+): Promise<Funding | null> {
   if (request.creditCents > 0) accountOnly(userId);
   if (restCents < 0)
     throw refusedField(

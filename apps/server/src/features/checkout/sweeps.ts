@@ -1,4 +1,4 @@
-import { later, SECOND } from '@cafe/domain/duration';
+import { later } from '@cafe/domain/duration';
 import { PAYMENT_WINDOW } from '@cafe/domain/order-status';
 import { sql } from 'kysely';
 import type { Services } from '../../platform/services';
@@ -7,10 +7,8 @@ import { workThrough } from '../../platform/work-through';
 import { cancelOrder } from '../cancellation/cancel-order';
 import { lockOrder } from '../orders/lock-order';
 import { askAboutPayment } from '../payments/call-gateway';
-import { drainPayments } from '../payments/queries';
+import { ASK_EVERY, drainPayments } from '../payments/queries';
 import { settleOrderPayment } from './settle-order';
-
-const ASK_EVERY = 10 * SECOND;
 
 export function followUpOrderPayments(services: Services): Promise<void> {
   return drainPayments(services, 'order', ASK_EVERY, async (payment) =>

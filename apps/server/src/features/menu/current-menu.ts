@@ -1,4 +1,4 @@
-import { Refused } from '@cafe/contract/refusals';
+import { noSuchCafe } from '@cafe/contract/refusals';
 import type { Services } from '../../platform/services';
 import { type CachedMenu, cachedMenu } from './menu-cache';
 import { menuVersion } from './queries';
@@ -6,7 +6,6 @@ import { menuVersion } from './queries';
 /** For a caller that has not already read the cafe's menu version. */
 export async function currentMenu(services: Services, cafeId: string): Promise<CachedMenu> {
   const version = await menuVersion(services, cafeId);
-  if (version === undefined)
-    throw new Refused('not_found', { message: 'We could not find that cafe.' });
+  if (version === undefined) throw noSuchCafe();
   return cachedMenu(services, cafeId, version);
 }

@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import type { CafeMenu } from '@cafe/contract/menu';
-import { Refused } from '@cafe/contract/refusals';
+import { noSuchCafe } from '@cafe/contract/refusals';
 import { indexMenu, type MenuIndex } from '@cafe/domain/menu';
 import type { Services } from '../../platform/services';
 import { digest } from '../../platform/signer';
@@ -34,7 +34,7 @@ export function cachedMenu(
 
 async function buildMenu({ db, signer }: Services, cafeId: string): Promise<CachedMenu> {
   const menu = await loadMenu(db, cafeId);
-  if (!menu) throw new Refused('not_found');
+  if (!menu) throw noSuchCafe();
   const reply: CafeMenu = { cafeId, topic: signTopic(signer, topics.menu(cafeId)), ...menu };
   const json = Buffer.from(JSON.stringify(reply));
   return {

@@ -1,13 +1,12 @@
-import { later, SECOND } from '@cafe/domain/duration';
+import { later } from '@cafe/domain/duration';
 import { formatOrderNumber, type OrderStatus, STATUS_LABELS } from '@cafe/domain/order-status';
 import { sql } from 'kysely';
 import { only, precompiled, type Slots } from '../../platform/database/precompiled';
+import { FIRST_RETRY } from '../../platform/database/retry-queue';
 import type { Db, Row } from '../../platform/database/schema';
 import { topics } from '../../platform/topics';
 import type { Tx } from '../../platform/transaction';
 import { pushNotification } from './push';
-
-const FIRST_RETRY = 30 * SECOND;
 
 type Message = Pick<Row<'notifications'>, 'orderId' | 'userId' | 'title' | 'body'>;
 

@@ -9,7 +9,7 @@ import type { Services } from '../../platform/services';
 import { checkRoomForCard, findSavedCard } from './saved-cards';
 
 /** A way of paying that has passed every check we can make without the gateway. */
-export interface Payer {
+export interface Funding {
   /** The part that may be stored. */
   details: Pick<NewRow<'payments'>, 'method' | 'savedCardId' | 'cardBrand' | 'cardLast4'>;
   source?: CardSource;
@@ -20,7 +20,7 @@ export async function checkPaymentChoice(
   userId: string | null,
   choice: PaymentChoice,
   amountCents: number,
-): Promise<Payer> {
+): Promise<Funding> {
   const gateway = services.gateways[choice.kind === 'paypal' ? 'paypal' : 'card'];
   if (!gateway) throw refusedField('payment_method_unavailable', 'payment');
   if (amountCents < gateway.minimumChargeCents) {
@@ -42,10 +42,10 @@ export async function checkPaymentChoice(
   const saved = await findSavedCard(services.db, accountOnly(userId), choice.cardId);
   if (!saved)
     throw refusedField('payment_method_unavailable', 'payment', 'That card is no longer saved.');
-  return savedCardPayer(saved, true);
+  return savedCardFunding(saved, true);
 }
 
-export function savedCardPayer(card: Row<'savedCards'>, customerPresent: boolean): Payer {
+export function savedCardFunding(card: Row<'savedCards'>, customerPresent: boolean): Funding {
   return {
     details: { method: 'card', savedCardId: card.id, cardBrand: card.brand, cardLast4: card.last4 },
     source: { kind: 'saved', cardRef: card.providerCardRef, customerPresent },
@@ -92,7 +92,7 @@ export function recheckPaymentChoice(
   services: Services,
   payment: Row<'payments'>,
   choice: PaymentChoice,
-): Promise<Payer | null> {
+): Promise<Funding | null> {
   return checkPaymentChoice(services, payment.userId, choice, payment.amountCents).catch(
     (error: unknown) => {
       if (error instanceof Refused) return null;

@@ -12,6 +12,8 @@ export type PaymentRow = Row<'payments'>;
 
 /** Longer than a request can spend at the gateway, so that the sweep does not race it. */
 const FIRST_FOLLOW_UP = 20 * SECOND;
+/** While a customer is waiting for the answer. */
+export const ASK_EVERY = 10 * SECOND;
 
 type PaymentDetails = Omit<NewRow<'payments'>, 'id' | 'status' | 'createdAt' | 'nextAttemptAt'> & {
   nextAttemptAt?: Date;

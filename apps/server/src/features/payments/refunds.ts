@@ -1,6 +1,6 @@
-import { later, SECOND } from '@cafe/domain/duration';
+import { later } from '@cafe/domain/duration';
 import { sql } from 'kysely';
-import { drain } from '../../platform/database/retry-queue';
+import { drain, FIRST_RETRY } from '../../platform/database/retry-queue';
 import type { Row } from '../../platform/database/schema';
 import type { Services } from '../../platform/services';
 import { topics } from '../../platform/topics';
@@ -9,8 +9,6 @@ import { gatewayFor } from './call-gateway';
 import { getPayment, type PaymentRow } from './queries';
 
 export type RefundDetails = Pick<Row<'refunds'>, 'amountCents' | 'gstCents' | 'reason' | 'note'>;
-
-const FIRST_RETRY = 30 * SECOND;
 
 /**
  * Writes down that money is owed, and sends it once that has committed. Returns the refund's id.

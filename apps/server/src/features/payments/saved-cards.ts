@@ -1,7 +1,7 @@
 import { refusedField } from '@cafe/contract/refusals';
-import { later, SECOND } from '@cafe/domain/duration';
+import { later } from '@cafe/domain/duration';
 import type { CardSummary } from '../../gateways/payment/gateway';
-import { drain } from '../../platform/database/retry-queue';
+import { drain, FIRST_RETRY } from '../../platform/database/retry-queue';
 import type { Db, Row } from '../../platform/database/schema';
 import type { Services } from '../../platform/services';
 import { topics } from '../../platform/topics';
@@ -10,7 +10,6 @@ import type { Tx } from '../../platform/transaction';
 type SavedCard = Row<'savedCards'>;
 
 const MAX_SAVED_CARDS = 10;
-const FIRST_RETRY = 30 * SECOND;
 
 export function savedCardsOf(db: Db, userId: string): Promise<SavedCard[]> {
   return db

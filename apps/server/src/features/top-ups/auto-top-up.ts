@@ -6,7 +6,7 @@ import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/transaction';
 import { lockAccount } from '../identity/accounts';
 import { askAboutPayment, attemptPayment, givenUp } from '../payments/call-gateway';
-import { savedCardPayer } from '../payments/payment-choice';
+import { savedCardFunding } from '../payments/payment-choice';
 import {
   drainPayments,
   insertPayment,
@@ -34,7 +34,7 @@ export async function startAutoTopUpIfDue(tx: Tx, userId: string): Promise<void>
   if (balanceCents + heldCents >= AUTO_TOP_UP_THRESHOLD_CENTS) return;
 
   const payment = await insertPayment(tx, {
-    ...savedCardPayer(card, false).details,
+    ...savedCardFunding(card, false).details,
     purpose: 'auto_topup',
     userId,
     amountCents: autoTopUpCents,
@@ -56,7 +56,7 @@ async function runAutoTopUp(services: Services, payment: PaymentRow): Promise<vo
     payment.chargesSent < MAX_CHARGES &&
     isChargeable(payment, services.clock.now());
   const verdict = mayCharge
-    ? await attemptPayment(services, payment, savedCardPayer(card, false))
+    ? await attemptPayment(services, payment, savedCardFunding(card, false))
     : await askAboutPayment(services, payment);
   // A gateway that could not even be reached gets its one retry too.
   const unsent = verdict.kind === 'failed' && verdict.chargesAccountedFor === 0;

@@ -1,6 +1,5 @@
 import { Refused, refusedField } from '@cafe/contract/refusals';
 import type { TopUp, TopUpRequest } from '@cafe/contract/wallet';
-import { SECOND } from '@cafe/domain/duration';
 import { formatMoney, sum } from '@cafe/domain/money';
 import { isTurnedDown } from '@cafe/domain/turned-down';
 import type { Db } from '../../platform/database/schema';
@@ -10,11 +9,12 @@ import { lockOpenAccount } from '../identity/accounts';
 import { askAboutPayment, attemptPayment, confirmPayment, givenUp } from '../payments/call-gateway';
 import {
   checkPaymentChoice,
-  type Payer,
+  type Funding,
   recheckPaymentChoice,
   returnUrlFor,
 } from '../payments/payment-choice';
 import {
+  ASK_EVERY,
   drainPayments,
   getPayment,
   insertPayment,
@@ -26,11 +26,9 @@ import { checkTopUpAmount } from '../wallet/auto-top-up-setting';
 import { balanceOf } from '../wallet/ledger';
 import { settleTopUp } from './settle-top-up';
 
-const ASK_EVERY = 10 * SECOND;
-
 interface RecordedTopUp {
   payment: PaymentRow;
-  payer: Payer | null;
+  funding: Funding | null;
 }
 
 /** Record, call, settle, just as for an order. */
@@ -40,15 +38,15 @@ export async function topUp(
   request: TopUpRequest,
   origin: string,
 ): Promise<TopUp> {
-  const { payment, payer } = await recordTopUp(services, userId, request).catch((error: unknown) =>
-    resumeTopUp(services, userId, request, error),
+  const { payment, funding } = await recordTopUp(services, userId, request).catch(
+    (error: unknown) => resumeTopUp(services, userId, request, error),
   );
-  if (payer && payment.status === 'pending') {
+  if (funding && payment.status === 'pending') {
     const returnUrl = returnUrlFor(request.payment, origin, `top-up/${payment.id}`);
     await settleTopUp(
       services,
       payment,
-      await attemptPayment(services, payment, { source: payer.source, returnUrl }),
+      await attemptPayment(services, payment, { source: funding.source, returnUrl }),
     );
   }
   const settled = await getPayment(services.db, payment.id);
@@ -99,7 +97,7 @@ async function recordTopUp(
 ): Promise<RecordedTopUp> {
   const { idempotencyKey, amountCents } = request;
   checkTopUpAmount(services.site.current(), amountCents);
-  const payer = await checkPaymentChoice(services, userId, request.payment, amountCents);
+  const funding = await checkPaymentChoice(services, userId, request.payment, amountCents);
   return transact(services, async (tx) => {
     const { balanceCents } = await lockOpenAccount(tx, userId);
     if (await findTopUp(tx.db, userId, 'idempotencyKey', idempotencyKey))
@@ -118,9 +116,9 @@ async function recordTopUp(
       );
     }
     return {
-      payer,
+      funding,
       payment: await insertPayment(tx, {
-        ...payer.details,
+        ...funding.details,
         purpose: 'topup',
         userId,
         idempotencyKey,
@@ -148,7 +146,7 @@ async function resumeTopUp(
       message: 'An earlier top-up is still on its way. Check your balance before trying again.',
     });
   }
-  return { payment, payer: await recheckPaymentChoice(services, payment, request.payment) };
+  return { payment, funding: await recheckPaymentChoice(services, payment, request.payment) };
 }
 
 function findTopUp(

@@ -129,7 +129,7 @@ async function runBackOffice(site: TestSite, { api }: Person, staffCafeId: strin
   });
   for (const prize of [
     { kind: 'percent_off', value: 10 },
-    { kind: 'free_item', value: 0 },
+    { kind: 'free_item', value: 700 },
   ]) {
     const validDays = prize.kind === 'percent_off' ? 7 : 30;
     await api('POST /api/admin/rewards', {

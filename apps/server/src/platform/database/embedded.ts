@@ -6,7 +6,7 @@ import { Mutex } from 'async-mutex';
 import { tryLock } from 'fs-native-extensions';
 import { sql } from 'kysely';
 import type { Log } from '../log';
-import { StartupError } from '../startup-error';
+import { FolderInUse, StartupError } from '../startup-error';
 import { createDb, type Database, PARSERS } from './database';
 
 const UPKEEP_INTERVAL = 5 * MINUTE;
@@ -59,7 +59,7 @@ function lockFolder(folder: string): number {
   const lock = openLockFile(folder);
   if (tryLock(lock)) return lock;
   fs.closeSync(lock);
-  throw new StartupError(
+  throw new FolderInUse(
     `The data folder ${folder} is in use by another server. Stop that one, or set DATA_DIR to another folder.`,
   );
 }

@@ -1,9 +1,13 @@
+import { MINUTE, SECOND } from '@cafe/domain/duration';
 import { type RawBuilder, sql } from 'kysely';
 import type { Services } from '../services';
 import type { Row } from './schema';
 
 /** How many due rows one pass takes, and so how many calls it makes at once. */
 const BATCH_SIZE = 20;
+
+export const FIRST_RETRY = 30 * SECOND;
+const LONGEST_WAIT = 30 * MINUTE;
 
 /** The rows themselves are the queue: each has `attempts` and `next_attempt_at`. */
 type QueueTable = 'payments' | 'refunds' | 'savedCards' | 'notifications';
@@ -17,7 +21,7 @@ export interface Queue<Table extends QueueTable> {
 
 /**
  * Works through the rows that are due. Claiming one moves its next attempt on and commits, so no
- * other server takes it and a crash only delays it. The wait starts at 30 s and doubles to 30 min.
+ * other server takes it and a crash only delays it. The wait doubles each time.
  */
 export async function drain<Table extends QueueTable>(
   { db, clock }: Services,
@@ -34,7 +38,7 @@ export async function drain<Table extends QueueTable>(
         attempts = attempts + case when ${steady.when} then 0 else 1 end,
         next_attempt_at = ${now}::timestamptz + interval '1 millisecond' * case
           when ${steady.when} then ${steady.intervalMs}::float
-          else least(30000 * power(2, least(attempts, 6)), 1800000) end
+          else least(${sql.lit(FIRST_RETRY)} * power(2, least(attempts, 6)), ${sql.lit(LONGEST_WAIT)}) end
       where id = any (array(select id from due)) returning *`.execute(db);
     await finishAll(rows.map(work));
     if (rows.length < BATCH_SIZE) return;

@@ -518,185 +518,185 @@ CREATE TABLE public.ward_runs (
 );
 
 INSERT INTO public.attempt_counts (key, attempts, blocked, resets_at) VALUES
-	('qwwjy8nvwdJgdXHSGpcNSJxU3oaWU8RfT60uEQznq1w', 0, false, '2027-02-06 02:10:00+00'),
-	('-OMIcFGg4USEAa8utiysiluvhOA5_bIQ8zn0ivkxmOw', 0, false, '2027-02-06 02:10:00+00'),
-	('vkVXL2p6V-AWpx342eI7x3Au6WThE3waJ2n3IY7WEfQ', 0, false, '2027-02-07 02:00:00+00'),
-	('luA23TGB2Uoe41lkYP3xD5oII_5XdBMVoCTHIiMWQ6w', 1, false, '2027-02-06 03:00:00+00'),
+	('exlI4K-pPI49e1Mgzfp7feTuDKaB6I5_wSihCdJ8Jrg', 0, false, '2027-02-06 02:10:00+00'),
+	('zqEU4rwiDxD6Oz7lElMYC342osfqcxREQRqebbpJxg8', 0, false, '2027-02-06 02:10:00+00'),
+	('3z1fWp4oCl158rFpc-CjfGPPS6MsRVcv6KQGcpXa-Ms', 0, false, '2027-02-07 02:00:00+00'),
+	('jcK3cQhhsjj1b29Lsri7sUKsFj27Lm3htM7D5ak7MEg', 1, false, '2027-02-06 03:00:00+00'),
 	('M_qGKebFRtECif5nFj5P2HfD2QXp2cUOnYzvnDh1tQI', 1, false, '2027-02-06 02:30:00+00'),
-	('R86AQq_VX-Hq0ifgJ-PXjkqN3lj53mMQtGZEPHpqoeE', 1, false, '2027-02-06 02:30:00+00'),
-	('3gqfh5WaAS6i5ZFc1qa9dBD4zPO8DcTHOtriowA1TUg', 1, false, '2027-02-07 02:01:00+00');
+	('7KblPhuNTevRgQoLOJ4yHeV-sRNxE1AYzpd0cAxe2G8', 1, false, '2027-02-06 02:30:00+00'),
+	('3r17DAqAAhteFnIr_qHD_VxLCBGgchqCMahhRYYe3cs', 1, false, '2027-02-07 02:01:00+00');
 
 INSERT INTO public.attendance (cafe_id, screen_seen_at, mail_tried_at, mailed) VALUES
-	('caf_U58tgsIcyneMjtv6', '2027-02-06 02:01:00+00', NULL, false);
+	('caf_PZBApaz1wuQf46gC', '2027-02-06 02:01:00+00', NULL, false);
 
 INSERT INTO public.audit_entries (id, area, summary, details, actor_id, actor_name, actor_email, at) OVERRIDING SYSTEM VALUE VALUES
-	(1, 'cafes', 'Added Atrium', '{}', 'usr_SmmshLu0VxtzR16D', 'Lee', 'hxwvelp69eogey74wbfwtzcmlslr9fdw@example.com', '2027-01-06 02:00:00+00'),
-	(2, 'menus', 'Added the category Coffee at Atrium', '{"Serving hours: 6:00 am to 3:00 pm"}', 'usr_SmmshLu0VxtzR16D', 'Lee', 'hxwvelp69eogey74wbfwtzcmlslr9fdw@example.com', '2027-01-06 02:00:00+00'),
-	(3, 'menus', 'Added the option group Milk at Atrium', '{"Choose at least: 1","Choose at most: 1","Options: Oat","Oat (Extra: $0.80; Allergens: oats (may contain soy))"}', 'usr_SmmshLu0VxtzR16D', 'Lee', 'hxwvelp69eogey74wbfwtzcmlslr9fdw@example.com', '2027-01-06 02:00:00+00'),
-	(4, 'menus', 'Added Caffè latte at Atrium', '{"Category: Coffee","Price: $5.00","Options: Milk","Allergens: oats (may contain soy)","Dietary tags: vegan","Kilojoules: 600","Healthy Options colour: amber"}', 'usr_SmmshLu0VxtzR16D', 'Lee', 'hxwvelp69eogey74wbfwtzcmlslr9fdw@example.com', '2027-01-06 02:00:00+00'),
-	(5, 'people', 'Set up a second factor', '{}', 'usr_mEiH05PqchUZG6Wz', 'Lee', 'gd6klghuzqtrizfmuyvnnjntfg0vzsu4@example.com', '2027-02-06 02:00:00+00'),
-	(6, 'people', 'Invited ana@example.com as staff at Atrium', '{}', 'usr_mEiH05PqchUZG6Wz', 'Lee', 'gd6klghuzqtrizfmuyvnnjntfg0vzsu4@example.com', '2027-02-06 02:00:00+00'),
-	(7, 'rewards', 'Granted a reward to customer usr_l1BPJYAt4cvhsOLj', '{"10% off, for 7 days"}', 'usr_mEiH05PqchUZG6Wz', 'Lee', 'gd6klghuzqtrizfmuyvnnjntfg0vzsu4@example.com', '2027-02-06 02:00:00+00'),
-	(8, 'rewards', 'Granted a reward to customer usr_l1BPJYAt4cvhsOLj', '{"Free item, for 30 days"}', 'usr_mEiH05PqchUZG6Wz', 'Lee', 'gd6klghuzqtrizfmuyvnnjntfg0vzsu4@example.com', '2027-02-06 02:00:00+00');
+	(1, 'cafes', 'Added Atrium', '{}', 'usr_jNHNQ7gDl6bMhXYJ', 'Lee', 'kfuqngt0kzliejg8qz5tx7ivzivvjwqy@example.com', '2027-01-06 02:00:00+00'),
+	(2, 'menus', 'Added the category Coffee at Atrium', '{"Serving hours: 6:00 am to 3:00 pm"}', 'usr_jNHNQ7gDl6bMhXYJ', 'Lee', 'kfuqngt0kzliejg8qz5tx7ivzivvjwqy@example.com', '2027-01-06 02:00:00+00'),
+	(3, 'menus', 'Added the option group Milk at Atrium', '{"Choose at least: 1","Choose at most: 1","Options: Oat","Oat (Extra: $0.80; Allergens: oats (may contain soy))"}', 'usr_jNHNQ7gDl6bMhXYJ', 'Lee', 'kfuqngt0kzliejg8qz5tx7ivzivvjwqy@example.com', '2027-01-06 02:00:00+00'),
+	(4, 'menus', 'Added Caffè latte at Atrium', '{"Category: Coffee","Price: $5.00","Options: Milk","Allergens: oats (may contain soy)","Dietary tags: vegan","Kilojoules: 600","Healthy Options colour: amber"}', 'usr_jNHNQ7gDl6bMhXYJ', 'Lee', 'kfuqngt0kzliejg8qz5tx7ivzivvjwqy@example.com', '2027-01-06 02:00:00+00'),
+	(5, 'people', 'Set up a second factor', '{}', 'usr_rAQQgJYfLm1OCbjA', 'Lee', 'ewih0dxjo6nx0rbrorxuskvgc1ddztqe@example.com', '2027-02-06 02:00:00+00'),
+	(6, 'people', 'Invited ana@example.com as staff at Atrium', '{}', 'usr_rAQQgJYfLm1OCbjA', 'Lee', 'ewih0dxjo6nx0rbrorxuskvgc1ddztqe@example.com', '2027-02-06 02:00:00+00'),
+	(7, 'rewards', 'Granted a reward to customer usr_ofPj3JTWoU0A8x0M', '{"10% off, for 7 days"}', 'usr_rAQQgJYfLm1OCbjA', 'Lee', 'ewih0dxjo6nx0rbrorxuskvgc1ddztqe@example.com', '2027-02-06 02:00:00+00'),
+	(8, 'rewards', 'Granted a reward to customer usr_ofPj3JTWoU0A8x0M', '{"Free item up to $7.00, for 30 days"}', 'usr_rAQQgJYfLm1OCbjA', 'Lee', 'ewih0dxjo6nx0rbrorxuskvgc1ddztqe@example.com', '2027-02-06 02:00:00+00');
 
 INSERT INTO public.cafes (id, version, menu_version, sort_order, name, location_hint, hours, exceptions, prep_minutes_base, minutes_per_order, slot_cap, is_open, paused_until, delay_minutes, delay_until) VALUES
-	('caf_U58tgsIcyneMjtv6', 1, 4, 0, 'Atrium', 'Level 1', '[{"open": "06:00", "close": "18:00", "weekday": 1}, {"open": "06:00", "close": "18:00", "weekday": 2}, {"open": "06:00", "close": "18:00", "weekday": 3}, {"open": "06:00", "close": "18:00", "weekday": 4}, {"open": "06:00", "close": "18:00", "weekday": 5}, {"open": "06:00", "close": "18:00", "weekday": 6}, {"open": "06:00", "close": "18:00", "weekday": 7}]', '[{"date": "2027-04-25", "periods": []}]', 5, 2, 5, true, NULL, 0, NULL);
+	('caf_PZBApaz1wuQf46gC', 1, 4, 0, 'Atrium', 'Level 1', '[{"open": "06:00", "close": "18:00", "weekday": 1}, {"open": "06:00", "close": "18:00", "weekday": 2}, {"open": "06:00", "close": "18:00", "weekday": 3}, {"open": "06:00", "close": "18:00", "weekday": 4}, {"open": "06:00", "close": "18:00", "weekday": 5}, {"open": "06:00", "close": "18:00", "weekday": 6}, {"open": "06:00", "close": "18:00", "weekday": 7}]', '[{"date": "2027-04-25", "periods": []}]', 5, 2, 5, true, NULL, 0, NULL);
 
 INSERT INTO public.categories (id, cafe_id, version, sort_order, name, serving_hours, archived) VALUES
-	('cat_4PACZYCqiZyXEgT6', 'caf_U58tgsIcyneMjtv6', 1, 1, 'Coffee', '{"open": "06:00", "close": "15:00"}', false);
+	('cat_uR7ByHGWU9jGMbJa', 'caf_PZBApaz1wuQf46gC', 1, 1, 'Coffee', '{"open": "06:00", "close": "15:00"}', false);
 
 INSERT INTO public.contacts_kept (order_id) VALUES
-	('ord_UW6HPfaA0aY7tR1x');
+	('ord_uYtlDvQID0MRYJ2p');
 
 INSERT INTO public.erasure_marks (cafe_id, erased_through) VALUES
-	('caf_U58tgsIcyneMjtv6', '2027-01-06');
+	('caf_PZBApaz1wuQf46gC', '2027-01-06');
 
 INSERT INTO public.gateway_books (key, value) VALUES
-	('local-charge/pay_dyHdHTTGex4vkSae', '{"outcome": {"card": {"brand": "Visa", "last4": "4242", "expiry": "2030-01"}, "kind": "succeeded", "captureRef": "local-charge/pay_dyHdHTTGex4vkSae", "savedCardRef": null}, "refunds": {}, "paymentId": "pay_dyHdHTTGex4vkSae", "amountCents": 580}'),
-	('local-charge/pay_lNvDjf4JLxCbaIdO', '{"outcome": {"card": {"brand": "Visa", "last4": "4242", "expiry": "2030-01"}, "kind": "succeeded", "captureRef": "local-charge/pay_lNvDjf4JLxCbaIdO", "savedCardRef": null}, "refunds": {}, "paymentId": "pay_lNvDjf4JLxCbaIdO", "amountCents": 2000}'),
-	('local-card/sav_IKjvTGlfUIl5fV8N', '{"conduct": "approve", "removed": false, "summary": {"brand": "Visa", "last4": "4242", "expiry": "2030-01"}}'),
-	('local-charge/pay_YeTPwWm5lVjNT5Pl', '{"outcome": {"card": {"brand": "Visa", "last4": "4242", "expiry": "2030-01"}, "kind": "succeeded", "captureRef": "local-charge/pay_YeTPwWm5lVjNT5Pl", "savedCardRef": null}, "refunds": {}, "paymentId": "pay_YeTPwWm5lVjNT5Pl", "amountCents": 322}'),
-	('local-charge/pay_zu9edszkX0r4M4Ct', '{"outcome": {"card": {"brand": "Visa", "last4": "4242", "expiry": "2030-01"}, "kind": "succeeded", "captureRef": "local-charge/pay_zu9edszkX0r4M4Ct", "savedCardRef": null}, "refunds": {}, "paymentId": "pay_zu9edszkX0r4M4Ct", "amountCents": 280}'),
-	('paypal/token/c8161b3d-85c9-46f5-aff8-87d211cda59c', '{"expiresAt": 1801911660000}'),
-	('paypal/request/order/create-pay_xsad5onBaP3uT9S6', '{"at": 1801879260000}'),
-	('paypal/order/35CE3A3387795A5D2', '{"id": "35CE3A3387795A5D2", "card": null, "cents": 580, "status": "PAYER_ACTION_REQUIRED", "wallet": {"brandName": "Hospital Cafes", "cancelUrl": "http://127.0.0.1:38375/paypal/order/ord_2oyBlPHMmxsn1EbL", "returnUrl": "http://127.0.0.1:38375/paypal/order/ord_2oyBlPHMmxsn1EbL", "approvalUrl": "http://127.0.0.1:38375/paypal-stand-in/checkoutnow?token=35CE3A3387795A5D2"}, "capture": null, "customId": "pay_xsad5onBaP3uT9S6", "createdAt": 1801879260000, "invoiceId": "pay_xsad5onBaP3uT9S6", "savesCard": false}');
+	('local-charge/pay_XudI1vW4BJYycn0U', '{"outcome": {"card": {"brand": "Visa", "last4": "4242", "expiry": "2030-01"}, "kind": "succeeded", "captureRef": "local-charge/pay_XudI1vW4BJYycn0U", "savedCardRef": null}, "refunds": {}, "paymentId": "pay_XudI1vW4BJYycn0U", "amountCents": 580}'),
+	('local-charge/pay_R9aT5c4JD2z3iccz', '{"outcome": {"card": {"brand": "Visa", "last4": "4242", "expiry": "2030-01"}, "kind": "succeeded", "captureRef": "local-charge/pay_R9aT5c4JD2z3iccz", "savedCardRef": null}, "refunds": {}, "paymentId": "pay_R9aT5c4JD2z3iccz", "amountCents": 2000}'),
+	('local-card/sav_CLuMBnieNrc8eo6M', '{"conduct": "approve", "removed": false, "summary": {"brand": "Visa", "last4": "4242", "expiry": "2030-01"}}'),
+	('local-charge/pay_exEXsWRpuDeJnGuC', '{"outcome": {"card": {"brand": "Visa", "last4": "4242", "expiry": "2030-01"}, "kind": "succeeded", "captureRef": "local-charge/pay_exEXsWRpuDeJnGuC", "savedCardRef": null}, "refunds": {}, "paymentId": "pay_exEXsWRpuDeJnGuC", "amountCents": 322}'),
+	('local-charge/pay_1QbkafZ5ChrKWsds', '{"outcome": {"card": {"brand": "Visa", "last4": "4242", "expiry": "2030-01"}, "kind": "succeeded", "captureRef": "local-charge/pay_1QbkafZ5ChrKWsds", "savedCardRef": null}, "refunds": {}, "paymentId": "pay_1QbkafZ5ChrKWsds", "amountCents": 280}'),
+	('paypal/token/6d72972a-0684-4c0a-b155-5b898c17327b', '{"expiresAt": 1801911660000}'),
+	('paypal/request/order/create-pay_mSmiHselOr5VXpjG', '{"at": 1801879260000}'),
+	('paypal/order/FEE08F8BD3CA4D308', '{"id": "FEE08F8BD3CA4D308", "card": null, "cents": 580, "status": "PAYER_ACTION_REQUIRED", "wallet": {"brandName": "Hospital Cafes", "cancelUrl": "http://127.0.0.1:41227/paypal/order/ord_wJk4KylaRXP25in9", "returnUrl": "http://127.0.0.1:41227/paypal/order/ord_wJk4KylaRXP25in9", "approvalUrl": "http://127.0.0.1:41227/paypal-stand-in/checkoutnow?token=FEE08F8BD3CA4D308"}, "capture": null, "customId": "pay_mSmiHselOr5VXpjG", "createdAt": 1801879260000, "invoiceId": "pay_mSmiHselOr5VXpjG", "savesCard": false}');
 
 INSERT INTO public.images (id, small, large, unused_since) VALUES
 	('img_Gn0TgvMdJsiELhKAj3Ut5c', '\x52494646aa00000057454250565038209e000000500d009d012ac000c0003e6d369949a42322a1204800800d89696ee1767608e01f603f40247da6800379507f960e7de183b4aaf25027afe79bd89ccf40465eda29dd37b1399e808cbdb453ba6f62733d01197b68a774dec4e67a0232f6d14ee9bd89ccf40465eda29dd37b1399e808cbdb445000feff253effee80053f67ffff9e99ff824ffe093f2989d9f7bf897bdf47a356e6d6fb926becadc0400000', '\x524946463e040000574542505650382032040000f079009d012ac0031c023e6d369949a42322a1200800800d89696ee177df02d02f40bc01fa0123efafa2000d19404db9ab60ed9ab60ed9ab60ed9ab60ed9ab60ed9ab60ed9ab60ed9ab60ed9ab60ed9ab60ed9ab60ed9ab60ed9ab60ed9ab60ed9ab60ed9ab60ed9ab60ed9ab60ed9ab60ed9ab607ce9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74e9d3a74df0000feffb6fbbffdd000a7ecfffff9e99ff824ffe093f27693bff6fbb6275809baeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeaeae77695ba0400', NULL);
 
 INSERT INTO public.invitations (id, token_hash, email, role, staff_cafe_id, invited_by, expires_at) VALUES
-	('inv_drlAH1DyMYqDAAK0', 'nrKzViU9aGWoYCNMwAQzr18HV3CASRa7t7fkSHh0mD8', 'ana@example.com', 'staff', 'caf_U58tgsIcyneMjtv6', 'usr_mEiH05PqchUZG6Wz', '2027-02-13 02:00:00+00');
+	('inv_YjHmSc2jCQPf3b2v', 'HoLOZAEBXZXJq_N6qe6PHLbs5yeN2rTTG9suQVFl4Po', 'ana@example.com', 'staff', 'caf_PZBApaz1wuQf46gC', 'usr_rAQQgJYfLm1OCbjA', '2027-02-13 02:00:00+00');
 
 INSERT INTO public.kysely_migration (name, "timestamp") VALUES
-	('0001-catalogue', '2027-01-06T09:21:01.398Z'),
-	('0002-accounts', '2027-01-06T09:21:01.419Z'),
-	('0003-orders', '2027-01-06T09:21:01.442Z'),
-	('0004-money', '2027-01-06T09:21:01.463Z'),
-	('0005-counter', '2027-01-06T09:21:01.465Z'),
-	('0006-hospital', '2027-01-06T09:21:01.475Z'),
-	('0007-back-office', '2027-01-06T09:21:01.483Z'),
-	('0008-limits', '2027-01-06T09:21:01.489Z');
+	('0001-catalogue', '2027-01-06T09:35:11.221Z'),
+	('0002-accounts', '2027-01-06T09:35:11.234Z'),
+	('0003-orders', '2027-01-06T09:35:11.250Z'),
+	('0004-money', '2027-01-06T09:35:11.267Z'),
+	('0005-counter', '2027-01-06T09:35:11.270Z'),
+	('0006-hospital', '2027-01-06T09:35:11.279Z'),
+	('0007-back-office', '2027-01-06T09:35:11.285Z'),
+	('0008-limits', '2027-01-06T09:35:11.294Z');
 
 INSERT INTO public.kysely_migration_lock (id, is_locked) VALUES
 	('migration_lock', 0);
 
 INSERT INTO public.ledger_entries (id, user_id, delta_cents, balance_after_cents, reason, ref_id, created_at) OVERRIDING SYSTEM VALUE VALUES
-	(1, 'usr_l1BPJYAt4cvhsOLj', 2000, 2000, 'topup', 'pay_lNvDjf4JLxCbaIdO', '2027-02-06 02:00:00+00'),
-	(2, 'usr_l1BPJYAt4cvhsOLj', -200, 1800, 'order', 'ord_MslsSWKPpp1Iu0z3', '2027-02-06 02:00:00+00'),
-	(3, 'usr_l1BPJYAt4cvhsOLj', -300, 1500, 'order', 'ord_cJ50LaSNzq19PNPb', '2027-02-06 02:01:00+00');
+	(1, 'usr_ofPj3JTWoU0A8x0M', 2000, 2000, 'topup', 'pay_R9aT5c4JD2z3iccz', '2027-02-06 02:00:00+00'),
+	(2, 'usr_ofPj3JTWoU0A8x0M', -200, 1800, 'order', 'ord_hHve81xErnkTfCWt', '2027-02-06 02:00:00+00'),
+	(3, 'usr_ofPj3JTWoU0A8x0M', -300, 1500, 'order', 'ord_t3BbPBRnuoNzsuB2', '2027-02-06 02:01:00+00');
 
 INSERT INTO public.menu_items (id, cafe_id, category_id, version, sort_order, name, description, price_cents, image_id, sold_out, sold_out_until, option_group_ids, gst_free, reward_eligible, allergens, dietary_tags, kilojoules, health_rating, archived) VALUES
-	('itm_AbtvdsHA5cKwREhm', 'caf_U58tgsIcyneMjtv6', 'cat_4PACZYCqiZyXEgT6', 1, 1, 'Caffè latte', 'Smooth', 500, 'img_Gn0TgvMdJsiELhKAj3Ut5c', false, NULL, '{grp_RSTcAFuuYfbjlB2a}', false, true, '{"contains": ["oats"], "mayContain": ["soy"]}', '{vegan}', 600, 'amber', false);
+	('itm_Lpg3wbzH8PYlK0vK', 'caf_PZBApaz1wuQf46gC', 'cat_uR7ByHGWU9jGMbJa', 1, 1, 'Caffè latte', 'Smooth', 500, 'img_Gn0TgvMdJsiELhKAj3Ut5c', false, NULL, '{grp_EdeuWXc26ZNwv7YN}', false, true, '{"contains": ["oats"], "mayContain": ["soy"]}', '{vegan}', 600, 'amber', false);
 
 INSERT INTO public.notifications (id, "position", order_id, user_id, title, body, read, attempts, next_attempt_at, created_at) OVERRIDING SYSTEM VALUE VALUES
-	('ntf_pPZv9e4Zy3SkGqTW', 3, 'ord_MslsSWKPpp1Iu0z3', 'usr_l1BPJYAt4cvhsOLj', 'Order 0001: Received', 'Atrium', false, 0, NULL, '2027-02-06 02:00:00+00'),
-	('ntf_AudPARwKmWXpydzd', 4, 'ord_MslsSWKPpp1Iu0z3', 'usr_l1BPJYAt4cvhsOLj', 'Order 0001: Being prepared', 'Atrium', false, 0, NULL, '2027-02-06 02:00:00+00'),
-	('ntf_Gj4He3tXhi0WNHku', 5, 'ord_MslsSWKPpp1Iu0z3', 'usr_l1BPJYAt4cvhsOLj', 'Order 0001: Ready', 'Atrium', false, 0, NULL, '2027-02-06 02:00:00+00'),
-	('ntf_3ZpxBSwLY3JSyPVO', 6, 'ord_MslsSWKPpp1Iu0z3', 'usr_l1BPJYAt4cvhsOLj', 'Order 0001: Collected', 'Atrium', false, 0, NULL, '2027-02-06 02:00:00+00'),
-	('ntf_FiVyBCtE8C4kLsyS', 7, 'ord_cJ50LaSNzq19PNPb', 'usr_l1BPJYAt4cvhsOLj', 'Order 0002: Received', 'Atrium', false, 0, NULL, '2027-02-06 02:01:00+00');
+	('ntf_EmH3R64aOlHHSf53', 3, 'ord_hHve81xErnkTfCWt', 'usr_ofPj3JTWoU0A8x0M', 'Order 0001: Received', 'Atrium', false, 0, NULL, '2027-02-06 02:00:00+00'),
+	('ntf_DqZAJOfxVscIIQkJ', 4, 'ord_hHve81xErnkTfCWt', 'usr_ofPj3JTWoU0A8x0M', 'Order 0001: Being prepared', 'Atrium', false, 0, NULL, '2027-02-06 02:00:00+00'),
+	('ntf_ta0OWVjrIY45ccod', 5, 'ord_hHve81xErnkTfCWt', 'usr_ofPj3JTWoU0A8x0M', 'Order 0001: Ready', 'Atrium', false, 0, NULL, '2027-02-06 02:00:00+00'),
+	('ntf_hpALVRkCU55yrDmX', 6, 'ord_hHve81xErnkTfCWt', 'usr_ofPj3JTWoU0A8x0M', 'Order 0001: Collected', 'Atrium', false, 0, NULL, '2027-02-06 02:00:00+00'),
+	('ntf_q3QPHsMsdTl9dmct', 7, 'ord_t3BbPBRnuoNzsuB2', 'usr_ofPj3JTWoU0A8x0M', 'Order 0002: Received', 'Atrium', false, 0, NULL, '2027-02-06 02:01:00+00');
 
 INSERT INTO public.option_groups (id, cafe_id, version, name, min_select, max_select, archived) VALUES
-	('grp_RSTcAFuuYfbjlB2a', 'caf_U58tgsIcyneMjtv6', 1, 'Milk', 1, 1, false);
+	('grp_EdeuWXc26ZNwv7YN', 'caf_PZBApaz1wuQf46gC', 1, 'Milk', 1, 1, false);
 
 INSERT INTO public.options (id, group_id, sort_order, name, price_delta_cents, preselected, sold_out, sold_out_until, allergens, archived) VALUES
-	('opt_nluLAk1yy1PTweHd', 'grp_RSTcAFuuYfbjlB2a', 0, 'Oat', 80, false, false, NULL, '{"contains": ["oats"], "mayContain": ["soy"]}', false);
+	('opt_94l0dj2MZrSwLPaT', 'grp_EdeuWXc26ZNwv7YN', 0, 'Oat', 80, false, false, NULL, '{"contains": ["oats"], "mayContain": ["soy"]}', false);
 
 INSERT INTO public.order_events (order_id, version, status, actor_id, note, at) VALUES
-	('ord_UW6HPfaA0aY7tR1x', 1, 'pending_payment', NULL, '', '2027-01-06 02:00:00+00'),
-	('ord_UW6HPfaA0aY7tR1x', 2, 'received', NULL, '', '2027-01-06 02:00:00+00'),
-	('ord_UW6HPfaA0aY7tR1x', 3, 'cancelled', NULL, '', '2027-01-06 02:00:00+00'),
-	('ord_MslsSWKPpp1Iu0z3', 1, 'pending_payment', 'usr_l1BPJYAt4cvhsOLj', '', '2027-02-06 02:00:00+00'),
-	('ord_MslsSWKPpp1Iu0z3', 2, 'received', NULL, '', '2027-02-06 02:00:00+00'),
-	('ord_MslsSWKPpp1Iu0z3', 3, 'preparing', 'usr_hoLQrwUYLs8xMfiP', '', '2027-02-06 02:00:00+00'),
-	('ord_MslsSWKPpp1Iu0z3', 4, 'ready', 'usr_hoLQrwUYLs8xMfiP', '', '2027-02-06 02:00:00+00'),
-	('ord_MslsSWKPpp1Iu0z3', 5, 'collected', 'usr_hoLQrwUYLs8xMfiP', '', '2027-02-06 02:00:00+00'),
-	('ord_cJ50LaSNzq19PNPb', 1, 'pending_payment', 'usr_l1BPJYAt4cvhsOLj', '', '2027-02-06 02:01:00+00'),
-	('ord_cJ50LaSNzq19PNPb', 2, 'received', NULL, '', '2027-02-06 02:01:00+00'),
-	('ord_2oyBlPHMmxsn1EbL', 1, 'pending_payment', NULL, '', '2027-02-06 02:01:00+00');
+	('ord_uYtlDvQID0MRYJ2p', 1, 'pending_payment', NULL, '', '2027-01-06 02:00:00+00'),
+	('ord_uYtlDvQID0MRYJ2p', 2, 'received', NULL, '', '2027-01-06 02:00:00+00'),
+	('ord_uYtlDvQID0MRYJ2p', 3, 'cancelled', NULL, '', '2027-01-06 02:00:00+00'),
+	('ord_hHve81xErnkTfCWt', 1, 'pending_payment', 'usr_ofPj3JTWoU0A8x0M', '', '2027-02-06 02:00:00+00'),
+	('ord_hHve81xErnkTfCWt', 2, 'received', NULL, '', '2027-02-06 02:00:00+00'),
+	('ord_hHve81xErnkTfCWt', 3, 'preparing', 'usr_YzvgvA4kjgdrN1Ja', '', '2027-02-06 02:00:00+00'),
+	('ord_hHve81xErnkTfCWt', 4, 'ready', 'usr_YzvgvA4kjgdrN1Ja', '', '2027-02-06 02:00:00+00'),
+	('ord_hHve81xErnkTfCWt', 5, 'collected', 'usr_YzvgvA4kjgdrN1Ja', '', '2027-02-06 02:00:00+00'),
+	('ord_t3BbPBRnuoNzsuB2', 1, 'pending_payment', 'usr_ofPj3JTWoU0A8x0M', '', '2027-02-06 02:01:00+00'),
+	('ord_t3BbPBRnuoNzsuB2', 2, 'received', NULL, '', '2027-02-06 02:01:00+00'),
+	('ord_wJk4KylaRXP25in9', 1, 'pending_payment', NULL, '', '2027-02-06 02:01:00+00');
 
 INSERT INTO public.order_lines (id, order_id, "position", item_id, name, option_ids, option_names, option_prices_cents, unit_price_cents, quantity, discount_cents, gst_cents, gst_free, note, cup_name, allergens, allergens_corrected, allergy_alert, allergy_alert_erased, refunded_at) VALUES
-	('lin_9dws7bVTDzSrIlLf', 'ord_UW6HPfaA0aY7tR1x', 0, 'itm_AbtvdsHA5cKwREhm', 'Caffè latte', '{opt_nluLAk1yy1PTweHd}', '{Oat}', '{80}', 580, 1, 0, 53, false, 'Extra hot', NULL, '{"contains": ["oats"], "mayContain": ["soy"], "undeclared": false}', false, '{}', false, NULL),
-	('lin_nsWG5WcPKEZMHnC1', 'ord_MslsSWKPpp1Iu0z3', 0, 'itm_AbtvdsHA5cKwREhm', 'Caffè latte', '{opt_nluLAk1yy1PTweHd}', '{Oat}', '{80}', 580, 1, 58, 47, false, 'Extra hot', NULL, '{"contains": ["oats"], "mayContain": ["soy"], "undeclared": false}', false, '{}', false, NULL),
-	('lin_OTDeUBw7Vva3rWap', 'ord_cJ50LaSNzq19PNPb', 0, 'itm_AbtvdsHA5cKwREhm', 'Caffè latte', '{opt_nluLAk1yy1PTweHd}', '{Oat}', '{80}', 580, 1, 0, 53, false, 'Extra hot', NULL, '{"contains": ["oats"], "mayContain": ["soy"], "undeclared": false}', false, '{}', false, NULL),
-	('lin_ERUwULyYphqo4Ld9', 'ord_2oyBlPHMmxsn1EbL', 0, 'itm_AbtvdsHA5cKwREhm', 'Caffè latte', '{opt_nluLAk1yy1PTweHd}', '{Oat}', '{80}', 580, 1, 0, 53, false, 'Extra hot', NULL, '{"contains": ["oats"], "mayContain": ["soy"], "undeclared": false}', false, '{}', false, NULL);
+	('lin_rydWeQaLTrvo9svf', 'ord_uYtlDvQID0MRYJ2p', 0, 'itm_Lpg3wbzH8PYlK0vK', 'Caffè latte', '{opt_94l0dj2MZrSwLPaT}', '{Oat}', '{80}', 580, 1, 0, 53, false, 'Extra hot', NULL, '{"contains": ["oats"], "mayContain": ["soy"], "undeclared": false}', false, '{}', false, NULL),
+	('lin_5W2U96HVtEXjBRo9', 'ord_hHve81xErnkTfCWt', 0, 'itm_Lpg3wbzH8PYlK0vK', 'Caffè latte', '{opt_94l0dj2MZrSwLPaT}', '{Oat}', '{80}', 580, 1, 58, 47, false, 'Extra hot', NULL, '{"contains": ["oats"], "mayContain": ["soy"], "undeclared": false}', false, '{}', false, NULL),
+	('lin_kYlEzKK94QnDfDkb', 'ord_t3BbPBRnuoNzsuB2', 0, 'itm_Lpg3wbzH8PYlK0vK', 'Caffè latte', '{opt_94l0dj2MZrSwLPaT}', '{Oat}', '{80}', 580, 1, 0, 53, false, 'Extra hot', NULL, '{"contains": ["oats"], "mayContain": ["soy"], "undeclared": false}', false, '{}', false, NULL),
+	('lin_xSkWIEdqRvJq80Fr', 'ord_wJk4KylaRXP25in9', 0, 'itm_Lpg3wbzH8PYlK0vK', 'Caffè latte', '{opt_94l0dj2MZrSwLPaT}', '{Oat}', '{80}', 580, 1, 0, 53, false, 'Extra hot', NULL, '{"contains": ["oats"], "mayContain": ["soy"], "undeclared": false}', false, '{}', false, NULL);
 
 INSERT INTO public.order_numbers (cafe_id, pickup_date, last_number) VALUES
-	('caf_U58tgsIcyneMjtv6', '2027-01-06', 1),
-	('caf_U58tgsIcyneMjtv6', '2027-02-06', 2);
+	('caf_PZBApaz1wuQf46gC', '2027-01-06', 1),
+	('caf_PZBApaz1wuQf46gC', '2027-02-06', 2);
 
 INSERT INTO public.orders (id, idempotency_key, fingerprint, version, status, cafe_id, user_id, customer_name, guest_phone, group_name, ward_run_id, pickup_mode, pickup_at, pickup_date, estimated_ready_at, number, former_numbers, subtotal_cents, discount_cents, total_cents, gst_cents, credit_cents, reward_id, cancel_reason, cancel_note, no_show, created_at, paid_at, first_started_at, ready_at, held_at) VALUES
-	('ord_UW6HPfaA0aY7tR1x', 'erased ord_UW6HPfaA0aY7tR1x', '', 3, 'cancelled', 'caf_U58tgsIcyneMjtv6', NULL, 'Sam', '+61412345678', NULL, NULL, 'asap', '2027-01-06 02:05:00+00', '2027-01-06', '2027-01-06 02:05:00+00', 1, '{}', 580, 0, 580, 53, 0, NULL, 'by_customer', '', false, '2027-01-06 02:00:00+00', '2027-01-06 02:00:00+00', NULL, NULL, NULL),
-	('ord_MslsSWKPpp1Iu0z3', 'jTgOfTopHLKH4B7GAkCWZ1qlePix8Y8O', 'UaL_-cZVT5WZTHRm7GeB7o5L6gse6mAL8Wbc5Rbvn0o', 5, 'collected', 'caf_U58tgsIcyneMjtv6', 'usr_l1BPJYAt4cvhsOLj', 'Lee', NULL, NULL, NULL, 'asap', '2027-02-06 02:05:00+00', '2027-02-06', '2027-02-06 02:05:00+00', 1, '{}', 580, 58, 522, 47, 200, 'rwd_2wwlO64l1yU5Bwn2_1', NULL, '', false, '2027-02-06 02:00:00+00', '2027-02-06 02:00:00+00', '2027-02-06 02:00:00+00', '2027-02-06 02:00:00+00', NULL),
-	('ord_cJ50LaSNzq19PNPb', 'dw1SrwIVxzfyiRcuoJbxvuNXBvRM6Vai', 'YEVr1uzaUfQhrdO6E0_3QfReL2FTeAXsqYOZ7sjRDp4', 2, 'received', 'caf_U58tgsIcyneMjtv6', 'usr_l1BPJYAt4cvhsOLj', 'Lee', NULL, NULL, NULL, 'asap', '2027-02-06 02:06:00+00', '2027-02-06', '2027-02-06 02:06:00+00', 2, '{}', 580, 0, 580, 53, 300, NULL, NULL, '', false, '2027-02-06 02:01:00+00', '2027-02-06 02:01:00+00', NULL, NULL, NULL),
-	('ord_2oyBlPHMmxsn1EbL', 'ifdpJxQ9JfmlOmBGVmfwqZOWDNdjob4o', 'm4CGv_DjhY1QGliJeR_i9yWQxKnZOfFDHSPLU_PZF80', 1, 'pending_payment', 'caf_U58tgsIcyneMjtv6', NULL, 'Sam', '+61412345678', NULL, NULL, 'scheduled', '2027-02-06 04:00:00+00', '2027-02-06', '2027-02-06 04:00:00+00', NULL, '{}', 580, 0, 580, 53, 0, NULL, NULL, '', false, '2027-02-06 02:01:00+00', NULL, NULL, NULL, NULL);
+	('ord_uYtlDvQID0MRYJ2p', 'erased ord_uYtlDvQID0MRYJ2p', '', 3, 'cancelled', 'caf_PZBApaz1wuQf46gC', NULL, 'Sam', '+61412345678', NULL, NULL, 'asap', '2027-01-06 02:05:00+00', '2027-01-06', '2027-01-06 02:05:00+00', 1, '{}', 580, 0, 580, 53, 0, NULL, 'by_customer', '', false, '2027-01-06 02:00:00+00', '2027-01-06 02:00:00+00', NULL, NULL, NULL),
+	('ord_hHve81xErnkTfCWt', 'I1RF6IDvt29e7aseZIJ0CiGiEr9YoWhK', 'MKU2E5dpcEIKEMbivzByL5KkdmU9LVdajez978M9VV4', 5, 'collected', 'caf_PZBApaz1wuQf46gC', 'usr_ofPj3JTWoU0A8x0M', 'Lee', NULL, NULL, NULL, 'asap', '2027-02-06 02:05:00+00', '2027-02-06', '2027-02-06 02:05:00+00', 1, '{}', 580, 58, 522, 47, 200, 'rwd_29QCtQMgDlOhuRxK_1', NULL, '', false, '2027-02-06 02:00:00+00', '2027-02-06 02:00:00+00', '2027-02-06 02:00:00+00', '2027-02-06 02:00:00+00', NULL),
+	('ord_t3BbPBRnuoNzsuB2', 'Rt3PQTVAGqtGwBNrmyBH2WGpfImQJQbl', 'AhQHKaii2FWYGohZmStK1eNNLg4b7Zmbj-Fy_nO5fgM', 2, 'received', 'caf_PZBApaz1wuQf46gC', 'usr_ofPj3JTWoU0A8x0M', 'Lee', NULL, NULL, NULL, 'asap', '2027-02-06 02:06:00+00', '2027-02-06', '2027-02-06 02:06:00+00', 2, '{}', 580, 0, 580, 53, 300, NULL, NULL, '', false, '2027-02-06 02:01:00+00', '2027-02-06 02:01:00+00', NULL, NULL, NULL),
+	('ord_wJk4KylaRXP25in9', 'XV4uUrCn7fl9xOp5MTtMmTlBOdzn8sn4', '44iqUhi6jceP5PRoUkHu5hgCPaMXYpPJjuWvtFX5BJk', 1, 'pending_payment', 'caf_PZBApaz1wuQf46gC', NULL, 'Sam', '+61412345678', NULL, NULL, 'scheduled', '2027-02-06 04:00:00+00', '2027-02-06', '2027-02-06 04:00:00+00', NULL, '{}', 580, 0, 580, 53, 0, NULL, NULL, '', false, '2027-02-06 02:01:00+00', NULL, NULL, NULL, NULL);
 
 INSERT INTO public.password_resets (token_hash, user_id, expires_at) VALUES
-	('w_g5wUGmfiM0KNyFrYQM-pfsOHjmJlBuZ1hGMsgglrU', 'usr_l1BPJYAt4cvhsOLj', '2027-02-06 02:30:00+00');
+	('WGXzTV3HNDe5UvnK_DkZAZNamUi3m1U1u4cYSCPF1Ec', 'usr_ofPj3JTWoU0A8x0M', '2027-02-06 02:30:00+00');
 
 INSERT INTO public.payments (id, purpose, method, status, order_id, user_id, idempotency_key, amount_cents, refunded_cents, saved_card_id, card_brand, card_last4, provider_ref, capture_ref, approval_url, chargeable_until, charges_sent, last_sent_at, failure, attempts, next_attempt_at, created_at, settled_at) VALUES
-	('pay_dyHdHTTGex4vkSae', 'order', 'card', 'succeeded', 'ord_UW6HPfaA0aY7tR1x', NULL, NULL, 580, 580, NULL, 'Visa', '4242', 'local-charge/pay_dyHdHTTGex4vkSae', 'local-charge/pay_dyHdHTTGex4vkSae', NULL, NULL, 1, '2027-01-06 02:00:00+00', NULL, 0, '2027-01-06 02:00:20+00', '2027-01-06 02:00:00+00', '2027-01-06 02:00:00+00'),
-	('pay_lNvDjf4JLxCbaIdO', 'topup', 'card', 'succeeded', NULL, 'usr_l1BPJYAt4cvhsOLj', 'hZp200a83bgColChIE3e7zSdBKemcCMt', 2000, 0, NULL, 'Visa', '4242', 'local-charge/pay_lNvDjf4JLxCbaIdO', 'local-charge/pay_lNvDjf4JLxCbaIdO', NULL, NULL, 1, '2027-02-06 02:00:00+00', NULL, 0, '2027-02-06 02:00:20+00', '2027-02-06 02:00:00+00', '2027-02-06 02:00:00+00'),
-	('pay_YeTPwWm5lVjNT5Pl', 'order', 'card', 'succeeded', 'ord_MslsSWKPpp1Iu0z3', 'usr_l1BPJYAt4cvhsOLj', NULL, 322, 0, NULL, 'Visa', '4242', 'local-charge/pay_YeTPwWm5lVjNT5Pl', 'local-charge/pay_YeTPwWm5lVjNT5Pl', NULL, NULL, 1, '2027-02-06 02:00:00+00', NULL, 0, '2027-02-06 02:00:20+00', '2027-02-06 02:00:00+00', '2027-02-06 02:00:00+00'),
-	('pay_jyW8r7eATQW5eiSn', 'order', 'credit', 'succeeded', 'ord_MslsSWKPpp1Iu0z3', 'usr_l1BPJYAt4cvhsOLj', NULL, 200, 0, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, NULL, NULL, 0, '2027-02-06 02:00:20+00', '2027-02-06 02:00:00+00', '2027-02-06 02:00:00+00'),
-	('pay_zu9edszkX0r4M4Ct', 'order', 'card', 'succeeded', 'ord_cJ50LaSNzq19PNPb', 'usr_l1BPJYAt4cvhsOLj', NULL, 280, 0, NULL, 'Visa', '4242', 'local-charge/pay_zu9edszkX0r4M4Ct', 'local-charge/pay_zu9edszkX0r4M4Ct', NULL, NULL, 1, '2027-02-06 02:01:00+00', NULL, 0, '2027-02-06 02:01:20+00', '2027-02-06 02:01:00+00', '2027-02-06 02:01:00+00'),
-	('pay_2fYi4YXqvlyqzb9R', 'order', 'credit', 'succeeded', 'ord_cJ50LaSNzq19PNPb', 'usr_l1BPJYAt4cvhsOLj', NULL, 300, 0, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, NULL, NULL, 0, '2027-02-06 02:01:20+00', '2027-02-06 02:01:00+00', '2027-02-06 02:01:00+00'),
-	('pay_xsad5onBaP3uT9S6', 'order', 'paypal', 'pending', 'ord_2oyBlPHMmxsn1EbL', NULL, NULL, 580, 0, NULL, NULL, NULL, '35CE3A3387795A5D2', NULL, 'http://127.0.0.1:38375/paypal-stand-in/checkoutnow?token=35CE3A3387795A5D2', '2027-02-06 02:16:00+00', 0, NULL, NULL, 0, '2027-02-06 02:01:20+00', '2027-02-06 02:01:00+00', NULL);
+	('pay_XudI1vW4BJYycn0U', 'order', 'card', 'succeeded', 'ord_uYtlDvQID0MRYJ2p', NULL, NULL, 580, 580, NULL, 'Visa', '4242', 'local-charge/pay_XudI1vW4BJYycn0U', 'local-charge/pay_XudI1vW4BJYycn0U', NULL, NULL, 1, '2027-01-06 02:00:00+00', NULL, 0, '2027-01-06 02:00:20+00', '2027-01-06 02:00:00+00', '2027-01-06 02:00:00+00'),
+	('pay_R9aT5c4JD2z3iccz', 'topup', 'card', 'succeeded', NULL, 'usr_ofPj3JTWoU0A8x0M', 'SbpkCndk4iOu0nJuwYHLFEATUg3XXQZL', 2000, 0, NULL, 'Visa', '4242', 'local-charge/pay_R9aT5c4JD2z3iccz', 'local-charge/pay_R9aT5c4JD2z3iccz', NULL, NULL, 1, '2027-02-06 02:00:00+00', NULL, 0, '2027-02-06 02:00:20+00', '2027-02-06 02:00:00+00', '2027-02-06 02:00:00+00'),
+	('pay_exEXsWRpuDeJnGuC', 'order', 'card', 'succeeded', 'ord_hHve81xErnkTfCWt', 'usr_ofPj3JTWoU0A8x0M', NULL, 322, 0, NULL, 'Visa', '4242', 'local-charge/pay_exEXsWRpuDeJnGuC', 'local-charge/pay_exEXsWRpuDeJnGuC', NULL, NULL, 1, '2027-02-06 02:00:00+00', NULL, 0, '2027-02-06 02:00:20+00', '2027-02-06 02:00:00+00', '2027-02-06 02:00:00+00'),
+	('pay_oVhkST03hM68ylOW', 'order', 'credit', 'succeeded', 'ord_hHve81xErnkTfCWt', 'usr_ofPj3JTWoU0A8x0M', NULL, 200, 0, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, NULL, NULL, 0, '2027-02-06 02:00:20+00', '2027-02-06 02:00:00+00', '2027-02-06 02:00:00+00'),
+	('pay_1QbkafZ5ChrKWsds', 'order', 'card', 'succeeded', 'ord_t3BbPBRnuoNzsuB2', 'usr_ofPj3JTWoU0A8x0M', NULL, 280, 0, NULL, 'Visa', '4242', 'local-charge/pay_1QbkafZ5ChrKWsds', 'local-charge/pay_1QbkafZ5ChrKWsds', NULL, NULL, 1, '2027-02-06 02:01:00+00', NULL, 0, '2027-02-06 02:01:20+00', '2027-02-06 02:01:00+00', '2027-02-06 02:01:00+00'),
+	('pay_F9JULSpnMrUykjpg', 'order', 'credit', 'succeeded', 'ord_t3BbPBRnuoNzsuB2', 'usr_ofPj3JTWoU0A8x0M', NULL, 300, 0, NULL, NULL, NULL, NULL, NULL, NULL, NULL, 0, NULL, NULL, 0, '2027-02-06 02:01:20+00', '2027-02-06 02:01:00+00', '2027-02-06 02:01:00+00'),
+	('pay_mSmiHselOr5VXpjG', 'order', 'paypal', 'pending', 'ord_wJk4KylaRXP25in9', NULL, NULL, 580, 0, NULL, NULL, NULL, 'FEE08F8BD3CA4D308', NULL, 'http://127.0.0.1:41227/paypal-stand-in/checkoutnow?token=FEE08F8BD3CA4D308', '2027-02-06 02:16:00+00', 0, NULL, NULL, 0, '2027-02-06 02:01:20+00', '2027-02-06 02:01:00+00', NULL);
 
 INSERT INTO public.paypal_host (singleton, host) VALUES
 	(true, '127.0.0.1');
 
 INSERT INTO public.pickup_links (order_id, link) VALUES
-	('ord_cJ50LaSNzq19PNPb', '0vm0dK5JoZvMzBtI8WrfTjeak0QvgisF');
+	('ord_t3BbPBRnuoNzsuB2', 'cvoaDH9owI9v5kxlOvIBR3pnF1o5wVr5');
 
 INSERT INTO public.push_devices (id, address, order_id, user_id, session_id, receipt_id, receipt_due_at, created_at) VALUES
-	('S7IeoydNnSjzazCHqqCqfawzN3tgAqDD9fYGHgfhNbI', '{"kind": "expo", "token": "ExpoPushToken[a]"}', NULL, 'usr_l1BPJYAt4cvhsOLj', 'ses_iWRY5r0X0Qp1VDBF', NULL, NULL, '2027-02-06 02:00:00+00');
+	('S7IeoydNnSjzazCHqqCqfawzN3tgAqDD9fYGHgfhNbI', '{"kind": "expo", "token": "ExpoPushToken[a]"}', NULL, 'usr_ofPj3JTWoU0A8x0M', 'ses_00o5ImRjtA8v47Ax', NULL, NULL, '2027-02-06 02:00:00+00');
 
 INSERT INTO public.refunds (id, payment_id, order_id, amount_cents, gst_cents, reason, note, status, provider_ref, failure, attempts, next_attempt_at, created_at, settled_at) VALUES
-	('ref_sQ6AUIfpDRwMGBwQ', 'pay_dyHdHTTGex4vkSae', 'ord_UW6HPfaA0aY7tR1x', 580, 53, 'cancelled', '', 'needs_payout', NULL, 'Too old to refund', 0, '2027-01-06 02:00:30+00', '2027-01-06 02:00:00+00', NULL);
+	('ref_x9gaadcNn6Jc9IrH', 'pay_XudI1vW4BJYycn0U', 'ord_uYtlDvQID0MRYJ2p', 580, 53, 'cancelled', '', 'needs_payout', NULL, 'Too old to refund', 0, '2027-01-06 02:00:30+00', '2027-01-06 02:00:00+00', NULL);
 
 INSERT INTO public.reward_grants (idempotency_key, fingerprint, granted) VALUES
-	('nDy3uPpwjCCmFfmUTClK6p3miTzFvXcO', 'QmRo7pgdn7EOVjlRYtYBeUDlFHjnF37R_DdZz7O_xBI', 1),
-	('8SPKjmW8R4oamNB584Sa35mrpblNG2BL', 'FN3MJcnuPWV6CkfUMJ5u5GYI_DwGsvTdtoxoseouMQg', 1);
+	('bLIDd9gk4eeKzsjUbgprxEimrq2kBoPg', 'IKkSzqLuAoKLDN4biTCtxAE_lDso9aCsQpXmU76QVdg', 1),
+	('liljn8oK7gIiAcisrcTkaBj93NfyvWSF', 'wsK_GDRtyRiZSws8OP_xfwdNWrTZ0nsMJoBdkaExCJo', 1);
 
 INSERT INTO public.rewards (id, user_id, kind, value, stamps_spent, state, used_order_id, created_at, expires_at) VALUES
-	('rwd_rvz6jQx5te9ZgYwi_1', 'usr_l1BPJYAt4cvhsOLj', 'free_item', 0, 0, 'available', NULL, '2027-02-06 02:00:00+00', '2027-03-08 02:00:00+00'),
-	('rwd_2wwlO64l1yU5Bwn2_1', 'usr_l1BPJYAt4cvhsOLj', 'percent_off', 10, 0, 'used', 'ord_MslsSWKPpp1Iu0z3', '2027-02-06 02:00:00+00', '2027-02-13 02:00:00+00');
+	('rwd_wBGwwiXJbPLD9uU8_1', 'usr_ofPj3JTWoU0A8x0M', 'free_item', 700, 0, 'available', NULL, '2027-02-06 02:00:00+00', '2027-03-08 02:00:00+00'),
+	('rwd_29QCtQMgDlOhuRxK_1', 'usr_ofPj3JTWoU0A8x0M', 'percent_off', 10, 0, 'used', 'ord_hHve81xErnkTfCWt', '2027-02-06 02:00:00+00', '2027-02-13 02:00:00+00');
 
 INSERT INTO public.saved_cards (id, user_id, provider_card_ref, brand, last4, expiry, created_at, next_attempt_at, attempts) VALUES
-	('crd_wUNejis6GTpNVZSt', 'usr_l1BPJYAt4cvhsOLj', 'local-card/sav_IKjvTGlfUIl5fV8N', 'Visa', '4242', '2030-01', '2027-02-06 02:00:00+00', NULL, 0);
+	('crd_OYEf0b7OC90ptTNP', 'usr_ofPj3JTWoU0A8x0M', 'local-card/sav_CLuMBnieNrc8eo6M', 'Visa', '4242', '2030-01', '2027-02-06 02:00:00+00', NULL, 0);
 
 INSERT INTO public.second_factors (user_id, secret, last_step) VALUES
-	('usr_mEiH05PqchUZG6Wz', 'PMUVGA2RP3OBDFGOGFVUDMZDBJNRJNVL', 60062640);
+	('usr_rAQQgJYfLm1OCbjA', '6H7A3ZALTCRL6EDJQ4ADCQYD54WOB3MV', 60062640);
 
 INSERT INTO public.sessions (id, user_id, second_factor_given, started_at, expires_at) VALUES
-	('ses_dXHaxeY2OoY2EvoS', 'usr_hoLQrwUYLs8xMfiP', false, '2027-02-06 02:00:00+00', '2027-03-08 02:00:00+00'),
-	('ses_iWRY5r0X0Qp1VDBF', 'usr_l1BPJYAt4cvhsOLj', false, '2027-02-06 02:00:00+00', '2027-03-08 02:00:00+00'),
-	('ses_pmjsCR5i3JxHYHWF', 'usr_mEiH05PqchUZG6Wz', true, '2027-02-06 02:00:00+00', '2027-03-08 02:00:00+00');
+	('ses_R27afkyB58EfKyJV', 'usr_YzvgvA4kjgdrN1Ja', false, '2027-02-06 02:00:00+00', '2027-03-08 02:00:00+00'),
+	('ses_00o5ImRjtA8v47Ax', 'usr_ofPj3JTWoU0A8x0M', false, '2027-02-06 02:00:00+00', '2027-03-08 02:00:00+00'),
+	('ses_9NR18uUEowlmE8LA', 'usr_rAQQgJYfLm1OCbjA', true, '2027-02-06 02:00:00+00', '2027-03-08 02:00:00+00');
 
 INSERT INTO public.site (singleton, mode, signing_key, version, name, legal_name, abn, contact, time_zone, privacy_notice, top_up_amounts_cents, balance_cap_cents, reward_rules) VALUES
-	(true, 'demo', '7S2Uh9qTY5g7ymjDK0SawBAMwfb5U8n5l5iVgS1ve5rLzZRrY8T8rriHObpGGwJ5', 1, 'Hospital Cafes', '', '', '', 'Australia/Perth', '', '{1000,2000,5000,2000}', 50000, '{"prize": {"kind": "free_item", "value": 0}, "validDays": 30, "stampsPerReward": 10, "stampMinimumCents": 400}');
+	(true, 'demo', 'ZWI647xWSAoQBR8aZxGpJBDYgofefk5LxYaH4zgHkaVGzZ397RUD2eUfHj1FT4Es', 1, 'Hospital Cafes', '', '', '', 'Australia/Perth', '', '{1000,2000,5000,2000}', 50000, '{"prize": {"kind": "free_item", "value": 0}, "validDays": 30, "stampsPerReward": 10, "stampMinimumCents": 400}');
 
 INSERT INTO public.slot_holds (idempotency_key, person, address, expires_at) VALUES
-	('ifdpJxQ9JfmlOmBGVmfwqZOWDNdjob4o', 'omJhouSVKd7Op_Z6slrsl-SGLzrQxkoSzOVwtVokTTc', 'EsoXtJryKJQ28wPgFmAwoh5SXSZuIJJnQzgBqP1AcaA', '2027-02-06 02:16:00+00');
+	('XV4uUrCn7fl9xOp5MTtMmTlBOdzn8sn4', 'omJhouSVKd7Op_Z6slrsl-SGLzrQxkoSzOVwtVokTTc', 'EsoXtJryKJQ28wPgFmAwoh5SXSZuIJJnQzgBqP1AcaA', '2027-02-06 02:16:00+00');
 
 INSERT INTO public.stamps (order_id, user_id) VALUES
-	('ord_MslsSWKPpp1Iu0z3', 'usr_l1BPJYAt4cvhsOLj'),
-	('ord_cJ50LaSNzq19PNPb', 'usr_l1BPJYAt4cvhsOLj');
+	('ord_hHve81xErnkTfCWt', 'usr_ofPj3JTWoU0A8x0M'),
+	('ord_t3BbPBRnuoNzsuB2', 'usr_ofPj3JTWoU0A8x0M');
 
 INSERT INTO public.users (id, email, display_name, password_hash, role, staff_cafe_id, balance_cents, stamps, auto_top_up_cents, auto_top_up_card_id, auto_top_up_consented_at, created_at, deleted_at, payout_contact) VALUES
-	('usr_SmmshLu0VxtzR16D', 'hxwvelp69eogey74wbfwtzcmlslr9fdw@example.com', 'Lee', '$argon2id$v=19$m=19456,t=2,p=1$T12CCspmVZrndfHbccVtow$kto25b8fLl6B++I8pU1xFYma6CfIwBoVzpc6R8JJ1P0', 'admin', NULL, 0, 0, NULL, NULL, NULL, '2027-01-06 02:00:00+00', NULL, NULL),
-	('usr_mEiH05PqchUZG6Wz', 'gd6klghuzqtrizfmuyvnnjntfg0vzsu4@example.com', 'Lee', '$argon2id$v=19$m=19456,t=2,p=1$T12CCspmVZrndfHbccVtow$kto25b8fLl6B++I8pU1xFYma6CfIwBoVzpc6R8JJ1P0', 'admin', NULL, 0, 0, NULL, NULL, NULL, '2027-02-06 02:00:00+00', NULL, NULL),
-	('usr_hoLQrwUYLs8xMfiP', 'w6agmzmiznqzfhxiakygbbtl52rrjlhf@example.com', 'Lee', '$argon2id$v=19$m=19456,t=2,p=1$T12CCspmVZrndfHbccVtow$kto25b8fLl6B++I8pU1xFYma6CfIwBoVzpc6R8JJ1P0', 'staff', 'caf_U58tgsIcyneMjtv6', 0, 0, NULL, NULL, NULL, '2027-02-06 02:00:00+00', NULL, NULL),
-	('usr_l1BPJYAt4cvhsOLj', 'e2kv54evnsh2oemqq0xqpnbq32ajux7k@example.com', 'Lee', '$argon2id$v=19$m=19456,t=2,p=1$T12CCspmVZrndfHbccVtow$kto25b8fLl6B++I8pU1xFYma6CfIwBoVzpc6R8JJ1P0', 'customer', NULL, 1500, 2, 2000, 'crd_wUNejis6GTpNVZSt', '2027-02-06 02:00:00+00', '2027-02-06 02:00:00+00', NULL, NULL);
+	('usr_jNHNQ7gDl6bMhXYJ', 'kfuqngt0kzliejg8qz5tx7ivzivvjwqy@example.com', 'Lee', '$argon2id$v=19$m=8,t=1,p=1$lXiiQg2jaINR0SlXxtSQyQ$685eXTV39eWCpSE6Huc+k4SrdGn0eYOYqZZvhBlGySM', 'admin', NULL, 0, 0, NULL, NULL, NULL, '2027-01-06 02:00:00+00', NULL, NULL),
+	('usr_rAQQgJYfLm1OCbjA', 'ewih0dxjo6nx0rbrorxuskvgc1ddztqe@example.com', 'Lee', '$argon2id$v=19$m=8,t=1,p=1$lXiiQg2jaINR0SlXxtSQyQ$685eXTV39eWCpSE6Huc+k4SrdGn0eYOYqZZvhBlGySM', 'admin', NULL, 0, 0, NULL, NULL, NULL, '2027-02-06 02:00:00+00', NULL, NULL),
+	('usr_YzvgvA4kjgdrN1Ja', 'duq7dw7qfvhhdphu4lbnjk6c9aodehqu@example.com', 'Lee', '$argon2id$v=19$m=8,t=1,p=1$lXiiQg2jaINR0SlXxtSQyQ$685eXTV39eWCpSE6Huc+k4SrdGn0eYOYqZZvhBlGySM', 'staff', 'caf_PZBApaz1wuQf46gC', 0, 0, NULL, NULL, NULL, '2027-02-06 02:00:00+00', NULL, NULL),
+	('usr_ofPj3JTWoU0A8x0M', '7omizi3pbsuq33s8okbhy1t9vxpwoupy@example.com', 'Lee', '$argon2id$v=19$m=8,t=1,p=1$lXiiQg2jaINR0SlXxtSQyQ$685eXTV39eWCpSE6Huc+k4SrdGn0eYOYqZZvhBlGySM', 'customer', NULL, 1500, 2, 2000, 'crd_OYEf0b7OC90ptTNP', '2027-02-06 02:00:00+00', '2027-02-06 02:00:00+00', NULL, NULL);
 
 INSERT INTO public.usuals (id, user_id, cafe_id, "position", name, lines) VALUES
-	('usl_9N31PH075JmcxWNK', 'usr_l1BPJYAt4cvhsOLj', 'caf_U58tgsIcyneMjtv6', 1, 'Morning', '[{"name": "Caffè latte", "note": "Extra hot", "itemId": "itm_AbtvdsHA5cKwREhm", "quantity": 1, "optionIds": ["opt_nluLAk1yy1PTweHd"], "optionNames": ["Oat"], "allergyAlert": [], "allergyAlertErased": false}]');
+	('usl_b0ONhgJQ0jP22oYi', 'usr_ofPj3JTWoU0A8x0M', 'caf_PZBApaz1wuQf46gC', 1, 'Morning', '[{"name": "Caffè latte", "note": "Extra hot", "itemId": "itm_Lpg3wbzH8PYlK0vK", "quantity": 1, "optionIds": ["opt_94l0dj2MZrSwLPaT"], "optionNames": ["Oat"], "allergyAlert": [], "allergyAlertErased": false}]');
 
 INSERT INTO public.ward_run_lines (run_id, id, "position", author, cup_name, item_id, name, option_ids, option_names, quantity, note, allergy_alert) VALUES
-	('run_i5VtEe2lFV44Zr7O', 'first', 1, 'CK1jrgrwg5WdqMKGdY0TWr-06bA24tmmImrXT7SMFxM', 'Sam', 'itm_AbtvdsHA5cKwREhm', 'Caffè latte', '{opt_nluLAk1yy1PTweHd}', '{Oat}', 1, 'Extra hot', '{}');
+	('run_mUcvKF35MFXMNWhY', 'first', 1, 'gQ7A6IRjdBnYGOFronqy7F0OE7ZzYYesDp-S0xgIAJ4', 'Sam', 'itm_Lpg3wbzH8PYlK0vK', 'Caffè latte', '{opt_94l0dj2MZrSwLPaT}', '{Oat}', 1, 'Extra hot', '{}');
 
 INSERT INTO public.ward_runs (id, link, host_id, cafe_id, name, version, order_id, created_at, closes_at) VALUES
-	('run_i5VtEe2lFV44Zr7O', 'RX5uMi7DnbQx5ZzbX5xQUDFb9Vm6Oy4U', 'usr_l1BPJYAt4cvhsOLj', 'caf_U58tgsIcyneMjtv6', 'Ward 5B', 2, NULL, '2027-02-06 02:01:00+00', '2027-02-06 06:01:00+00');
+	('run_mUcvKF35MFXMNWhY', 'faoJz1NaIuejO1rQgYwD8mZGceTyDSHg', 'usr_ofPj3JTWoU0A8x0M', 'caf_PZBApaz1wuQf46gC', 'Ward 5B', 2, NULL, '2027-02-06 02:01:00+00', '2027-02-06 06:01:00+00');
 
 SELECT pg_catalog.setval('public.audit_entries_id_seq', 8, true);
 
