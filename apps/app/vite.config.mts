@@ -39,10 +39,18 @@ export default defineConfig(({ command }) => ({
     rolldownOptions: {
       output: {
         entryFileNames: 'assets/main-[hash].js',
-        // What two screens share goes in one file, since each request costs a round trip.
         codeSplitting: {
           groups: [
+            // The first screen's libraries seldom change, and compile side by side.
+            {
+              name: 'react',
+              tags: ['$initial'],
+              test: /node_modules.(react|react-dom|@tanstack)[\\/]/,
+            },
+            { name: 'native-web', tags: ['$initial'], test: /node_modules.react-native-web/ },
+            { name: 'navigation', tags: ['$initial'], test: /node_modules.@react-navigation/ },
             { name: 'main', tags: ['$initial'] },
+            // What two screens share goes in one file, since each request costs a round trip.
             { name: 'shared', minShareCount: 2 },
           ],
         },
