@@ -1,7 +1,9 @@
+import { bypassForApi } from './api';
 import { deliverNotifications } from './notifications';
 import { keepPictures } from './pictures';
 import { serveRelease } from './release';
 
 serveRelease();
 keepPictures();
+bypassForApi();
 deliverNotifications();
