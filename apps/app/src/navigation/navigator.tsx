@@ -15,7 +15,6 @@ import { AboveTabBar } from '../ui/screen';
 import { buildStylesAhead, useBreakpoint, useColors } from '../ui/theme';
 import { DARK } from '../ui/tokens';
 import { go, navigationRef } from './go';
-import { lazyComponent } from './lazy-component';
 import { createLinking, screensIn } from './linking';
 import { Stack, Tabs } from './navigators';
 import { mayReload } from './reloading';
@@ -23,7 +22,7 @@ import { ROUTES, type ScreenName, TAB_NAMES, type TabName, tabRoute } from './ro
 import { loadOrderingPath, loadScreens, SCREEN_CODE } from './screen-code';
 import { BottomBar } from './tab-bars';
 import { TopBarFrame } from './top-bar-frame';
-import { WATCHERS } from './watchers';
+import { WatcherHost } from './watcher-host';
 
 const NO_HEADER = { headerShown: false };
 const NO_PARAMS = {};
@@ -68,14 +67,6 @@ function tabScreen(tab: TabName): ReactElement {
 }
 
 const tabScreens = TAB_NAMES.map(tabScreen);
-const watchers = Object.entries(WATCHERS).map(([name, load]) => {
-  const Watcher = lazyComponent(load).Component;
-  return (
-    <CrashBoundary key={name} silent>
-      <Watcher />
-    </CrashBoundary>
-  );
-});
 
 function TabNavigator(): ReactElement {
   const computer = useBreakpoint() === 'computer';
@@ -122,7 +113,7 @@ export function Navigator(): ReactElement {
       onStateChange={releases.onScreenChange}
     >
       <TopBarFrame>{rootStack}</TopBarFrame>
-      {opened && watchers}
+      {opened && <WatcherHost />}
     </NavigationContainer>
   );
 }
