@@ -1,22 +1,21 @@
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactElement } from 'react';
 import { goBack, replace } from '../../navigation/go';
-import { useCafes } from '../../state/cafes';
 import { useCart } from '../../state/cart';
 import { useCartStore } from '../../state/cart-store';
-import { useMenu } from '../../state/menu';
 import { useSite } from '../../state/site';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { EmptyState, QueryState } from '../../ui/states';
 import { CheckoutForm } from './checkout-form';
 import { canPlace, usePhase } from './phase';
+import { useAwaitedQuery } from './use-awaited-query';
 
 export function CheckoutScreen(): ReactElement {
   const cart = useCart();
   const cafeId = useCartStore((stored) => stored.cafeId);
   const site = useSite();
-  const awaited = [site, useCafes(), useMenu(cafeId)].find(({ data }) => data === undefined);
+  const awaited = useAwaitedQuery(cafeId);
   const empty = usePhase(canPlace) && cart.entries.length === 0;
 
   if (!empty && cart.loaded && cart.cafe && site.data) {
@@ -27,7 +26,7 @@ export function CheckoutScreen(): ReactElement {
   return (
     <Screen title="Checkout" onBack={goBack}>
       {!empty && awaited ? (
-        <QueryState<unknown> query={awaited}>{() => null}</QueryState>
+        <QueryState query={awaited}>{() => null}</QueryState>
       ) : (
         <EmptyState
           icon={ShoppingBag}

@@ -13,7 +13,6 @@ import { useBreakpoint } from '../../ui/theme';
 
 export function GuestFields({ form }: { form: UseFormReturn<GuestDetails> }): ReactElement {
   const phone = useBreakpoint() === 'phone';
-  const Fields = phone ? Stack : Row;
   return (
     <Stack>
       <Row spread wrap>
@@ -21,7 +20,7 @@ export function GuestFields({ form }: { form: UseFormReturn<GuestDetails> }): Re
         <TextButton label="Sign in" role="link" onPress={() => go('SignIn')} style={styles.link} />
       </Row>
       <Card>
-        <Fields align={phone ? 'stretch' : 'flex-start'}>
+        <Stack style={!phone && styles.beside}>
           <FormField
             control={form.control}
             name="name"
@@ -44,11 +43,14 @@ export function GuestFields({ form }: { form: UseFormReturn<GuestDetails> }): Re
             hint="In case the cafe needs to call."
             rules={{ validate: (typed) => typed.trim() !== '' || 'Enter your mobile number.' }}
           />
-        </Fields>
+        </Stack>
       </Card>
     </Stack>
   );
 }
 
-// The link keeps its full target without making its heading taller than the others.
-const styles = StyleSheet.create({ link: { marginVertical: -10 } });
+const styles = StyleSheet.create({
+  // The link keeps its full target without making its heading taller than the others.
+  link: { marginVertical: -10 },
+  beside: { flexDirection: 'row', alignItems: 'flex-start' },
+});

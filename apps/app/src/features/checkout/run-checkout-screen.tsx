@@ -3,10 +3,8 @@ import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 import { replace } from '../../navigation/go';
 import type { ScreenProps } from '../../navigation/routes';
-import { useCafes } from '../../state/cafes';
 import { usePricedLines } from '../../state/cart';
 import { ASAP, useCartStore } from '../../state/cart-store';
-import { useMenu } from '../../state/menu';
 import { useSite } from '../../state/site';
 import { useRun } from '../../state/ward-run';
 import { Button } from '../../ui/button';
@@ -15,6 +13,7 @@ import { Screen } from '../../ui/screen';
 import { EmptyState, QueryState } from '../../ui/states';
 import { CheckoutForm } from './checkout-form';
 import { canPlace, usePhase } from './phase';
+import { useAwaitedQuery } from './use-awaited-query';
 
 export function RunCheckoutScreen({ params }: ScreenProps<'RunCheckout'>): ReactElement {
   const query = useRun(params.runId);
@@ -29,7 +28,7 @@ function RunCheckout({ live }: { live: WardRun }): ReactElement {
   const choice = useCartStore((cart) => (cart.cafeId === cafeId ? cart.pickup : ASAP));
   const priced = usePricedLines(cafeId, choice, seen.lines);
   const site = useSite();
-  const awaited = [site, useCafes(), useMenu(cafeId)].find(({ data }) => data === undefined);
+  const awaited = useAwaitedQuery(cafeId);
   const obstacle = usePhase(canPlace) ? whyNotPayable(live, seen) : null;
 
   if (!obstacle && priced.loaded && priced.cafe && site.data) {
@@ -46,7 +45,7 @@ function RunCheckout({ live }: { live: WardRun }): ReactElement {
   return (
     <Screen title="Checkout" onBack={leave}>
       {!obstacle && awaited ? (
-        <QueryState<unknown> query={awaited}>{() => null}</QueryState>
+        <QueryState query={awaited}>{() => null}</QueryState>
       ) : (
         <EmptyState
           icon={Users}

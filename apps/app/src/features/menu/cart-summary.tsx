@@ -12,7 +12,7 @@ import { Notice } from '../../ui/notice';
 import { EmptyState } from '../../ui/states';
 import { Heading } from '../../ui/text';
 import { SPACE } from '../../ui/tokens';
-import { PickupLine } from './menu-header';
+import { PickupLine } from './pickup-line';
 
 export function CartBar(): ReactElement {
   const cart = useCart();

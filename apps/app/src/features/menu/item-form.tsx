@@ -1,11 +1,5 @@
 import { warningFor } from '@cafe/domain/allergens';
-import {
-  checkLine,
-  lineAllergens,
-  MAX_NOTE_LENGTH,
-  MAX_QUANTITY,
-  resolveLine,
-} from '@cafe/domain/cart';
+import { lineAllergens, MAX_NOTE_LENGTH, MAX_QUANTITY } from '@cafe/domain/cart';
 import type { MenuEntry } from '@cafe/domain/menu';
 import { formatMoney } from '@cafe/domain/money';
 import { type ReactElement, type ReactNode, useDeferredValue, useRef, useState } from 'react';
@@ -22,10 +16,11 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { useBreakpoint } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
-import { freshLine, stillOffered, toggleOption } from './choices';
+import { toggleOption } from './choices';
 import { AllergenNotice, AllergyAlert } from './item-allergens';
 import { ItemFacts, ItemHero } from './item-intro';
 import { OptionChoices } from './option-group';
+import { useItemDraft } from './use-item-draft';
 
 const GROUPS_A_WINDOW = 2;
 
@@ -55,7 +50,8 @@ export function ItemForm({ entry, editing, destination, onBack }: ItemFormProps)
   const { pickup, remove, failure } = destination;
   const computer = useBreakpoint() === 'computer';
   const avoided = useAvoidedAllergens();
-  const [draft, setDraft] = useState<NamedLine>(() => editing ?? freshLine(entry));
+  const draft = useItemDraft(entry, editing, pickup?.minuteOfDay ?? null);
+  const { line, resolved, problems, change } = draft;
   const [tried, setTried] = useState(false);
   // On a phone, whatever is below the window follows once the top is painted.
   const whole = useDeferredValue(true, computer || groups.length < GROUPS_A_WINDOW);
@@ -64,18 +60,9 @@ export function ItemForm({ entry, editing, destination, onBack }: ItemFormProps)
   const note = useRef<TextInput>(null);
   const groupViews = useRef(new Map<string, View | null>());
 
-  const menu = new Map([[item.id, entry]]);
-  const line = {
-    ...draft,
-    note: draft.note.trim(),
-    optionIds: stillOffered(entry, draft.optionIds),
-  };
-  const resolved = resolveLine(menu, line);
-  const problems = checkLine(menu, line, pickup?.minuteOfDay ?? null);
   const messageFor = (code: string): string | undefined =>
     problems.find((problem) => problem.code === code)?.message;
   const notServed = messageFor('item_not_served');
-  const change = (part: Partial<NamedLine>): void => setDraft((before) => ({ ...before, ...part }));
 
   const submit = async (): Promise<void> => {
     const [problem] = problems;
@@ -104,7 +91,7 @@ export function ItemForm({ entry, editing, destination, onBack }: ItemFormProps)
       <Row wrap>
         <Stepper
           label="quantity"
-          value={draft.quantity}
+          value={line.quantity}
           min={1}
           max={MAX_QUANTITY}
           onChange={(quantity) => change({ quantity })}
@@ -121,13 +108,13 @@ export function ItemForm({ entry, editing, destination, onBack }: ItemFormProps)
       </Row>
     </Stack>
   );
-  const rest = (
+  const afterOptions = (
     <>
       {!computer && !pinned && allergens}
       <TextField
         ref={note}
         label="Note for the cafe"
-        value={draft.note}
+        value={draft.typedNote}
         onChangeText={(typed) => change({ note: typed })}
         error={messageFor('note_too_long')}
         multiline
@@ -138,7 +125,7 @@ export function ItemForm({ entry, editing, destination, onBack }: ItemFormProps)
         }
       />
       <AllergyAlert
-        alert={draft.allergyAlert}
+        alert={line.allergyAlert}
         onChange={(allergyAlert) => change({ allergyAlert })}
       />
       {remove && <TextButton label="Remove from cart" color="danger" onPress={remove} />}
@@ -182,7 +169,7 @@ export function ItemForm({ entry, editing, destination, onBack }: ItemFormProps)
               onToggle={(id) => change({ optionIds: toggleOption(group, line.optionIds, id) })}
             />
           ))}
-          {whole && rest}
+          {whole && afterOptions}
         </View>
       </View>
     </Screen>

@@ -1,19 +1,16 @@
-import Clock from 'lucide-react-native/icons/clock';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { go } from '../../navigation/go';
-import type { PickupView } from '../../state/pickup';
-import { IconButton, TextButton } from '../../ui/button';
+import { IconButton } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
 import { ScreenTitle } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { useBreakpoint } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
+import { PickupLine } from './pickup-line';
 import { AddingToRun } from './run-context';
 import type { CafeVisit } from './use-cafe-visit';
 
@@ -87,33 +84,8 @@ export function MenuHeader({
   );
 }
 
-interface PickupLineProps {
-  cafeId: string;
-  pickup: PickupView | undefined;
-}
-
-export function PickupLine({ cafeId, pickup }: PickupLineProps): ReactElement {
-  const change = (): void => go('ChangeTime', { cafe: cafeId });
-  if (pickup?.problem) {
-    return (
-      <View style={styles.roomy}>
-        <Notice
-          tone="warning"
-          icon={Clock}
-          title="Choose a pickup time"
-          message={pickup.problem}
-          onPress={change}
-        />
-      </View>
-    );
-  }
-  const label = `${pickup?.label ?? 'Pickup time'} · Change`;
-  return <TextButton icon={Clock} label={label} onPress={change} style={styles.line} />;
-}
-
 const styles = StyleSheet.create({
   roomy: { paddingVertical: SPACE.sm },
   search: { width: 240 },
   edge: { marginRight: -SPACE.sm },
-  line: { alignSelf: 'flex-start' },
 });

@@ -7,8 +7,9 @@ import { ASAP, choosePickup, useCartStore, wouldClearCart } from '../../state/ca
 import { useOnline } from '../../state/online';
 import { Button } from '../../ui/button';
 import { ChoiceGroup } from '../../ui/choice';
+import { Columns } from '../../ui/columns';
 import { confirmCafeSwitch } from '../../ui/confirm-cafe-switch';
-import { Row, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { EmptyState, OfflineNotice, QueryState } from '../../ui/states';
 import { Heading } from '../../ui/text';
@@ -59,7 +60,16 @@ export function PickupForm(props: PickupFormProps): ReactElement {
       <Button label={actionLabel(cafe?.id)} onPress={submit} />
     </Stack>
   );
-  const Columns = computer ? Row : Stack;
+  const cafeChoices = (
+    <Stack gap="sm">
+      {computer && <Heading>Cafe</Heading>}
+      <ChoiceGroup label="Cafe" kind="radio" layout="stack">
+        {cafes.map((each) => (
+          <CafeCard key={each.id} cafe={each} checked={each === cafe} onChoose={chooseCafe} />
+        ))}
+      </ChoiceGroup>
+    </Stack>
+  );
   return (
     <Screen
       title={title}
@@ -77,31 +87,22 @@ export function PickupForm(props: PickupFormProps): ReactElement {
               {!online && (
                 <OfflineNotice message={`These times are from ${asOf.date}, ${asOf.time}.`} />
               )}
-              <Columns gap={computer ? 'xxl' : 'lg'} align="stretch">
-                <Stack gap="sm" grow={computer}>
-                  {computer && <Heading>Cafe</Heading>}
-                  <ChoiceGroup label="Cafe" kind="radio" layout="stack">
-                    {cafes.map((each) => (
-                      <CafeCard
-                        key={each.id}
-                        cafe={each}
-                        checked={each === cafe}
-                        onChoose={chooseCafe}
-                      />
-                    ))}
-                  </ChoiceGroup>
-                </Stack>
-                <Stack gap="xl" grow={computer}>
-                  <TimeChoices
-                    cafe={cafe}
-                    now={asOf}
-                    choice={choice}
-                    lapsed={lapsed}
-                    onChoose={chooseTime}
-                  />
-                  {computer && action}
-                </Stack>
-              </Columns>
+              <Columns
+                gap="lg"
+                first={cafeChoices}
+                second={
+                  <>
+                    <TimeChoices
+                      cafe={cafe}
+                      now={asOf}
+                      choice={choice}
+                      lapsed={lapsed}
+                      onChoose={chooseTime}
+                    />
+                    {computer && action}
+                  </>
+                }
+              />
             </>
           )
         }
