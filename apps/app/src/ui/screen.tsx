@@ -46,7 +46,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const { width = 'column', scroll = true, scrollRef } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const computer = useBreakpoint() === 'computer';
+  const breakpoint = useBreakpoint();
   const aboveTabBar = use(AboveTabBar);
   const column = [styles.centred, width !== 'full' && styles[width]];
   const safeArea = {
@@ -57,12 +57,12 @@ export function Screen(props: ScreenProps): ReactElement {
   };
   const top = (
     <>
-      {hero && <View style={computer && styles.framedHero}>{hero}</View>}
+      {hero && <View style={breakpoint !== 'phone' && styles.framedHero}>{hero}</View>}
       {title !== undefined && (
         <Row
           gap="xs"
           wrap={actions !== undefined}
-          style={[styles.header, computer && styles.roomy]}
+          style={[styles.header, breakpoint === 'computer' && styles.roomy]}
         >
           {onBack && (
             <IconButton label="Back" icon={ChevronLeft} onPress={onBack} style={styles.back} />

@@ -1,11 +1,6 @@
 import { createContext, type ReactElement, type ReactNode, use } from 'react';
-import {
-  Appearance,
-  type ColorSchemeName,
-  StyleSheet,
-  useColorScheme,
-  useWindowDimensions,
-} from 'react-native';
+import { Appearance, type ColorSchemeName, StyleSheet, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 import { type Colors, DARK, LIGHT } from './tokens';
 
 const TABLET_FROM = 640;
@@ -16,9 +11,15 @@ type Breakpoint = 'phone' | 'tablet' | 'computer';
 const ColorsContext = createContext(LIGHT);
 const BreakpointContext = createContext<Breakpoint>('phone');
 
+/** Read only once: Chromium sends no event for a change that has already been read. */
+const useSystemColors = create(() => colorsFor(Appearance.getColorScheme()));
+Appearance.addChangeListener(({ colorScheme }) =>
+  useSystemColors.setState(colorsFor(colorScheme), true),
+);
+
 /** Listens to the system once, on behalf of every word and icon on the screen. */
 export function Theme({ children }: { children: ReactNode }): ReactElement {
-  const colors = colorsFor(useColorScheme());
+  const colors = useSystemColors();
   const { width } = useWindowDimensions();
   return (
     <ColorsContext value={colors}>
@@ -51,8 +52,7 @@ export function makeStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
 
 /** A browser restyles the page for each new sheet, which is better done before a tap than during one. */
 export function buildStylesAhead(): void {
-  const colors = colorsFor(Appearance.getColorScheme());
-  for (const build of unbuilt.splice(0)) build(colors);
+  for (const build of unbuilt.splice(0)) build(useSystemColors.getState());
 }
 
 export function useBreakpoint(): Breakpoint {

@@ -26,7 +26,7 @@ export function CheckoutScreen(): ReactElement {
   return (
     <Screen title="Checkout" onBack={goBack}>
       {!empty && awaited ? (
-        <QueryState query={awaited}>{() => null}</QueryState>
+        <QueryState query={awaited} />
       ) : (
         <EmptyState
           icon={ShoppingBag}

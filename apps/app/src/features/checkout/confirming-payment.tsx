@@ -8,8 +8,7 @@ import { useOnline } from '../../state/online';
 import { Button } from '../../ui/button';
 import { confirm } from '../../ui/confirm';
 import { Stack } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
-import { describeError, OfflineNotice } from '../../ui/states';
+import { ErrorNotice, OfflineNotice } from '../../ui/states';
 import { Heading, Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
@@ -70,7 +69,7 @@ export function PendingPayment({ attemptKey, order }: PendingPaymentProps): Reac
           : 'We have not heard from the bank yet. The cafe gets your order as soon as we do.'
       }
     >
-      {givingUp.error && <Notice tone="danger" message={describeError(givingUp.error)} />}
+      <ErrorNotice error={givingUp.error} />
       {approvalUrl && (
         <Button label="Continue to PayPal" onPress={() => approveAtPayPal(id, approvalUrl)} />
       )}

@@ -45,7 +45,7 @@ function RunCheckout({ live }: { live: WardRun }): ReactElement {
   return (
     <Screen title="Checkout" onBack={leave}>
       {!obstacle && awaited ? (
-        <QueryState query={awaited}>{() => null}</QueryState>
+        <QueryState query={awaited} />
       ) : (
         <EmptyState
           icon={Users}

@@ -8,6 +8,7 @@ import { SPACE, TARGET } from '../../ui/tokens';
 import type { Section } from './sections';
 
 const CHIPS_A_WINDOW = 6;
+const MOST_WRAPPED = 12;
 
 interface CategoryChipsProps {
   sections: readonly Section[];
@@ -20,8 +21,9 @@ interface CategoryChipsProps {
 export function CategoryChips(props: CategoryChipsProps): ReactElement {
   const { sections, whole, current, onChoose } = props;
   const styles = useStyles();
-  // A mouse cannot swipe, so a computer wraps the chips instead.
-  const wrap = useBreakpoint() === 'computer';
+  // A mouse cannot swipe, so a computer wraps the chips, or has a scroll bar if they would hide the menu.
+  const computer = useBreakpoint() === 'computer';
+  const wrap = computer && sections.length <= MOST_WRAPPED;
   const scroll = useRef<ScrollView>(null);
   const row = useRef<View>(null);
   const chips = useRef(new Map<string | undefined, View | null>());
@@ -32,7 +34,7 @@ export function CategoryChips(props: CategoryChipsProps): ReactElement {
     });
   }, [current]);
 
-  const shown = whole || wrap ? sections : sections.slice(0, CHIPS_A_WINDOW);
+  const shown = whole || computer ? sections : sections.slice(0, CHIPS_A_WINDOW);
   const list = sections.length > 0 && (
     <View ref={row}>
       <Row role="tablist" aria-label="Categories" gap="sm" wrap={wrap} style={styles.chips}>
@@ -56,7 +58,7 @@ export function CategoryChips(props: CategoryChipsProps): ReactElement {
         <ScrollView
           ref={scroll}
           horizontal
-          showsHorizontalScrollIndicator={false}
+          showsHorizontalScrollIndicator={computer}
           keyboardShouldPersistTaps="handled"
         >
           {list}

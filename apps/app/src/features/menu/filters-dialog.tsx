@@ -1,4 +1,4 @@
-import { allergenLabel } from '@cafe/domain/allergens';
+import { summariseAllergens } from '@cafe/domain/allergens';
 import { DIETARY_TAGS, type DietaryTag } from '@cafe/domain/menu';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -18,7 +18,7 @@ interface FiltersDialogProps {
 }
 
 export function FiltersDialog({ diets, onChange, onClose }: FiltersDialogProps): ReactElement {
-  const avoided = useAvoidedAllergens().map(allergenLabel).join(', ');
+  const avoided = summariseAllergens(useAvoidedAllergens());
   return (
     <Dialog
       title="Diet and allergens"

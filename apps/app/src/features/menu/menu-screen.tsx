@@ -30,7 +30,7 @@ export function MenuScreen({ cafeId, banners }: MenuScreenProps): ReactElement {
     );
     return (
       <Screen title={visit.cafe?.name ?? 'Menu'} onBack={goBack} footer={query.isError && others}>
-        <QueryState query={query}>{() => null}</QueryState>
+        <QueryState query={query} />
       </Screen>
     );
   }
