@@ -10,12 +10,18 @@ const ES_MODULES = [
   'uqr',
 ];
 
+/** Screens are the same on both, so Android repeats only what reaches the phone's own parts. */
+const FOLDERS = {
+  ios: 'src',
+  android: 'src/{platform,navigation,features/checkout,features/notifications,features/staff}',
+};
+
 function project(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
+    testMatch: [`<rootDir>/${FOLDERS[platform]}/**/*.test.ts?(x)`],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
