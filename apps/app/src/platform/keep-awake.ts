@@ -1,17 +1,6 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useId } from 'react';
-import { onForeground } from './foreground';
+import { useKeepAwake } from 'expo-keep-awake';
 
-/** A browser drops the lock whenever its tab is hidden, and refuses it on plain HTTP or a low battery. */
 export function useScreenAwake(): void {
-  const tag = useId();
-  useEffect(() => {
-    const ask = (): void => void activateKeepAwakeAsync(tag).catch(() => undefined);
-    ask();
-    const stopAsking = onForeground(ask);
-    return () => {
-      stopAsking();
-      deactivateKeepAwake(tag).catch(() => undefined);
-    };
-  }, [tag]);
+  // Android rejects the release if its activity has already gone.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 }

@@ -1,22 +1,28 @@
 import { useEffect } from 'react';
-import { onForeground } from './foreground';
 
-/** A browser drops the lock whenever its tab is hidden, and refuses it on plain HTTP or a low battery. */
+/**
+ * A browser drops the lock whenever its tab is hidden, and Safari grants the first only for a
+ * touch. Plain HTTP has no lock, and a low battery refuses it.
+ */
 export function useScreenAwake(): void {
   useEffect(() => {
-    let lock = requestLock();
-    const release = (): void => void lock.then((held) => held?.release());
-    const stopAsking = onForeground(() => {
-      release();
-      lock = requestLock();
-    });
+    const stop = new AbortController();
+    let lock: Promise<WakeLockSentinel | undefined> | undefined;
+    const forget = (): undefined => {
+      lock = undefined;
+    };
+    const ask = (): void => {
+      lock ??= navigator.wakeLock?.request('screen').then((held) => {
+        held.onrelease = forget;
+        return held;
+      }, forget);
+    };
+    ask();
+    document.addEventListener('visibilitychange', ask, { signal: stop.signal });
+    document.addEventListener('pointerup', ask, { signal: stop.signal, capture: true });
     return () => {
-      stopAsking();
-      release();
+      stop.abort();
+      void lock?.then((held) => held?.release());
     };
   }, []);
-}
-
-async function requestLock(): Promise<WakeLockSentinel | undefined> {
-  return navigator.wakeLock?.request('screen').catch(() => undefined);
 }
