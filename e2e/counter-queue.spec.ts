@@ -88,7 +88,11 @@ test.describe('on a tablet', { tag: '@computer' }, () => {
     await openCounter(page);
     const box = await button(page, 'Start preparing').first().boundingBox();
     const touch = () => page.touchscreen.tap((box?.x ?? 0) + 50, (box?.y ?? 0) + 30);
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+    // A running clock could pass the moment to pause at before it was told of it.
+    const now = await page.evaluate(() => Date.now());
+    await page.clock.setFixedTime(now);
+    await page.clock.pauseAt(now);
+    await page.clock.runFor(1000);
     await touch();
     await expect(numbersIn(page, 'Received')).toHaveText(['0002', '0003']);
     await touch();

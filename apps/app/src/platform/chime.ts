@@ -6,6 +6,8 @@ export interface Chimes {
   play: (chime: Chime) => void;
   /** A browser makes no sound until someone has touched the page. */
   silenced: boolean;
+  /** A reload would turn the sound off until the next touch. */
+  lostOnReload: boolean;
 }
 
 export function useChimes(): Chimes {
@@ -20,5 +22,6 @@ export function useChimes(): Chimes {
   return {
     play: (chime) => void players[chime].seekTo(0).then(() => players[chime].play()),
     silenced: false,
+    lostOnReload: false,
   };
 }

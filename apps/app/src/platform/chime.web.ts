@@ -3,6 +3,8 @@ import type { Chimes } from './chime';
 import { CHIMES, type Chime, NOTE } from './chime-notes';
 
 const TOUCHES = ['pointerup', 'keydown'];
+/** Only Chromium counts a touch from before a reload, and no browser can be asked whether it does. */
+const REMEMBERS_TOUCH = 'userAgentData' in navigator;
 
 export function useChimes(): Chimes {
   const [speaker, setSpeaker] = useState<AudioContext>();
@@ -21,8 +23,12 @@ export function useChimes(): Chimes {
       void audio.close();
     };
   }, []);
-  // Notes given to a suspended context would all sound together at the next touch.
-  return { play: (chime) => speaker?.state === 'running' && ring(speaker, chime), silenced };
+  return {
+    // Notes given to a suspended context would all sound together at the next touch.
+    play: (chime) => speaker?.state === 'running' && ring(speaker, chime),
+    silenced,
+    lostOnReload: !silenced && !REMEMBERS_TOUCH,
+  };
 }
 
 function ring(audio: AudioContext, chime: Chime): void {

@@ -1,10 +1,14 @@
-import { HOUR } from '@cafe/domain/duration';
+import { HOUR, MINUTE, SECOND } from '@cafe/domain/duration';
 import { onForeground } from './foreground';
 import type { Releases } from './releases';
 
+const UNTOUCHED_FOR = 15 * MINUTE;
+/** A quiet spell at a counter can be short. */
+const TRY_EVERY = 10 * SECOND;
+
 /**
  * Installs the service worker, and reloads into a new release at a moment when nothing can be
- * lost: on a screen that allows it, and that nobody has touched in the last hour.
+ * lost: on a screen that allows it, and that nobody has touched for a while.
  */
 export function watchReleases(mayReload: () => boolean): Releases {
   // Browsers offer service workers only over HTTPS or on localhost.
@@ -17,7 +21,7 @@ export function watchReleases(mayReload: () => boolean): Releases {
   let touchedAt = 0;
 
   const moveOn = (): void => {
-    if (Date.now() - touchedAt < HOUR || !mayReload()) return;
+    if (Date.now() - touchedAt < UNTOUCHED_FOR || !mayReload()) return;
     if (outdated) location.reload();
     else registration?.waiting?.postMessage('take-over');
   };
@@ -49,6 +53,7 @@ export function watchReleases(mayReload: () => boolean): Releases {
   });
   onForeground(lookForRelease);
   setInterval(lookForRelease, HOUR);
+  setInterval(moveOn, TRY_EVERY);
   const install = (): void =>
     void workers.register('/service-worker.js').then(
       (registered) => {

@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { textSize } from '../../platform/fonts';
 import { useScreenAwake } from '../../platform/keep-awake';
 import { api } from '../../state/api';
-import { ALWAYS_ON, useFreshness } from '../../state/freshness';
+import { ALWAYS_ON, refreshInTurn, useFreshness } from '../../state/freshness';
 import { useLive } from '../../state/live';
 import { Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -23,15 +23,22 @@ import { NumberPanel } from './number-panel';
 
 export function BoardScreen({ params: { cafe: cafeId } }: ScreenProps<'Board'>): ReactElement {
   useScreenAwake();
+  const queryKey = ['board', cafeId];
   const query = useQuery({
-    queryKey: ['board', cafeId],
+    queryKey,
     queryFn: () => api('GET /api/board', { query: { cafeId } }),
     ...ALWAYS_ON,
   });
   return (
     <Screen title={query.data ? undefined : 'Pickup board'} width="full" scroll={false}>
       <QueryState query={query}>
-        {(board) => <Board {...board} receivedAt={query.dataUpdatedAt} onChange={query.refetch} />}
+        {(board) => (
+          <Board
+            {...board}
+            receivedAt={query.dataUpdatedAt}
+            onChange={() => refreshInTurn(queryKey)}
+          />
+        )}
       </QueryState>
     </Screen>
   );

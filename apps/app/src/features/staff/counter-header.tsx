@@ -1,8 +1,7 @@
+import type { Cafe } from '@cafe/contract/cafes';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { go } from '../../navigation/go';
-import { useReloadable } from '../../navigation/reloading';
-import { refreshCafes, useCafes } from '../../state/cafes';
 import { useUser } from '../../state/session';
 import { Badge } from '../../ui/badge';
 import { IconButton } from '../../ui/button';
@@ -13,7 +12,7 @@ import { makeStyles, useBreakpoint } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
 import type { HeldQueue } from './queue-query';
 
-export type Tool = 'delay' | 'sold-out' | 'pause' | 'find';
+export type Tool = 'delay' | 'sold-out' | 'pause' | 'find' | 'totals';
 
 const CONNECTIONS = {
   live: { label: '● Live', tone: 'primary' },
@@ -23,17 +22,19 @@ const CONNECTIONS = {
 
 interface CounterHeaderProps {
   queue: HeldQueue;
+  /** What customers are being offered. */
+  asap: Cafe['asap'] | undefined;
   connection: keyof typeof CONNECTIONS;
   onOpen: (tool: Tool) => void;
 }
 
-export function CounterHeader({ queue, connection, onOpen }: CounterHeaderProps): ReactElement {
+export function CounterHeader(props: CounterHeaderProps): ReactElement {
+  const { queue, asap, connection, onOpen } = props;
   const styles = useStyles();
   const breakpoint = useBreakpoint();
   const phone = breakpoint === 'phone';
   const admin = useUser()?.role === 'admin';
-  const quote = useQuote(queue);
-  useReloadableWhenShut(queue);
+  const quote = asap?.available ? `${asap.minutes} min` : undefined;
   const soldOut = queue.soldOut.length === 0 ? 'Sold out' : `Sold out (${queue.soldOut.length})`;
   const pause = queue.pausedUntil ? 'Resume' : 'Pause';
   const tools: { tool: Tool; name: string; short: string; on?: boolean }[] = [
@@ -56,10 +57,10 @@ export function CounterHeader({ queue, connection, onOpen }: CounterHeaderProps)
           style={styles.back}
           onPress={() => (admin ? go('Staff', { cafe: undefined }) : go('Account'))}
         />
-        <ScreenTitle variant={phone ? 'heading' : 'title'} numberOfLines={1}>
-          {queue.cafeName}
-        </ScreenTitle>
-        <Badge {...CONNECTIONS[connection]} />
+        <Row gap="sm" grow wrap style={styles.name}>
+          <ScreenTitle variant={phone ? 'heading' : 'title'}>{queue.cafeName}</ScreenTitle>
+          <Badge {...CONNECTIONS[connection]} />
+        </Row>
       </Row>
       {tools.map(({ tool, name, short, on }) => (
         <Chip
@@ -75,24 +76,6 @@ export function CounterHeader({ queue, connection, onOpen }: CounterHeaderProps)
   );
 }
 
-/** The wait that customers are being shown, asked for again whenever the workload changes. */
-function useQuote({ cafeId, tickets }: HeldQueue): string | undefined {
-  const workload = tickets.filter(({ status }) => status !== 'ready').length;
-  const asap = useCafes().data?.cafes.find(({ id }) => id === cafeId)?.asap;
-  const asked = useRef(workload);
-  useEffect(() => {
-    if (asked.current !== workload) void refreshCafes();
-    asked.current = workload;
-  }, [workload]);
-  return asap?.available ? `${asap.minutes} min` : undefined;
-}
-
-/** A reload turns the chime off until the next tap, so it waits until no order can be due. */
-function useReloadableWhenShut({ cafeId, tickets }: HeldQueue): void {
-  const asap = useCafes().data?.cafes.find(({ id }) => id === cafeId)?.asap;
-  useReloadable(tickets.length === 0 && asap?.available === false && asap.reason === 'closed');
-}
-
 const useStyles = makeStyles((colors) => ({
   header: {
     paddingHorizontal: SPACE.lg,
@@ -102,6 +85,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   fill: { flex: 1 },
+  name: { rowGap: 0 },
   wholeRow: { width: '100%' },
   back: { marginLeft: -SPACE.md, marginRight: -SPACE.sm },
   stretched: { flexGrow: 1, paddingHorizontal: SPACE.sm },

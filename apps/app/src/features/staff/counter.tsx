@@ -3,22 +3,27 @@ import { Refused } from '@cafe/contract/refusals';
 import { needsAcknowledging, toMakeNow } from '@cafe/domain/ticket-lines';
 import { splitByDue } from '@cafe/domain/ticket-timing';
 import { type ReactElement, useCallback, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { go } from '../../navigation/go';
+import { useReloadable } from '../../navigation/reloading';
+import { useChimes } from '../../platform/chime';
+import { useFocusRecovery } from '../../platform/focus-recovery';
 import { useScreenAwake } from '../../platform/keep-awake';
 import { useFreshness } from '../../state/freshness';
 import { useLive } from '../../state/live';
 import { useMenu } from '../../state/menu';
 import { Screen } from '../../ui/screen';
 import { QueryState } from '../../ui/states';
+import { CounterFooter } from './counter-footer';
 import { CounterHeader } from './counter-header';
 import { CounterDialog, type Opened } from './dialogs/counter-dialog';
 import { useNoticed } from './noticed-cancellations';
 import { type HeldQueue, refreshQueue, useQueue, withMoves } from './queue-query';
 import { Stages } from './stages';
-import { StatusBar } from './status-bar';
 import type { TicketSetting } from './ticket-card';
 import { ToMakeNow } from './to-make-now';
 import { useAlarms } from './use-alarms';
+import { useAsap } from './use-asap';
 import { useMoves } from './use-moves';
 import { CancelledWarning, StaleWarning } from './warnings';
 
@@ -40,15 +45,24 @@ function OpenCounter({ queue }: { queue: HeldQueue }): ReactElement {
   const live = useLive(queue.topic, () => refreshQueue(cafeId));
   const { age, stale } = useFreshness(queue.receivedAt);
   const menu = useMenu(cafeId).data?.index;
+  const asap = useAsap(queue);
+  const chimes = useChimes();
   const moves = useMoves(cafeId);
   const [opened, setOpened] = useState<Opened | null>(null);
 
+  const connection = stale ? 'stale' : live ? 'live' : 'polling';
   const now = Date.parse(asOf.at) + age;
   const tickets = withMoves(queue.tickets, moves.pending);
   const { current, later } = splitByDue(tickets, queue.pace, now);
   const noticed = useNoticed(({ orderIds }) => orderIds);
   const cancelled = queue.cancelled.filter(({ id }) => !noticed.includes(id));
-  const silenced = useAlarms({ current, later, cancelled, stale, failure: moves.failure });
+  const totals = toMakeNow(menu, current);
+  useAlarms(chimes.play, { current, later, cancelled, now, stale, failure: moves.failure });
+  useFocusRecovery();
+
+  const closed = asap?.available === false && asap.reason === 'closed';
+  const idle = current.length === 0 && opened === null && !stale;
+  useReloadable(idle && (!chimes.lostOnReload || (closed && later.length === 0)));
 
   const { make } = moves;
   const onTap = useCallback<TicketSetting['onTap']>(
@@ -63,27 +77,32 @@ function OpenCounter({ queue }: { queue: HeldQueue }): ReactElement {
 
   return (
     <Screen width="full" scroll={false}>
-      <CounterHeader
-        queue={queue}
-        connection={stale ? 'stale' : live ? 'live' : 'polling'}
-        onOpen={(dialog) => setOpened({ dialog })}
-      />
-      {stale && <StaleWarning asOf={asOf} />}
-      <CancelledWarning tickets={cancelled} />
-      <ToMakeNow totals={toMakeNow(menu, current)} />
-      <Stages
-        tickets={current}
-        later={later}
-        now={now}
-        asOf={asOf}
-        layout={[stale, cancelled[0]?.id, soldOut.length, opened === null].join()}
-        setting={{ menu, soldOut, onTap }}
-      />
-      <StatusBar queue={queue} moves={moves} silenced={silenced} />
+      {/* It scrolls only where large text or a short window leaves the tickets too little room. */}
+      <ScrollView bounces={false} contentContainerStyle={styles.page}>
+        <CounterHeader
+          queue={queue}
+          asap={asap}
+          connection={connection}
+          onOpen={(dialog) => setOpened({ dialog })}
+        />
+        {stale && <StaleWarning asOf={asOf} />}
+        <CancelledWarning tickets={cancelled} />
+        <ToMakeNow totals={totals} onPress={() => setOpened({ dialog: 'totals' })} />
+        <Stages
+          tickets={current}
+          later={later}
+          now={now}
+          asOf={asOf}
+          layout={[connection, cancelled[0]?.id, soldOut.length, opened === null].join()}
+          setting={{ menu, soldOut, onTap }}
+        />
+      </ScrollView>
+      <CounterFooter queue={queue} moves={moves} silenced={chimes.silenced} />
       {opened && (
         <CounterDialog
           opened={opened}
           queue={{ ...queue, tickets }}
+          totals={totals}
           open={setOpened}
           make={make}
           onTap={onTap}
@@ -96,3 +115,5 @@ function OpenCounter({ queue }: { queue: HeldQueue }): ReactElement {
 function mustAcknowledge({ status, lines }: Ticket): boolean {
   return status === 'received' && lines.some(needsAcknowledging);
 }
+
+const styles = StyleSheet.create({ page: { flexGrow: 1 } });

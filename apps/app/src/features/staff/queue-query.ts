@@ -2,7 +2,7 @@ import type { Queue, Ticket } from '@cafe/contract/counter';
 import { isFinished } from '@cafe/domain/order-status';
 import { replaceEqualDeep, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { api } from '../../state/api';
-import { ALWAYS_ON } from '../../state/freshness';
+import { ALWAYS_ON, refreshInTurn } from '../../state/freshness';
 import { queryClient } from '../../state/query-cache';
 
 export interface HeldQueue extends Queue {
@@ -23,15 +23,8 @@ export function useQueue(cafeId: string): UseQueryResult<HeldQueue> {
   });
 }
 
-/**
- * Asks again after any request that is on its way. Cancelling that one instead would leave a slow
- * connection with no answer at all while changes kept coming.
- */
-export async function refreshQueue(cafeId: string): Promise<void> {
-  const filter = { queryKey: ['queue', cafeId] };
-  const ask = (): Promise<void> => queryClient.refetchQueries(filter, { cancelRefetch: false });
-  if (queryClient.isFetching(filter) > 0) await ask();
-  await ask();
+export function refreshQueue(cafeId: string): Promise<void> {
+  return refreshInTurn(['queue', cafeId]);
 }
 
 /** Records a move that the server has confirmed, dropping any reply that set out before it. */

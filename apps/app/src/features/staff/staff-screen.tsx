@@ -10,13 +10,16 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { EmptyState, QueryState } from '../../ui/states';
 import { Text } from '../../ui/text';
+import { AuthenticatorGate } from './authenticator-gate';
 import { Counter } from './counter';
 
 export function StaffScreen({ params }: ScreenProps<'Staff'>): ReactElement {
   const user = useUser();
   if (!user || user.role === 'customer') return <StaffOnly signedIn={user !== null} />;
-  const cafeId = user.role === 'admin' ? params.cafe : user.staffCafeId;
-  return cafeId ? <Counter key={cafeId} cafeId={cafeId} /> : <CafePicker />;
+  const admin = user.role === 'admin';
+  const cafeId = admin ? params.cafe : user.staffCafeId;
+  const page = cafeId ? <Counter key={cafeId} cafeId={cafeId} /> : <CafePicker />;
+  return admin ? <AuthenticatorGate>{page}</AuthenticatorGate> : page;
 }
 
 function StaffOnly({ signedIn }: { signedIn: boolean }): ReactElement {

@@ -1,7 +1,9 @@
 import type { Queue, Ticket } from '@cafe/contract/counter';
 import { Refused } from '@cafe/contract/refusals';
+import { MINUTE } from '@cafe/domain/duration';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
+import { fill, press } from '../../../test/actions';
 import { renderApp } from '../../../test/render-app';
 import { CUSTOMER, moment, NOW } from '../../../test/samples';
 
@@ -132,6 +134,55 @@ test('a new order chimes, and so does its cancellation, which stays on show', as
   network.publish('queue');
   await screen.findByText('0001 Sam was cancelled');
   await waitFor(() => expect(mockChime).toHaveBeenCalledTimes(2));
+});
+
+test('an order that nobody has started chimes again each minute once it is nearly due', async () => {
+  const intervals = jest.spyOn(globalThis, 'setInterval');
+  const cleared = jest.spyOn(globalThis, 'clearInterval');
+  const { network, queue } = await openQueue([{ ...ticket('0001'), pickupAt: NOW }]);
+  const reminder = intervals.mock.calls.findLastIndex(([, every]) => every === MINUTE);
+  intervals.mock.calls[reminder][0]();
+  await waitFor(() => expect(mockChime).toHaveBeenCalledTimes(1));
+  queue.tickets = [{ ...ticket('0001'), pickupAt: NOW, status: 'preparing', everStarted: true }];
+  network.publish('queue');
+  await waitFor(() => expect(cleared).toHaveBeenCalledWith(intervals.mock.results[reminder].value));
+});
+
+test('a long queue is drawn as it is scrolled', async () => {
+  await openQueue(Array.from({ length: 25 }, (_, at) => ticket(`${1001 + at}`)));
+  expect(screen.queryByText('1011')).toBeNull();
+  fireEvent.scroll(screen.getByText('1001'), {
+    nativeEvent: {
+      contentOffset: { y: 900 },
+      contentSize: { height: 2000 },
+      layoutMeasurement: { height: 600 },
+    },
+  });
+  expect(screen.getByText('1020')).toBeOnTheScreen();
+  fireEvent.press(button('Show more (5)'));
+  expect(screen.getByText('1025')).toBeOnTheScreen();
+});
+
+test("an administrator gives an authenticator's code first", async () => {
+  let due = true;
+  await renderApp('/staff', {
+    session: { token: 'admin', user: { ...CUSTOMER.user, role: 'admin' } },
+    api: {
+      'GET /api/me/second-factor': () => ({ enrolled: true, due }),
+      'POST /api/me/second-factor/code': ({ body }) => {
+        const problems = [{ field: 'code', message: 'That code is wrong.' }];
+        if (body.code !== '123456') throw new Refused('wrong_code', { problems });
+        due = false;
+        return { done: true };
+      },
+    },
+  });
+  await fill({ 'Code from your authenticator app': '111111' });
+  await press('button', 'Continue');
+  await screen.findByText('That code is wrong.');
+  await fill({ 'Code from your authenticator app': '123456' });
+  await press('button', 'Continue');
+  expect(await screen.findByText(/^Choose the cafe/)).toBeOnTheScreen();
 });
 
 test('a ticket goes to the print dialog', async () => {

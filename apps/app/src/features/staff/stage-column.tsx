@@ -6,6 +6,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Tappable } from '../../ui/tappable';
@@ -14,6 +15,7 @@ import { makeStyles, useBreakpoint } from '../../ui/theme';
 import { RADIUS, SPACE, TARGET } from '../../ui/tokens';
 import { TicketCard, type TicketSetting } from './ticket-card';
 import { countOrders, type Stage } from './ticket-words';
+import { useGrowingList } from './use-growing-list';
 import { SETTLING, useShiftGuard } from './use-shift-guard';
 
 const WHEN_EMPTY: Record<Stage, string> = {
@@ -22,7 +24,7 @@ const WHEN_EMPTY: Record<Stage, string> = {
   ready: 'Nothing is waiting to be collected.',
 };
 
-interface StageColumnProps {
+export interface StageColumnProps {
   stage: Stage;
   tickets: Ticket[];
   /** Folded away at the foot of the column. */
@@ -39,37 +41,47 @@ export function StageColumn(props: StageColumnProps): ReactElement {
   const styles = useStyles();
   const breakpoint = useBreakpoint();
   const [unfolded, setUnfolded] = useState(false);
-  const shown = unfolded ? [...tickets, ...later] : tickets;
-  const rows = shown.map(
-    ({ id, version }, at) => `${layout} ${id} ${version} ${at < tickets.length}`,
-  );
-  const shiftedFrom = useShiftGuard(rows);
-
-  const cards = shown.map((ticket, at) => {
+  const listed = unfolded ? [...tickets, ...later] : tickets;
+  const { most, grow, onScroll } = useGrowingList(tickets.length);
+  const undrawn = tickets.length - most;
+  const due = Math.min(most, tickets.length);
+  const drawn = [...listed.slice(0, due), ...listed.slice(tickets.length)];
+  const rows = drawn.map(({ id, version }, at) => `${layout} ${id} ${version} ${at < due}`);
+  // A ticket can also take the place of a button beneath the last one.
+  const foot = undrawn > 0 || later.length > 0 ? ['foot'] : [];
+  const shiftedFrom = useShiftGuard([...rows, ...foot]);
+  const cards = drawn.map((ticket, at) => {
     const timing: Timing =
-      at < tickets.length
+      at < due
         ? timingOf(ticket, now)
         : { urgency: 'on_time', label: describeMoment(ticket.pickupAt, asOf) };
     return (
-      <View key={ticket.id} style={at >= shiftedFrom && SETTLING}>
+      // A phone would otherwise rebuild this view each time that it began or ended settling.
+      <View key={ticket.id} collapsable={false} style={at >= shiftedFrom && SETTLING}>
         <TicketCard ticket={ticket} narrow={breakpoint === 'tablet'} {...timing} {...setting} />
       </View>
     );
   });
   return (
     <View role="region" aria-label={STATUS_LABELS[stage]} style={styles.column}>
-      {breakpoint !== 'phone' && (
-        <Heading figures style={styles.heading}>
-          {STATUS_LABELS[stage]} · {tickets.length}
-        </Heading>
-      )}
-      <ScrollView contentContainerStyle={styles.list}>
+      <Heading figures style={breakpoint === 'phone' ? styles.spoken : styles.heading}>
+        {STATUS_LABELS[stage]} · {tickets.length}
+      </Heading>
+      <ScrollView
+        nestedScrollEnabled
+        scrollEventThrottle={100}
+        onScroll={onScroll}
+        contentContainerStyle={styles.list}
+      >
         {tickets.length === 0 && (
           <Text color="muted" centred style={styles.empty}>
             {WHEN_EMPTY[stage]}
           </Text>
         )}
-        {cards.slice(0, tickets.length)}
+        {cards.slice(0, due)}
+        {undrawn > 0 && (
+          <Button label={`Show more (${undrawn})`} variant="neutral" onPress={grow} />
+        )}
         {later[0] && (
           <Tappable
             aria-expanded={unfolded}
@@ -85,7 +97,7 @@ export function StageColumn(props: StageColumnProps): ReactElement {
             <Icon icon={unfolded ? ChevronDown : ChevronRight} />
           </Tappable>
         )}
-        {cards.slice(tickets.length)}
+        {cards.slice(due)}
       </ScrollView>
     </View>
   );
@@ -94,10 +106,10 @@ export function StageColumn(props: StageColumnProps): ReactElement {
 const useStyles = makeStyles((colors) => ({
   column: { flex: 1 },
   heading: { flexShrink: 0, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  // A phone's tabs already show it, but a screen reader goes by headings.
+  spoken: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', color: 'transparent' },
   list: { gap: SPACE.sm, paddingBottom: SPACE.md },
-
   empty: { paddingVertical: SPACE.xxl, paddingHorizontal: SPACE.lg },
-
   later: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,15 +1,15 @@
 import type { Ticket } from '@cafe/contract/counter';
 import { STATUS_LABELS } from '@cafe/domain/order-status';
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../ui/chip';
 import { Row } from '../../ui/layout';
 import { useBreakpoint } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
-import { StageColumn } from './stage-column';
+import { StageColumn, type StageColumnProps } from './stage-column';
 import { STAGES, type Stage } from './ticket-words';
 
-type StagesProps = Omit<ComponentProps<typeof StageColumn>, 'stage'>;
+type StagesProps = Omit<StageColumnProps, 'stage'>;
 
 /** Three columns, or on a phone one at a time. */
 export function Stages({ tickets, later, ...rest }: StagesProps): ReactElement {
@@ -19,7 +19,7 @@ export function Stages({ tickets, later, ...rest }: StagesProps): ReactElement {
   return (
     <>
       {phone && (
-        <Row gap="xs" role="tablist" aria-label="Stage" style={styles.tabs}>
+        <Row gap="xs" wrap role="tablist" aria-label="Stage" style={styles.tabs}>
           {STAGES.map((stage) => (
             <Chip
               key={stage}
@@ -49,6 +49,7 @@ export function Stages({ tickets, later, ...rest }: StagesProps): ReactElement {
 
 const styles = StyleSheet.create({
   tabs: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
-  tab: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 0 },
-  columns: { flex: 1, paddingHorizontal: SPACE.lg },
+  tab: { flexGrow: 1, paddingHorizontal: 0 },
+  // At least room for one ticket.
+  columns: { flexGrow: 1, flexBasis: 260, paddingHorizontal: SPACE.lg },
 });

@@ -41,26 +41,31 @@ export const TicketCard = memo(function TicketCard(props: TicketCardProps): Reac
   const { ticket, urgency, label, narrow, menu, soldOut, onTap } = props;
   const styles = useStyles();
   const name = (
-    <Text variant="button" numberOfLines={1} style={styles.fill}>
+    <Text variant="button" numberOfLines={1} style={styles.name}>
       {nameOn(ticket)}
     </Text>
   );
+  // A phone's screen reader does not say which ticket it has entered.
+  const about = { accessibilityHint: `Order ${ticket.number}` };
   const more = (
-    <IconButton label="More" icon={Ellipsis} color="muted" onPress={() => onTap('more', ticket)} />
+    <IconButton
+      {...about}
+      label="More"
+      icon={Ellipsis}
+      color="muted"
+      onPress={() => onTap('more', ticket)}
+    />
   );
   return (
     <View
       role="article"
       aria-label={`Order ${ticket.number}`}
-      style={[
-        styles.card,
-
-        urgency === 'late' && styles.late,
-      ]}
+      style={[styles.card, urgency === 'late' && styles.late]}
     >
       <Row
         gap="sm"
         spread
+        wrap
         style={[
           styles.top,
           urgency === 'due_soon' && styles.amber,
@@ -95,16 +100,18 @@ export const TicketCard = memo(function TicketCard(props: TicketCardProps): Reac
           made={ticket.status === 'ready'}
         />
       ))}
-      <Row gap="sm">
+      <Row gap="xs" wrap>
         <Button
+          {...about}
           label={NEXT_STEP[ticket.status] ?? ''}
           size="staff"
-          grow
           style={styles.next}
           onPress={() => onTap('next', ticket)}
         />
         {isStillToMake(ticket.status) && (
           <TextButton
+            {...about}
+            style={styles.cancel}
             label="Cancel"
             variant="label"
             color="muted"
@@ -138,8 +145,9 @@ const useStyles = makeStyles((colors) => ({
   amber: { backgroundColor: colors.warningTint },
   red: { backgroundColor: colors.dangerTint },
   late: { borderColor: colors.danger },
-  fill: { flex: 1 },
+  name: { flexGrow: 1, flexBasis: 48 },
   whole: { flexShrink: 0 },
   tight: { marginVertical: -SPACE.md },
-  next: { paddingHorizontal: SPACE.xs },
+  next: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  cancel: { marginLeft: SPACE.sm },
 }));

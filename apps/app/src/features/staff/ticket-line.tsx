@@ -40,8 +40,8 @@ export function Line({ line, menu, missing = [], made }: LineProps): ReactElemen
   const grave = line.allergensCorrected || warningFor(line.allergyAlert, line.allergens) !== null;
   return (
     <View style={needsAcknowledging(line) && styles.alerted}>
-      {line.allergyAlert.length > 0 && <Alert words={describeAlert(line)} />}
-      {line.allergensCorrected && <Alert words="Allergens corrected" />}
+      {line.allergyAlert.length > 0 && <Band words={describeAlert(line)} />}
+      {line.allergensCorrected && <Band words="Allergens corrected" />}
       <Text>
         <Text variant="strong">
           {line.quantity}× {line.name}
@@ -72,10 +72,10 @@ export function Line({ line, menu, missing = [], made }: LineProps): ReactElemen
   );
 }
 
-function Alert({ words }: { words: string }): ReactElement {
+function Band({ words }: { words: string }): ReactElement {
   const styles = useStyles();
   return (
-    <Row gap="sm" style={styles.alert}>
+    <Row gap="sm" style={styles.band}>
       <Icon icon={TriangleAlert} color="card" size={18} />
       <Text variant="strong" color="card">
         {words}
@@ -94,7 +94,7 @@ const useStyles = makeStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.dangerTint,
   },
-  alert: {
+  band: {
     marginHorizontal: -SPACE.sm,
     marginBottom: SPACE.xs,
     paddingHorizontal: SPACE.sm,

@@ -1,48 +1,43 @@
 import type { Ticket } from '@cafe/contract/counter';
 import { MINUTE } from '@cafe/domain/duration';
+import { timingOf } from '@cafe/domain/ticket-timing';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { announce } from '../../platform/accessibility';
-import { useChimes } from '../../platform/chime';
+import type { Chimes } from '../../platform/chime';
 
 interface Watched {
   current: Ticket[];
   later: Ticket[];
   cancelled: Ticket[];
+  now: number;
   stale: boolean;
   failure: string | null;
 }
 
-/** Chimes for whatever staff would miss with their backs turned. Returns whether the device is mute. */
-export function useAlarms({ current, later, cancelled, stale, failure }: Watched): boolean {
-  const { play, silenced } = useChimes();
-  const ring = useEffectEvent(play);
-
+/** Chimes for whatever staff would miss with their backs turned, and reads it out. */
+export function useAlarms(play: Chimes['play'], watched: Watched): void {
+  const { current, later, cancelled, now, stale, failure } = watched;
+  const toMake = ({ number }: Ticket): string => `Order ${number} to make`;
   // An order that comes back by an undo, or by a start that failed, is not news.
-  const unstarted = (tickets: Ticket[]): Ticket[] => tickets.filter((each) => !each.everStarted);
-  useNews(
-    [
-      ...unstarted(current).map(({ number }) => `Order ${number} to make`),
-      ...later.map(({ number, pickupAt }) => `Order ${number} for ${pickupAt.time}`),
-    ],
-    current.map(({ number }) => `Order ${number} to make`),
-    () => play('order'),
-  );
+  const unstarted = current.filter(({ everStarted }) => !everStarted);
+  const booked = later.map(({ number, pickupAt }) => `Order ${number} for ${pickupAt.time}`);
+  useNews([...unstarted.map(toMake), ...booked], current.map(toMake), () => play('order'));
+
   const trouble = [
     ...cancelled.map(({ number }) => `Order ${number} was cancelled`),
     ...current
       .filter(({ lines }) => lines.some((line) => line.allergensCorrected))
       .map(({ number }) => `Allergens corrected on order ${number}`),
     ...(failure ? [failure] : []),
+    ...(stale ? ['Not connected'] : []),
   ];
   useNews(trouble, [], () => play('trouble'));
 
-  useEffect(() => {
-    if (!stale) return;
-    ring('trouble');
-    const timer = setInterval(() => ring('trouble'), MINUTE);
-    return () => clearInterval(timer);
-  }, [stale]);
-  return silenced;
+  // Whoever was out of earshot the first time.
+  const overlooked =
+    !current.some(({ status }) => status === 'preparing') &&
+    unstarted.some((ticket) => !ticket.heldAt && timingOf(ticket, now).urgency !== 'on_time');
+  useEveryMinuteWhile(stale || overlooked, () => play(stale ? 'trouble' : 'order'));
 }
 
 /** Reads out each headline that was not there last time, as a headline or among the `known`. */
@@ -55,4 +50,13 @@ function useNews(headlines: string[], known: string[], onNews: () => void): void
     announce(news.join('. '));
     onNews();
   });
+}
+
+function useEveryMinuteWhile(lasting: boolean, action: () => void): void {
+  const act = useEffectEvent(action);
+  useEffect(() => {
+    if (!lasting) return;
+    const timer = setInterval(() => act(), MINUTE);
+    return () => clearInterval(timer);
+  }, [lasting]);
 }

@@ -1,10 +1,17 @@
 import type { Ticket } from '@cafe/contract/counter';
 import { Refused } from '@cafe/contract/refusals';
-import { statusAfter } from '@cafe/domain/order-status';
+import { MINUTE, SECOND } from '@cafe/domain/duration';
+import { STATUS_LABELS, statusAfter } from '@cafe/domain/order-status';
 import { notifyManager } from '@tanstack/react-query';
 import { useCallback, useRef, useState } from 'react';
+import { announce } from '../../platform/accessibility';
 import { api } from '../../state/api';
 import { recordMove, refreshQueue } from './queue-query';
+import { useShownFor } from './use-shown-for';
+
+/** After this, a brush against Undo would bring back an order that nobody remembers. */
+const UNDO_SHOWN_FOR = 2 * MINUTE;
+const FAILURE_SHOWN_FOR = 15 * SECOND;
 
 export type Move = 'advance' | 'acknowledge' | 'undo' | 'no-show';
 
@@ -12,7 +19,7 @@ export interface Moves {
   /** Tickets as they will be once the server agrees. */
   pending: Ticket[];
   /** The latest move made on this screen, and the ticket that it led to. */
-  last: { move: Move; ticket: Ticket } | null;
+  last: { move: Move; ticket: Ticket; words: string } | null;
   failure: string | null;
   dismissFailure: () => void;
   make: (move: Move, ticket: Ticket) => void;
@@ -21,8 +28,8 @@ export interface Moves {
 /** Shows each tap's result at once, and takes it back with the reason if the server does not agree. */
 export function useMoves(cafeId: string): Moves {
   const [pending, setPending] = useState<Ticket[]>([]);
-  const [last, setLast] = useState<Moves['last']>(null);
-  const [failure, setFailure] = useState<string | null>(null);
+  const [last, setLast] = useShownFor<Moves['last']>(UNDO_SHOWN_FOR);
+  const [failure, setFailure] = useShownFor<string>(FAILURE_SHOWN_FOR);
   const sending = useRef(new Map<string, Promise<unknown>>());
 
   const make = useCallback(
@@ -30,7 +37,9 @@ export function useMoves(cafeId: string): Moves {
       const expected = after(move, ticket);
       if (!expected) return;
       setPending((others) => [...others, expected]);
-      setLast({ move, ticket: expected });
+      const words = describeMove(move, expected);
+      setLast({ move, ticket: expected, words });
+      announce(words);
       // A second tap on one order waits for the first, and fails with it.
       const earlier = sending.current.get(ticket.id) ?? Promise.resolve();
       const sent = earlier.then(() => send(cafeId, move, ticket));
@@ -47,10 +56,9 @@ export function useMoves(cafeId: string): Moves {
       notifyManager.schedule(() => setPending((all) => all.filter((other) => other !== expected)));
       await refreshQueue(cafeId);
     },
-    [cafeId],
+    [cafeId, setLast, setFailure],
   );
-  const dismissFailure = useCallback(() => setFailure(null), []);
-  return { pending, last, failure, dismissFailure, make };
+  return { pending, last, failure, dismissFailure: () => setFailure(null), make };
 }
 
 function after(move: Move, ticket: Ticket): Ticket | undefined {
@@ -68,6 +76,12 @@ function send(cafeId: string, move: Move, { id: orderId, version }: Ticket): Pro
   }
   const body = { version, allergyAcknowledged: move === 'acknowledge' };
   return api('POST /api/cafes/:cafeId/orders/:orderId/advance', { params, body });
+}
+
+function describeMove(move: Move, { number, status }: Ticket): string {
+  if (move === 'undo') return `${number} is back in ${STATUS_LABELS[status]}`;
+  if (move === 'no-show') return `${number} closed as a no-show`;
+  return `${number} ${status === 'preparing' ? 'started' : `marked ${status}`}`;
 }
 
 function explain(error: unknown, { number }: Ticket): string {

@@ -57,10 +57,10 @@ interface WarningProps {
 function Warning({ icon, title, message, children }: WarningProps): ReactElement {
   const styles = useStyles();
   return (
-    <Row role="alert" style={styles.warning}>
+    <Row wrap style={styles.warning}>
       <Ink value="card">
         <Icon icon={icon} size={28} />
-        <Stack gap="none" grow>
+        <Stack gap="none" style={styles.words}>
           <Text variant="heading">{title}</Text>
           <Text numberOfLines={3}>{message}</Text>
         </Stack>
@@ -71,6 +71,7 @@ function Warning({ icon, title, message, children }: WarningProps): ReactElement
 }
 
 const useStyles = makeStyles((colors) => ({
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   warning: {
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,

@@ -10,6 +10,7 @@ import { OrderDialog } from './order-dialog';
 import { CancelDialog, RefundDialog } from './refund-dialogs';
 import { DelayDialog, PauseDialog } from './slow-down-dialogs';
 import { SoldOutDialog } from './sold-out-dialog';
+import { TotalsDialog } from './totals-dialog';
 
 export type Opened =
   | { dialog: Tool; ticket?: undefined }
@@ -19,11 +20,12 @@ export type Opened =
 interface SwitchProps extends Pick<TicketSetting, 'onTap'>, Pick<Moves, 'make'> {
   opened: Opened;
   queue: HeldQueue;
+  totals: string[];
   open: (next: Opened | null) => void;
 }
 
 export function CounterDialog(props: SwitchProps): ReactElement {
-  const { opened, queue, open, make, onTap } = props;
+  const { opened, queue, totals, open, make, onTap } = props;
   const shared = { queue, onClose: () => open(null) };
   const show = (ticket: Ticket): void => open({ dialog: 'more', ticket });
   // A move names the ticket as it was opened, so a button never changes its meaning while in view.
@@ -35,6 +37,8 @@ export function CounterDialog(props: SwitchProps): ReactElement {
     make(kind, ticket);
   };
   switch (opened.dialog) {
+    case 'totals':
+      return <TotalsDialog totals={totals} onClose={shared.onClose} />;
     case 'delay':
       return <DelayDialog {...shared} />;
     case 'pause':

@@ -1,6 +1,7 @@
 import type { Ticket } from '@cafe/contract/counter';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { announce } from '../../../platform/accessibility';
 import { api } from '../../../state/api';
 import { QueryState } from '../../../ui/states';
 import { Text } from '../../../ui/text';
@@ -41,15 +42,18 @@ export function FindDialog({
       <QueryState query={query}>
         {(found) => (
           <>
-            <Text color="muted" aria-live="polite">
-              {describeResults(found.text, found.tickets.length, found.more)}
-            </Text>
+            <Summary words={describeResults(found.text, found.tickets.length, found.more)} />
             <TicketRows tickets={found.tickets} asOf={asOf} onShow={onShow} />
           </>
         )}
       </QueryState>
     </SearchDialog>
   );
+}
+
+function Summary({ words }: { words: string }): ReactElement {
+  useEffect(() => announce(words), [words]);
+  return <Text color="muted">{words}</Text>;
 }
 
 function describeResults(text: string, count: number, more: boolean): string {

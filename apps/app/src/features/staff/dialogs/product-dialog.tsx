@@ -42,8 +42,11 @@ export function ProductDialog(props: ProductDialogProps): ReactElement {
       });
       return soldOut;
     },
-    (soldOut) =>
-      (soldOut === 'no' || touched.length === 0) && unlike.length === namesakes.length && onClose(),
+    (soldOut) => {
+      // It stays open while paid orders or a namesake still need seeing to.
+      const ordersLeft = soldOut !== 'no' && touched.length > 0;
+      if (!ordersLeft && unlike.length === namesakes.length) onClose();
+    },
   );
   const buttons = out ? (
     <>

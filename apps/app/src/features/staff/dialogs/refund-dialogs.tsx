@@ -2,6 +2,7 @@ import type { Ticket, TicketLine } from '@cafe/contract/counter';
 import { formatMoney } from '@cafe/domain/money';
 import { netCents } from '@cafe/domain/ticket-lines';
 import { type ReactElement, useState } from 'react';
+import { announce } from '../../../platform/accessibility';
 import { api } from '../../../state/api';
 import { Button } from '../../../ui/button';
 import { Chip } from '../../../ui/chip';
@@ -15,6 +16,8 @@ import { setNoticed } from '../noticed-cancellations';
 import { describeLine, nameOn } from '../ticket-words';
 import type { CounterDialogProps } from './dialog-props';
 import { useChange } from './use-change';
+
+const NO_REASON = 'Choose or type a reason.';
 
 type RefundProps = CounterDialogProps & { ticket: Ticket };
 
@@ -68,6 +71,11 @@ export function RefundDialog(props: RefundProps & { line: TicketLine }): ReactEl
     <ReasonDialog
       title={`Refund part of ${ticket.number}?`}
       message={`${describeLine(line)} comes off the order, and what was paid for it goes back. This cannot be undone.`}
+      warning={
+        ticket.goodwillCents > 0
+          ? `An administrator has already refunded ${formatMoney(ticket.goodwillCents)} on this order. Check that it was not for this item.`
+          : undefined
+      }
       usualReasons={['Sold out', 'Customer asked', 'Made wrongly']}
       confirmLabel={netCents(line) === 0 ? 'Refund' : `Refund ${formatMoney(netCents(line))}`}
       {...{ cafeId, onClose }}
@@ -80,6 +88,7 @@ interface ReasonDialogProps {
   cafeId: string;
   title: string;
   message: string;
+  warning?: string;
   usualReasons: string[];
   confirmLabel: string;
   /** Resolves with the words that confirm it. */
@@ -88,7 +97,7 @@ interface ReasonDialogProps {
 }
 
 function ReasonDialog(props: ReasonDialogProps): ReactElement {
-  const { cafeId, title, message, usualReasons, confirmLabel, request, onClose } = props;
+  const { cafeId, title, message, warning, usualReasons, confirmLabel, request, onClose } = props;
   const [reason, setReason] = useState('');
   const [tried, setTried] = useState(false);
   const { send, busy, problem } = useChange(cafeId, request, (outcome) => {
@@ -96,17 +105,24 @@ function ReasonDialog(props: ReasonDialogProps): ReactElement {
     onClose();
   });
   const missing = reason.trim() === '';
-  const submit = (): void => (missing ? setTried(true) : send(reason));
+  const submit = (): void => {
+    setTried(true);
+    if (missing) announce(NO_REASON);
+    else send(reason);
+  };
+  // While it is sending it stays open, so that its outcome is always seen.
+  const close = (): void => void (busy || onClose());
   const buttons = (
     <>
       {problem && <Notice tone="danger" message={problem} />}
       <Button label={confirmLabel} variant="danger" busy={busy} onPress={submit} />
-      <Button label="Keep order" variant="neutral" onPress={onClose} />
+      <Button label="Keep order" variant="neutral" onPress={close} />
     </>
   );
   return (
-    <Dialog title={title} onClose={onClose} footer={buttons}>
+    <Dialog title={title} onClose={close} footer={buttons}>
       <Text>{message}</Text>
+      {warning && <Notice tone="warning" message={warning} />}
       <Row gap="sm" wrap>
         {usualReasons.map((usual) => (
           <Chip
@@ -119,7 +135,7 @@ function ReasonDialog(props: ReasonDialogProps): ReactElement {
       </Row>
       <TextField
         label="Reason"
-        error={tried && missing ? 'Choose or type a reason.' : undefined}
+        error={tried && missing ? NO_REASON : undefined}
         maxLength={140}
         value={reason}
         onChangeText={setReason}

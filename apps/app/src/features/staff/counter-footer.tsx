@@ -1,38 +1,29 @@
-import type { Ticket } from '@cafe/contract/counter';
-import { SECOND } from '@cafe/domain/duration';
-import { STATUS_LABELS } from '@cafe/domain/order-status';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { makeStyles, useBreakpoint } from '../../ui/theme';
 import { SPACE, TARGET } from '../../ui/tokens';
 import type { HeldQueue } from './queue-query';
-import type { Move, Moves } from './use-moves';
+import type { Moves } from './use-moves';
 
-const FAILURE_SHOWN_FOR = 15 * SECOND;
-
-interface StatusBarProps {
+interface CounterFooterProps {
   queue: HeldQueue;
   moves: Moves;
   silenced: boolean;
 }
 
 /** It has room of its own: a toast would cover tickets, and could put Undo under a finger. */
-export function StatusBar({ queue, moves, silenced }: StatusBarProps): ReactElement {
+export function CounterFooter({ queue, moves, silenced }: CounterFooterProps): ReactElement {
   const styles = useStyles();
   const phone = useBreakpoint() === 'phone';
   const { last, failure, dismissFailure, make } = moves;
-  useEffect(() => {
-    if (!failure) return;
-    const timer = setTimeout(dismissFailure, FAILURE_SHOWN_FOR);
-    return () => clearTimeout(timer);
-  }, [failure, dismissFailure]);
+  const region = { role: 'region', 'aria-label': 'Latest' } as const;
 
   if (failure) {
     return (
-      <Row spread style={[styles.bar, styles.failed]}>
+      <Row {...region} spread style={[styles.bar, styles.failed]}>
         <Text variant="strong" color="danger">
           {failure}
         </Text>
@@ -42,7 +33,7 @@ export function StatusBar({ queue, moves, silenced }: StatusBarProps): ReactElem
   }
   const reminder = silenced ? 'Sound is off. Tap anywhere to turn it on.' : describeSlowing(queue);
   return (
-    <Row style={[styles.bar, reminder !== null && styles.reminding]}>
+    <Row {...region} style={[styles.bar, reminder !== null && styles.reminding]}>
       {!(phone && last) && (
         <Text
           variant={reminder ? 'strong' : 'body'}
@@ -53,8 +44,8 @@ export function StatusBar({ queue, moves, silenced }: StatusBarProps): ReactElem
         </Text>
       )}
       {last && (
-        <Text variant="strong" aria-live="polite" style={phone && styles.fill}>
-          {describeMove(last.move, last.ticket)}
+        <Text variant="strong" style={phone && styles.fill}>
+          {last.words}
         </Text>
       )}
       {last && last.move !== 'undo' && (
@@ -75,15 +66,10 @@ function describeSlowing({ pausedUntil, delay }: HeldQueue): string | null {
   return delay && `Quoting ${delay.minutes} min extra until ${delay.until.time}`;
 }
 
-function describeMove(move: Move, { number, status }: Ticket): string {
-  if (move === 'undo') return `${number} is back in ${STATUS_LABELS[status]}`;
-  if (move === 'no-show') return `${number} closed as a no-show`;
-  return `${number} ${status === 'preparing' ? 'started' : `marked ${status}`}`;
-}
-
 const useStyles = makeStyles((colors) => ({
   bar: {
-    minHeight: TARGET.button,
+    // A button and the padding, so that the tickets keep their room when one appears.
+    minHeight: TARGET.least + 2 * SPACE.xs + 1,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.xs,
     borderTopWidth: 1,

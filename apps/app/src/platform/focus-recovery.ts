@@ -1,0 +1,2 @@
+/** For a screen whose controls vanish when they are used. Phones move the focus on by themselves. */
+export function useFocusRecovery(): void {}
