@@ -14,7 +14,6 @@ const COLOUR_RULES: axe.RunOnly = {
 
 /** Checks the page as it stands against WCAG 2.2 AA, dark and light, and leaves it light. */
 export async function expectAccessible(page: Page) {
-  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const faults = [
     ...(await faultsIn(page, 'dark', COLOUR_RULES)),
     ...(await faultsIn(page, 'light', EVERY_RULE)),
@@ -22,7 +21,16 @@ export async function expectAccessible(page: Page) {
   expect(faults, `axe at ${new URL(page.url()).pathname}`).toEqual([]);
 }
 
+/** For a page that is made to be printed, so has no dark theme. */
+export async function expectAccessibleOnPaper(page: Page, html: string) {
+  const paper = await page.context().newPage();
+  await paper.setContent(html);
+  expect(await faultsIn(paper, 'light', EVERY_RULE)).toEqual([]);
+  await paper.close();
+}
+
 async function faultsIn(page: Page, theme: 'light' | 'dark', runOnly: axe.RunOnly) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   await page.emulateMedia({ colorScheme: theme });
   await page.waitForFunction(isPaintedIn, theme);
   const violations = await page.evaluate(async (rules) => {
@@ -43,5 +51,5 @@ function isPaintedIn(theme: 'light' | 'dark') {
     const [, green, , alpha] = getComputedStyle(at).backgroundColor.match(/[\d.]+/g) ?? [];
     if (alpha !== '0') return Number(green) < 128 === (theme === 'dark');
   }
-  return false;
+  return theme === 'light';
 }

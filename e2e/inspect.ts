@@ -10,6 +10,12 @@ import {
 import { shown } from './members';
 import { expect } from './site';
 
+export const DECLINED = '4000 0000 0000 0002';
+export const NEVER_ANSWERED = '4000 0000 0000 0119';
+
+export const close = (page: Page) =>
+  page.getByRole('button', { name: 'Close', exact: true }).click();
+
 /**
  * Returns a check for each stop of a walk. It waits for the given words, runs axe, and then sees
  * that everything fits a narrow phone with text at twice its size.

@@ -75,6 +75,7 @@ const useStyles = makeStyles((colors) => ({
   toast: {
     width: '100%',
     maxWidth: 400,
+    alignContent: 'center',
     rowGap: 0,
     minHeight: TARGET.button,
     paddingHorizontal: SPACE.lg,

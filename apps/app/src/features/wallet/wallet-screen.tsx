@@ -30,11 +30,12 @@ export function WalletScreen(): ReactElement {
   const user = useUser();
   const siteQuery = useSite();
   const walletQuery = useWallet();
+  const width = useBreakpoint() === 'computer' ? 'page' : 'column';
   useRefreshOnArrival('wallet');
   if (user && siteQuery.data && walletQuery.data)
     return <OpenWallet userId={user.id} site={siteQuery.data} wallet={walletQuery.data} />;
   return (
-    <Screen title="Wallet" width="page">
+    <Screen title="Wallet" width={width}>
       {user ? (
         <QueryState<unknown> query={walletQuery.data ? siteQuery : walletQuery} />
       ) : (
@@ -63,7 +64,7 @@ function OpenWallet(props: { userId: string; site: Site; wallet: Wallet }): Reac
     />
   );
   return (
-    <Screen title="Wallet" width="page" footer={!computer && action}>
+    <Screen title="Wallet" width={computer ? 'page' : 'column'} footer={!computer && action}>
       {!online && <OfflineNotice message="This is your last known balance." />}
       <UnreadNotices />
       <Columns
