@@ -1,5 +1,6 @@
 import { HOUR, MINUTE } from '@cafe/domain/duration';
 import { SAMPLE_CUSTOMER, SAMPLE_PASSWORD } from '../apps/server/src/demo/sample-logins';
+import { cafeNamed } from './api-orders';
 import { expectAccessibleOnPaper } from './axe';
 import { close, DECLINED, inspector, NEVER_ANSWERED } from './inspect';
 import { openTab } from './members';
@@ -97,6 +98,7 @@ test('every screen is accessible to a visitor with a nut allergy, ordering at 11
 
 test('every screen is accessible to someone with no account, or with a bad link', async ({
   page,
+  site,
 }) => {
   const inspect = await inspector(page);
   await page.goto('/wallet');
@@ -123,7 +125,11 @@ test('every screen is accessible to someone with no account, or with a bad link'
   await page.keyboard.press('Enter');
   await inspect('Check your email');
 
+  const cafe = await cafeNamed(site.api, 'Atrium Espresso');
+  await page.route('**/rewards-screen*.js', (route) => route.abort());
   const pages = {
+    '/rewards': 'This screen did not open',
+    [`/cafes/${cafe.id}/items/unknown`]: 'This is no longer on the menu',
     '/reset-password#secret': 'Save password',
     '/checkout': 'Your cart is empty',
     '/ward-runs': 'One order for the whole ward',

@@ -1,7 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
+import { goBack } from '../navigation/go';
 import { restartApp } from '../platform/lifecycle';
 import { Button } from './button';
+import { Screen } from './screen';
 import { EmptyState } from './states';
 
 interface CrashBoundaryProps {
@@ -22,13 +24,15 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { crashed: bool
     if (!this.state.crashed) return this.props.children;
     if (this.props.silent) return null;
     return (
-      <EmptyState
-        icon={CircleAlert}
-        title="This screen did not open"
-        message="Your cart and orders are safe. Check your connection, then try again."
-      >
-        <Button label="Try again" onPress={restartApp} />
-      </EmptyState>
+      <Screen title="This screen did not open" onBack={goBack}>
+        <EmptyState
+          icon={CircleAlert}
+          title="Your cart and orders are safe"
+          message="Check your connection, then try again."
+        >
+          <Button label="Try again" onPress={restartApp} />
+        </EmptyState>
+      </Screen>
     );
   }
 }
