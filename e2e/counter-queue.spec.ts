@@ -185,6 +185,12 @@ test.describe('on a tablet', { tag: '@computer' }, () => {
       const batch = [];
       for (let at = placed; at < placed + 10; at++)
         batch.push((await placeRushOrder(site, at)).order);
+      if (placed === 0) {
+        await column(page, 'Received').hover();
+        await expect(button(page, 'Show more (5)')).toBeAttached();
+        await page.mouse.wheel(0, 400);
+        await expect(ticket(page, '0010')).toBeAttached();
+      }
       for (const { number } of batch) {
         for (const step of ['Start preparing', 'Mark ready', 'Collected'])
           await tap(page, number ?? '', step);

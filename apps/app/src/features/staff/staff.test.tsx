@@ -150,7 +150,7 @@ test('an order that nobody has started chimes again each minute once it is nearl
 
 test('a long queue is drawn as it is scrolled', async () => {
   await openQueue(Array.from({ length: 25 }, (_, at) => ticket(`${1001 + at}`)));
-  expect(screen.queryByText('1011')).toBeNull();
+  expect(screen.queryByText('1006')).toBeNull();
   fireEvent.scroll(screen.getByText('1001'), {
     nativeEvent: {
       contentOffset: { y: 900 },
@@ -158,8 +158,8 @@ test('a long queue is drawn as it is scrolled', async () => {
       layoutMeasurement: { height: 600 },
     },
   });
-  expect(screen.getByText('1020')).toBeOnTheScreen();
-  fireEvent.press(button('Show more (5)'));
+  expect(screen.getByText('1015')).toBeOnTheScreen();
+  fireEvent.press(button('Show more (10)'));
   expect(screen.getByText('1025')).toBeOnTheScreen();
 });
 
