@@ -1,5 +1,6 @@
 import type { Ticket } from '@cafe/contract/counter';
 import type { Menu } from '@cafe/domain/menu';
+import { searchFor } from '@cafe/domain/search';
 import { type ReactElement, useState } from 'react';
 import { useMenu } from '../../../state/menu';
 import { RowsCard } from '../../../ui/card';
@@ -32,8 +33,9 @@ export function SoldOutDialog(props: SoldOutDialogProps): ReactElement {
   }
 
   const isOut = (product: Product): boolean => queue.soldOut.some(({ id }) => id === product.id);
-  const matches = ({ name, section }: Product): boolean =>
-    `${name} ${section}`.toLowerCase().includes(typed.trim().toLowerCase());
+  const matches = searchFor(typed);
+  const found = products.filter(({ name, section }) => matches(`${name} ${section}`));
+  const onSale = found.filter((product) => !isOut(product));
   const list = (title: string, listed: Product[]): ReactElement | null =>
     listed.length === 0 ? null : (
       <>
@@ -61,19 +63,13 @@ export function SoldOutDialog(props: SoldOutDialogProps): ReactElement {
       onClose={onClose}
     >
       <QueryState query={menuQuery}>
-        {() => {
-          const found = products.filter(matches);
-          return (
-            <>
-              {found.length === 0 && <Text color="muted">Nothing on the menu matches that.</Text>}
-              {list('Sold out now', found.filter(isOut))}
-              {list(
-                'On sale',
-                found.filter((product) => !isOut(product)),
-              )}
-            </>
-          );
-        }}
+        {() => (
+          <>
+            {found.length === 0 && <Text color="muted">Nothing on the menu matches that.</Text>}
+            {list('Sold out now', found.filter(isOut))}
+            {list('On sale', onSale)}
+          </>
+        )}
       </QueryState>
     </SearchDialog>
   );
