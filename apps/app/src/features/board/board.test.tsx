@@ -1,4 +1,6 @@
+import { Refused } from '@cafe/contract/refusals';
 import { screen, within } from '@testing-library/react-native';
+import { press } from '../../../test/actions';
 import { renderApp } from '../../../test/render-app';
 import { NOW } from '../../../test/samples';
 
@@ -19,4 +21,18 @@ test("one cafe's board follows its orders, with no sign-in", async () => {
   Object.assign(cafe, { preparing: [], ready: ['0041'] });
   network.publish('queue');
   expect(await within(screen.getByLabelText('Ready')).findByText('0041')).toBeOnTheScreen();
+});
+
+test('a bookmark of a cafe that has gone leads to the other cafes', async () => {
+  const cafes = [{ id: 'atrium', name: 'Atrium', preparing: [], ready: ['0041'], topic: 'queue' }];
+  await renderApp('/board?cafe=gone', {
+    api: {
+      'GET /api/board': ({ query }) => {
+        if (query.cafeId) throw new Refused('not_found');
+        return { cafes, asOf: NOW };
+      },
+    },
+  });
+  await press('button', 'Show every cafe');
+  expect(await screen.findByText('0041')).toBeOnTheScreen();
 });
