@@ -6,7 +6,7 @@ import { api } from './api';
 export function useNotifications(
   pollEvery?: number,
 ): UseQueryResult<{ notifications: Notification[] }> {
-  return useAccountQuery('notices', () => api('GET /api/me/notifications'), pollEvery);
+  return useAccountQuery('notifications', () => api('GET /api/me/notifications'), pollEvery);
 }
 
 /** The notifications that belong to no order, newest first. */
@@ -17,5 +17,5 @@ export function useNotices(): Notification[] {
 
 export async function markNoticesRead(): Promise<void> {
   await api('POST /api/me/notifications/read');
-  await refreshAccountQuery('notices');
+  await refreshAccountQuery('notifications');
 }

@@ -4,7 +4,7 @@ import { type UseQueryOptions, type UseQueryResult, useQuery } from '@tanstack/r
 import { api } from './api';
 import { noteProgress, orderTokenFor } from './guest';
 import { useLive } from './live';
-import { queryClient } from './query-cache';
+import { queryClient, refreshQuery } from './query-cache';
 
 export const POLL_EVERY = 20 * SECOND;
 
@@ -31,7 +31,7 @@ export function useOrder(orderId: string): UseQueryResult<Order> {
     refetchInterval: POLL_EVERY,
     refetchIntervalInBackground: true,
   });
-  useLive(query.data?.topic, query.refetch);
+  useLive(query.data?.topic, () => refreshQuery(['order', orderId]));
   return query;
 }
 
