@@ -30,6 +30,11 @@ test('a price typed in the list reaches an open menu @computer', async ({ page, 
   await expect(button(customer, /^Flat white/)).toBeVisible();
 
   await openOffice(page, '/menus');
+  await flatWhitePrice(page).fill('7350');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toHaveText('Enter $0.00 to $1,000.00.');
+  await expect(flatWhitePrice(page)).toHaveAccessibleDescription('Not saved');
+  await expect(flatWhitePrice(page)).toHaveValue('7350');
   await flatWhitePrice(page).fill('$7,35');
   await page.keyboard.press('Enter');
   await expect(page.getByText('Flat white is now $7.35')).toBeVisible();

@@ -43,11 +43,18 @@ html {
 
 .mantine-Card-root,
 .mantine-Notification-root,
-.mantine-Paper-root,
-.mantine-Popover-dropdown,
-.mantine-Menu-dropdown {
+.mantine-Paper-root {
   background: var(--card);
   --paper-border-color: var(--line);
+}
+
+.mantine-Popover-dropdown,
+.mantine-Menu-dropdown,
+.mantine-MultiSelect-dropdown,
+.mantine-Select-dropdown {
+  border-color: var(--outline);
+  background: var(--card);
+  box-shadow: var(--mantine-shadow-md);
 }
 
 /* The theme makes Mantine's white the colour of a card, but these use it for text in the dark. */
@@ -82,6 +89,15 @@ html {
   --table-border-color: var(--line);
   --table-hover-color: var(--page);
   font-variant-numeric: tabular-nums;
+}
+
+/* The card's colour scrolls with the table, and hides the shadow once there is no more to see. */
+.wide-table {
+  overflow-x: auto;
+  background:
+    linear-gradient(var(--card), var(--card)) right / 16px 100% no-repeat local,
+    linear-gradient(to left, color-mix(in srgb, var(--outline) 45%, transparent), transparent) right
+    / 16px 100% no-repeat;
 }
 
 .mantine-Table-thead {
@@ -206,6 +222,10 @@ h1:focus {
 }
 
 @media print {
+  :root {
+    color-scheme: light;
+  }
+
   body {
     background: none;
   }

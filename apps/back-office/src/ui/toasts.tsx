@@ -1,13 +1,11 @@
 import { Text } from '@mantine/core';
-import { notifications, notificationsStore } from '@mantine/notifications';
+import { notifications } from '@mantine/notifications';
 import { Check } from 'lucide-react';
-import { describeError } from '../api/errors';
+import { describeError, refusalOf } from '../api/errors';
 
 export function showDone(message: string): void {
-  // A pile of these would cover the page. Failures stay.
-  notifications.updateState(notificationsStore, (shown) =>
-    shown.filter(({ color }) => color === 'red'),
-  );
+  // A pile of these would cover the page.
+  notifications.clean();
   notifications.show({
     message: <Text c="var(--text)">{message}</Text>,
     icon: <Check size={18} />,
@@ -15,9 +13,9 @@ export function showDone(message: string): void {
   });
 }
 
-/** For a failure that has no form to be shown in. It stays until it is closed. */
+/** For a failure that has no form to be shown in. It stays until it is closed, or something succeeds. */
 export function showFailure(error: unknown): void {
-  const message = describeError(error);
+  const message = refusalOf(error)?.problems[0]?.message ?? describeError(error);
   notifications.show({
     id: message,
     color: 'red',

@@ -5,6 +5,11 @@ describe('Square', () => {
   const HEADINGS =
     'Token,Item Name,Variation Name,Description,Categories,Reporting Category,Square Online Item Visibility,Price,Online Sale Price,Archived,Option Name 1,Modifier Set - Milk';
 
+  test('a modifier is pointed out however its heading is punctuated', async () => {
+    const { problems } = await read('Token,Item Name,Price,modifier_set_Milk', 'A,Tea,4.00,Y');
+    expect(problems).toMatchObject([{ message: expect.stringContaining('modifiers ("Milk")') }]);
+  });
+
   test('variations become a choice on top of the lowest price, even when hidden online', async () => {
     const sheet = await read(
       HEADINGS,

@@ -13,9 +13,9 @@ export const NET_SALES = [
 
 const SALES = [
   column('orders', 'Orders', 'count'),
-  column('discounts', 'Rewards given'),
   ...NET_SALES,
   column('gst', 'GST included'),
+  column('discounts', 'Rewards given'),
 ];
 
 const GST = [
