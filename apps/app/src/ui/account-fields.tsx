@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { IconButton } from './button';
 import { FormField } from './form-field';
-import type { TextFieldProps } from './text-field';
+import { NAME_TYPING, type TextFieldProps } from './text-field';
 import { SPACE } from './tokens';
 
 interface FieldProps<Values extends FieldValues> extends Partial<TextFieldProps> {
@@ -26,7 +26,7 @@ export function NameField<Values extends FieldValues>(props: FieldProps<Values>)
       label="Name"
       hint="The cafe calls this name when your order is ready."
       autoComplete="name"
-      autoCapitalize="words"
+      {...NAME_TYPING}
       maxLength={MAX_NAME_LENGTH}
       rules={{ required: 'Enter a name.' }}
       {...props}

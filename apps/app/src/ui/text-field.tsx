@@ -33,6 +33,13 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
+/** For a person's name, which no dictionary should correct. */
+export const NAME_TYPING = {
+  autoCapitalize: 'words',
+  autoCorrect: false,
+  spellCheck: false,
+} as const;
+
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, labelInside, hint, error, icon, trailing, grow, ...input } = props;
   const styles = useStyles();
