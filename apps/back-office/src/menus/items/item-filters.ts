@@ -1,4 +1,5 @@
 import type { AdminItem, AdminMenu } from '@cafe/contract/admin/menus';
+import { searchFor } from '@cafe/domain/search';
 
 export const FILTERS = {
   'All items': () => true,
@@ -12,16 +13,8 @@ export type Filter = keyof typeof FILTERS;
 /** Those that pass the filter, and whose name or category holds every word typed. */
 export function findItems(menu: AdminMenu, filter: Filter, search: string): AdminItem[] {
   const categories = new Map(menu.categories.map(({ id, name }) => [id, name]));
-  const words = plain(search).split(/\s+/);
-  return menu.items.filter((item) => {
-    const text = plain(`${item.name} ${categories.get(item.categoryId)}`);
-    return FILTERS[filter](item) && words.every((word) => text.includes(word));
-  });
-}
-
-function plain(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\p{Mark}'’]/gu, '')
-    .toLowerCase();
+  const matches = searchFor(search);
+  return menu.items.filter(
+    (item) => FILTERS[filter](item) && matches(`${item.name} ${categories.get(item.categoryId)}`),
+  );
 }
