@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { cafeNamed } from './api-orders';
 import { openTab } from './members';
+import { expectNewRelease, expectOldRelease, offerRelease } from './releases';
 import { expect, test } from './site';
 import { button, radio, title, workerInControl } from './steps';
 
@@ -133,19 +134,14 @@ test('the service worker leaves the API to the server', async ({ page }) => {
 
 test('a new release waits for a screen where nothing can be lost', async ({ page }) => {
   await openMenu(page);
-  await workerInControl(page);
   await button(page, /^Long black/).click();
   await page.getByLabel('Note for the cafe').fill('Half full');
-  await page.evaluate(async () => {
-    document.body.dataset.release = 'old';
-    const { installing } = await navigator.serviceWorker.register('/service-worker.js?next');
-    await new Promise((resolve) => installing?.addEventListener('statechange', resolve));
-  });
+  await offerRelease(page);
   await button(page, 'Increase quantity').click();
-  await expect(page.locator('body')).toHaveAttribute('data-release', 'old');
+  await expectOldRelease(page);
 
   await button(page, 'Add to cart').click();
-  await expect(page.locator('body')).not.toHaveAttribute('data-release');
+  await expectNewRelease(page);
   await expect(cartButton(page)).toHaveAccessibleName(/2 items/);
 });
 

@@ -1,6 +1,7 @@
 import { DAY, MINUTE, SECOND } from '@cafe/domain/duration';
 import type { Browser, Page } from '@playwright/test';
 import { charges } from './books';
+import { findChromium } from './chromium';
 import { expect, type Site, test } from './site';
 import {
   button,
@@ -13,6 +14,12 @@ import {
   words,
   workerInControl,
 } from './steps';
+
+// The headless shell shows no notifications.
+test.use({
+  launchOptions: async ({ launchOptions }, use) =>
+    use({ ...launchOptions, executablePath: findChromium({ whole: true }) }),
+});
 
 async function openQueue(browser: Browser, site: Site) {
   const tablet = { baseURL: site.url, viewport: { width: 1280, height: 800 }, isMobile: false };
@@ -173,7 +180,7 @@ test('the website keeps each guest order, and forgets finished ones after a day'
   await expect(listed).toHaveText([/^Order 0002Received/, /^Order 0001Cancelled/]);
   await expect(button(page, 'Reorder')).toHaveCount(0);
 
-  await page.clock.setFixedTime(Date.now() + DAY + MINUTE);
+  await page.clock.setSystemTime(Date.now() + DAY + MINUTE);
   await page.reload();
   await expect(listed).toHaveText([/^Order 0002/]);
   await expect
