@@ -2,7 +2,7 @@ import type { Reply } from '@cafe/contract/client';
 import { SECOND } from '@cafe/domain/duration';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { api } from './api';
-import { useLive } from './live';
+import { KEPT_LIVE, useLive } from './live';
 import { queryClient, refreshQuery } from './query-cache';
 
 type Listing = Reply<'GET /api/cafes'>;
@@ -16,6 +16,7 @@ export function useCafes(): UseQueryResult<Listing> {
     queryKey,
     queryFn,
     refetchInterval: 30 * SECOND,
+    ...KEPT_LIVE,
   });
   useLive(query.data?.topic, refreshCafes);
   return query;

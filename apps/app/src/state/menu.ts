@@ -28,8 +28,10 @@ export async function fetchMenu(cafeId: string): Promise<IndexedMenu> {
   );
 }
 
+/** It is indexed ahead too. A failure shows when the menu is opened. */
 export function prefetchMenu(cafeId: string): void {
-  void queryClient.prefetchQuery({ queryKey: ['menu', cafeId], queryFn: () => getMenu(cafeId) });
+  const queryFn = (): Promise<CafeMenu> => getMenu(cafeId);
+  queryClient.fetchQuery({ queryKey: ['menu', cafeId], queryFn }).then(withIndex, () => undefined);
 }
 
 function getMenu(cafeId: string): Promise<CafeMenu> {

@@ -2,7 +2,7 @@ import type { Cafe } from '@cafe/contract/cafes';
 import type { Moment } from '@cafe/domain/moment';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ASAP, type PickupChoice } from '../../state/cart-store';
 import { TextButton } from '../../ui/button';
@@ -23,7 +23,8 @@ interface TimeChoicesProps {
   onChoose: (choice: PickupChoice) => void;
 }
 
-export function TimeChoices({ cafe, lapsed, ...rest }: TimeChoicesProps): ReactElement {
+export const TimeChoices = memo(function TimeChoices(props: TimeChoicesProps): ReactElement {
+  const { cafe, lapsed, ...rest } = props;
   return (
     <Stack gap="sm">
       <Heading>Pickup time</Heading>
@@ -41,7 +42,7 @@ export function TimeChoices({ cafe, lapsed, ...rest }: TimeChoicesProps): ReactE
       )}
     </Stack>
   );
-}
+});
 
 type CafeTimesProps = Omit<TimeChoicesProps, 'lapsed'> & { cafe: Cafe };
 

@@ -23,6 +23,10 @@ export function usePickupDraft(cafes: readonly Cafe[], startCafeId: string | nul
   useFocusEffect(useCallback(() => () => startTransition(() => setPicked({})), []));
 
   const chooseCafe = useCallback((id: string) => setPicked({ cafeId: id }), []);
+  const chooseTime = useCallback(
+    (choice: PickupChoice) => setPicked((before) => ({ ...before, choice })),
+    [],
+  );
 
   const cafeId = picked.cafeId ?? startCafeId;
   const cafe = cafes.length === 1 ? cafes[0] : cafes.find(({ id }) => id === cafeId);
@@ -39,6 +43,6 @@ export function usePickupDraft(cafes: readonly Cafe[], startCafeId: string | nul
     choice: offered ? wanted : null,
     lapsed: !offered && wanted.mode === 'scheduled',
     chooseCafe,
-    chooseTime: (choice) => setPicked({ ...picked, choice }),
+    chooseTime,
   };
 }
