@@ -4,6 +4,7 @@ import {
   type ParamListBase,
   StackActions,
 } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import {
   ROUTES,
   type ScreenName,
@@ -30,6 +31,16 @@ export function go(...destination: Destination): void {
   const place: Place =
     ROUTES[name].tab === currentRoute()?.tab ? [name, params] : locate(destination);
   navigationRef.dispatch(CommonActions.navigate(...place, { pop: true }));
+}
+
+/**
+ * Has the website draw the likely next screen of this tab out of sight, so that `go` need only show
+ * it. A phone's stack slides a screen in, which covers the drawing.
+ */
+export function drawAhead(...[name, params]: Destination): void {
+  const { tab } = ROUTES[name];
+  const near = tab && currentRoute() === ROUTES[TAB_HOMES[tab]];
+  if (Platform.OS === 'web' && near) navigationRef.dispatch(CommonActions.preload(name, params));
 }
 
 /** Like `go`, from a screen that covers the tabs and that Back should not return to. */

@@ -24,9 +24,10 @@ export function lazyComponent<Props extends object>(
   }
 
   function Component(props: Props): ReactElement | null {
-    const [outcome, setOutcome] = useState<typeof loaded | { error: unknown }>(loaded);
+    const [awaited, setAwaited] = useState<typeof loaded | { error: unknown }>();
+    const outcome = awaited ?? loaded;
     useEffect(() => {
-      if (!outcome) preload().then(setOutcome, (error) => setOutcome({ error }));
+      if (!outcome) preload().then(setAwaited, (error) => setAwaited({ error }));
     }, [outcome]);
     if (!outcome) return fallback;
     if ('error' in outcome) throw outcome.error;

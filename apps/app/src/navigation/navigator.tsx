@@ -28,9 +28,18 @@ const NO_HEADER = { headerShown: false };
 const NO_PARAMS = {};
 
 const releases = watchReleases(mayReload);
+let showing: string | undefined;
+
+/** Drawing a screen ahead changes the state too, in the middle of someone's choice. */
+function noteScreenChange(): void {
+  const before = showing;
+  showing = navigationRef.getCurrentRoute()?.key;
+  if (showing !== before) releases.onScreenChange();
+}
 
 /** Keeps the splash up until the first screen has its code, and resolves once that is painted. */
 async function showFirstScreen(): Promise<void> {
+  showing = navigationRef.getCurrentRoute()?.key;
   const first = navigationRef.getCurrentRoute()?.name as ScreenName;
   // Someone signed in is still on their way from Welcome to a tab, which is no screen.
   if (first in SCREEN_CODE) await loadScreens([first]);
@@ -110,7 +119,7 @@ export function Navigator(): ReactElement {
         setOpened(true);
         await fetchAhead();
       }}
-      onStateChange={releases.onScreenChange}
+      onStateChange={noteScreenChange}
     >
       <TopBarFrame>{rootStack}</TopBarFrame>
       {opened && <WatcherHost />}

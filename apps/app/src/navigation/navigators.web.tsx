@@ -3,28 +3,25 @@
 import {
   createNavigatorFactory,
   type NavigationState,
-  StackRouter,
   TabRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { tabAt } from './linking';
-import { ROUTES, type ScreenName } from './routes';
-
-/** When the browser's Back has led to another tab, a tab's stack leaves it to the tabs' router. */
-const BrowserStackRouter: typeof StackRouter = (options) => {
-  const router = StackRouter(options);
-  const getStateForAction: typeof router.getStateForAction = (state, action, config) => {
-    const tab = ROUTES[state.routeNames[0] as ScreenName]?.tab;
-    const left = action.type === 'GO_BACK' && tab && (tabAt(location.pathname) ?? tab) !== tab;
-    return left ? null : router.getStateForAction(state, action, config);
-  };
-  return { ...router, getStateForAction };
-};
+import { Activity, type ReactElement, type ReactNode, useState } from 'react';
+import { BrowserStackRouter } from './browser-stack-router';
 
 function StackNavigator(props: { children: ReactNode }): ReactElement {
-  const { state, descriptors, render } = useNavigationBuilder(BrowserStackRouter, props);
-  return render(<Screens state={state} descriptors={descriptors} />);
+  const { state, descriptors, describe, render } = useNavigationBuilder(BrowserStackRouter, props);
+  const open = state.routes.map(({ key }, at) => (
+    <Layer key={key} showing={at === state.index}>
+      {descriptors[key]?.render()}
+    </Layer>
+  ));
+  const prepared = state.preloadedRoutes.map((route) => (
+    <Layer key={route.key} showing={false} ahead>
+      {describe(route, true).render()}
+    </Layer>
+  ));
+  return render(<div className="screens">{[...open, ...prepared]}</div>);
 }
 
 interface TabNavigatorProps {
@@ -37,29 +34,33 @@ function TabNavigator({ tabBar, ...props }: TabNavigatorProps): ReactElement {
   const current = state.routes[state.index]?.key;
   const [visited, setVisited] = useState([current]);
   if (!visited.includes(current)) setVisited([...visited, current]);
-  const opened = Object.entries(descriptors).filter(([key]) => visited.includes(key));
+  const opened = state.routes
+    .filter(({ key }) => visited.includes(key))
+    .map(({ key }) => (
+      <Layer key={key} showing={key === current}>
+        {descriptors[key]?.render()}
+      </Layer>
+    ));
   return render(
     <>
-      <Screens state={state} descriptors={Object.fromEntries(opened)} />
+      <div className="screens">{opened}</div>
       {tabBar({ state })}
     </>,
   );
 }
 
-interface ScreensProps {
-  state: NavigationState;
-  descriptors: Record<string, { render: () => ReactElement }>;
+interface LayerProps {
+  showing: boolean;
+  /** Not opened yet, so it is drawn in idle moments and runs no effects. */
+  ahead?: boolean;
+  children: ReactNode;
 }
 
 /** The classes are in `index.html`. */
-function Screens({ state, descriptors }: ScreensProps): ReactElement {
+function Layer({ showing, ahead, children }: LayerProps): ReactElement {
   return (
-    <div className="screens">
-      {state.routes.map(({ key }, at) => (
-        <div key={key} className="screen" aria-hidden={at !== state.index}>
-          {descriptors[key]?.render()}
-        </div>
-      ))}
+    <div className="screen" aria-hidden={!showing}>
+      <Activity mode={ahead ? 'hidden' : 'visible'}>{children}</Activity>
     </div>
   );
 }

@@ -28,10 +28,9 @@ export async function fetchMenu(cafeId: string): Promise<IndexedMenu> {
   );
 }
 
-/** It is indexed ahead too. A failure shows when the menu is opened. */
-export function prefetchMenu(cafeId: string): void {
-  const queryFn = (): Promise<CafeMenu> => getMenu(cafeId);
-  queryClient.fetchQuery({ queryKey: ['menu', cafeId], queryFn }).then(withIndex, () => undefined);
+/** Resolves either way, since a failure shows when the menu is opened. */
+export function prefetchMenu(cafeId: string): Promise<void> {
+  return queryClient.prefetchQuery({ queryKey: ['menu', cafeId], queryFn: () => getMenu(cafeId) });
 }
 
 function getMenu(cafeId: string): Promise<CafeMenu> {

@@ -5,6 +5,7 @@ import {
   memo,
   type ReactElement,
   type ReactNode,
+  startTransition,
   useDeferredValue,
   useEffect,
   useMemo,
@@ -48,7 +49,10 @@ export const MenuBrowser = memo(function MenuBrowser(props: MenuBrowserProps): R
 
   // Opening, searching and jumping each paint one window of cards first. The rest follow.
   const filter = [search, ...diets].join();
-  const settled = useDeferredValue<string | null>(filter, null) === filter;
+  // A menu that is drawn ahead runs no effects until it shows.
+  const [shown, setShown] = useState(false);
+  useEffect(() => startTransition(() => setShown(true)), []);
+  const settled = useDeferredValue(filter) === filter && shown;
   const windowful = useBreakpoint() === 'phone' ? ITEMS_A_WINDOW : 2 * ITEMS_A_WINDOW;
   const inView = blocksAround(blocks, settled ? scroll.current?.id : undefined, 0, windowful);
   const nearby = nearbyBlocks(blocks, useDeferredValue(scroll.current?.id));

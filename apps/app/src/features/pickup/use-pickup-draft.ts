@@ -1,9 +1,9 @@
 import type { Cafe } from '@cafe/contract/cafes';
 import { useFocusEffect } from '@react-navigation/native';
-import { startTransition, useCallback, useEffect, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { ASAP, type PickupChoice, useCartStore } from '../../state/cart-store';
-import { prefetchMenu } from '../../state/menu';
 import { isOffered } from '../../state/pickup';
+import { useMenuAhead } from './use-menu-ahead';
 
 interface PickupDraft {
   cafe: Cafe | undefined;
@@ -30,9 +30,7 @@ export function usePickupDraft(cafes: readonly Cafe[], startCafeId: string | nul
 
   const cafeId = picked.cafeId ?? startCafeId;
   const cafe = cafes.length === 1 ? cafes[0] : cafes.find(({ id }) => id === cafeId);
-  useEffect(() => {
-    if (cafe?.id) prefetchMenu(cafe.id);
-  }, [cafe?.id]);
+  useMenuAhead(cafe?.id);
 
   // A time left over from an earlier visit, with nothing in the cart, is not worth a warning.
   const kept = cafe?.id === cart.cafeId && (cart.lines.length > 0 || isOffered(cart.pickup, cafe));
