@@ -9,6 +9,7 @@ import { Card } from '../../ui/card';
 import { FormField } from '../../ui/form-field';
 import { Row, Stack } from '../../ui/layout';
 import { Heading } from '../../ui/text';
+import { NAME_TYPING } from '../../ui/text-field';
 import { useBreakpoint } from '../../ui/theme';
 
 export function GuestFields({ form }: { form: UseFormReturn<GuestDetails> }): ReactElement {
@@ -27,7 +28,7 @@ export function GuestFields({ form }: { form: UseFormReturn<GuestDetails> }): Re
             grow={!phone}
             label="Name"
             autoComplete="name"
-            autoCapitalize="words"
+            {...NAME_TYPING}
             maxLength={MAX_NAME_LENGTH}
             returnKeyType="next"
             onSubmitEditing={() => form.setFocus('phone')}

@@ -15,7 +15,7 @@ import { useUser } from '../../state/session';
 import { learnRun, useRun, visitTo } from '../../state/ward-run';
 import { LinkState } from '../../ui/link-state';
 import { describeError } from '../../ui/states';
-import { TextField } from '../../ui/text-field';
+import { NAME_TYPING, TextField } from '../../ui/text-field';
 import { ItemForm } from './item-form';
 import { MissingItem } from './missing-item';
 
@@ -93,7 +93,7 @@ function RunItem({ run, entry, line, onLeave }: RunItemProps): ReactElement {
             value={cupName}
             onChangeText={setCupName}
             maxLength={MAX_CUP_NAME_LENGTH}
-            autoCapitalize="words"
+            {...NAME_TYPING}
             autoComplete="given-name"
             hint={`Everyone in ${run.name} sees this. Only ${run.isHost ? 'you' : `you, ${run.hostName}`} and the cafe see a note or an allergy alert.`}
             error={tried && unnamed ? 'Enter a name, so that the cup finds you.' : undefined}
