@@ -6,9 +6,11 @@ import {
   Modal,
   Platform,
   ScrollView,
+  StyleSheet,
   TextInput,
   View,
 } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { fill, press } from '../../test/actions';
 import { renderApp } from '../../test/render-app';
 import { order, placed } from '../../test/sample-orders';
@@ -53,6 +55,18 @@ test('the field being typed in is scrolled above the keyboard, but only if it is
   await layOut(screen.root, 400);
   expect(scrollTo).toHaveBeenCalledWith({ y: 200 });
   jest.mocked(getNativeScrollRef).mockReset();
+});
+
+test('a wide tablet clears its status bar once, with or without the top bar', async () => {
+  const { insets } = initialWindowMetrics;
+  insets.top = 24;
+  await renderApp('/', { width: 1180 });
+  const main = () => screen.UNSAFE_getAllByProps({ role: 'main' }).at(-1);
+  expect(StyleSheet.flatten(main().props.style).paddingTop).toBe(24);
+  await press('button', 'Continue as guest');
+  await screen.findByRole('radio', { name: /Atrium/ });
+  expect(StyleSheet.flatten(main().props.style).paddingTop).toBe(0);
+  insets.top = 0;
 });
 
 test('a double tap opens PayPal once, and both taps wait for the return', async () => {

@@ -50,6 +50,6 @@ export function Stages({ tickets, later, ...rest }: StagesProps): ReactElement {
 const styles = StyleSheet.create({
   tabs: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
   tab: { flexGrow: 1, paddingHorizontal: 0 },
-  // At least room for one ticket.
-  columns: { flexGrow: 1, flexBasis: 260, paddingHorizontal: SPACE.lg },
+  // At least room for one ticket. A phone ignores `flexBasis` along a scroll.
+  columns: { flexGrow: 1, height: 260, paddingHorizontal: SPACE.lg },
 });
