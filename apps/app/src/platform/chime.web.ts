@@ -3,7 +3,7 @@ import type { Chimes } from './chime';
 import { CHIMES, type Chime, NOTE } from './chime-notes';
 
 const TOUCHES = ['pointerup', 'keydown'];
-/** Only Chromium counts a touch from before a reload, and no browser can be asked whether it does. */
+/** Chromium counts a touch from before a reload and Safari does not. Neither can be asked. */
 const REMEMBERS_TOUCH = 'userAgentData' in navigator;
 
 export function useChimes(): Chimes {
