@@ -36,7 +36,7 @@ export function ItemsTab({ whole }: { whole: AdminMenu }): ReactNode {
               aria-label="Find an item"
               placeholder="Find an item"
               leftSection={<Search size={18} />}
-              flex="1 1 140px"
+              flex="1 1 170px"
               value={search}
               onChange={({ currentTarget }) => setSearch(currentTarget.value)}
             />
