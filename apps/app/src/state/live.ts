@@ -40,7 +40,15 @@ export function useLive(topic: string | null | undefined, onChange: () => unknow
 }
 
 /** A query that `useLive` keeps fresh need not be fetched again for each screen that shows it. */
-export const KEPT_LIVE = { refetchOnMount: (): boolean => !useConnected.getState() };
+export const KEPT_LIVE = {
+  refetchOnMount: ({ state }: { state: { data?: { topic: string } } }): boolean =>
+    !(state.data && isFollowed(state.data.topic)),
+};
+
+function isFollowed(topic: string): boolean {
+  const topics = useConnected.getState() ? stream?.topics.split(',') : undefined;
+  return topics?.includes(encodeURIComponent(topic)) ?? false;
+}
 
 /** Skips any back-off, for when the network or the app has just come back. */
 export function wakeLive(): void {

@@ -1,8 +1,10 @@
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { renderApp } from '../../../test/render-app';
 import { FLAT_WHITE, item, MENU, moment } from '../../../test/samples';
+import { go } from '../../navigation/go';
 import { choosePickup } from '../../state/cart-store';
 import { checkConnection } from '../../state/online';
+import { queryClient } from '../../state/query-cache';
 
 const find = (role, name) => screen.findByRole(role, { name });
 const press = async (role, name) => userEvent.press(await find(role, name));
@@ -17,6 +19,19 @@ test('items show their price, and a sell-out arrives live', async () => {
   act(() => network.publish(MENU.topic));
   await waitFor(() =>
     expect(screen.getByRole('button', { name: /Long black/ })).toHaveTextContent(/Sold out/),
+  );
+});
+
+test('a menu kept from another day is fetched again, even if no new stream will open', async () => {
+  const network = await renderApp('/account');
+  await waitFor(() => expect(network.streams.size).toBe(1));
+  const items = MENU.items.map((each) => ({ ...each, soldOut: true }));
+  act(() => queryClient.setQueryData(['menu', 'atrium'], { ...MENU, items }, { updatedAt: 1 }));
+  const send = fetch;
+  globalThis.fetch = async (url, init) => (url.includes('/live') ? { ok: false } : send(url, init));
+  act(() => go('Menu', { cafeId: 'atrium' }));
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: /Long black/ })).not.toHaveTextContent(/Sold out/),
   );
 });
 
