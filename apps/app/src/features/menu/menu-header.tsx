@@ -3,7 +3,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../ui/button';
+import { IconButton, TextButton } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';
 import { ScreenTitle } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -56,9 +56,18 @@ export function MenuHeader({
       }
     />
   );
+  // In words, since someone with an allergy must not have to guess at an icon.
+  const filter = (
+    <TextButton
+      label="Allergens"
+      aria-label="Diet and allergens"
+      icon={SlidersHorizontal}
+      onPress={onFilter}
+    />
+  );
   return (
     <Stack gap="none">
-      <Row gap={computer ? 'sm' : 'none'} style={computer && styles.roomy}>
+      <Row gap={computer ? 'md' : 'none'} style={computer && styles.roomy}>
         <Stack gap="none" grow>
           <ScreenTitle>{cafe?.name ?? 'Menu'}</ScreenTitle>
           {computer && cafe && (
@@ -69,16 +78,21 @@ export function MenuHeader({
         </Stack>
         {computer && <View style={styles.search}>{field}</View>}
         {!computer && !searching && (
-          <IconButton label="Search the menu" icon={Search} onPress={() => setOpened(true)} />
+          <IconButton
+            label="Search the menu"
+            icon={Search}
+            onPress={() => setOpened(true)}
+            style={styles.edge}
+          />
         )}
-        <IconButton
-          label="Diet and allergens"
-          icon={SlidersHorizontal}
-          onPress={onFilter}
-          style={styles.edge}
-        />
+        {computer && filter}
       </Row>
-      {!computer && choosesTime && <PickupLine cafeId={cafeId} pickup={pickup} />}
+      {!computer && (
+        <Row gap="none" spread wrap>
+          {choosesTime && <PickupLine cafeId={cafeId} pickup={pickup} />}
+          {filter}
+        </Row>
+      )}
       {!computer && searching && field}
     </Stack>
   );

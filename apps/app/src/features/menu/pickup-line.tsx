@@ -32,6 +32,6 @@ export function PickupLine({ cafeId, pickup }: PickupLineProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  roomy: { paddingVertical: SPACE.sm },
-  line: { alignSelf: 'flex-start' },
+  roomy: { width: '100%', paddingVertical: SPACE.sm },
+  line: { alignSelf: 'flex-start', marginRight: SPACE.md },
 });
