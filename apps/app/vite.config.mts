@@ -36,6 +36,8 @@ export default defineConfig(({ command }) => ({
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   build: {
+    // Older than the default, since a counter's tablet or a television is kept for years.
+    target: ['es2020', 'safari15'],
     rolldownOptions: {
       output: {
         entryFileNames: 'assets/main-[hash].js',
