@@ -43,7 +43,7 @@ export const ADMIN_REFUSALS = {
   ],
   transaction_not_found: [
     409,
-    'PayPal has no completed transaction with that ID for this payment.',
+    'PayPal has no completed transaction with that ID for this payment, or it has been refunded there.',
   ],
   payout_not_needed: [409, 'This refund is not waiting to be paid out. It may have been already.'],
 } as const;

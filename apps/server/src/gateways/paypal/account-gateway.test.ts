@@ -107,6 +107,15 @@ describe('paying from a PayPal account', () => {
     expect(await gateway.charge(charge)).toEqual(UNKNOWN);
   });
 
+  it.each([400, 1201])('does not vouch for a found capture with %i refunded', async (cents) => {
+    const { gateway, approved } = await startPayPal();
+    const charge = await approved();
+    const { captureRef } = await gateway.charge(charge);
+    expect(await gateway.lookUp({ ...charge, captureRef })).toMatchObject({ kind: 'succeeded' });
+    await gateway.refund({ refundId: 'by-hand', captureRef, amountCents: cents });
+    expect(await gateway.lookUp({ ...charge, captureRef })).toEqual({ kind: 'no_record' });
+  });
+
   it('finds a capture whose every reply was lost, after both sides restart', async () => {
     const before = await startPayPal();
     const charge = await before.approved();

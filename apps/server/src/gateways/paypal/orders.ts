@@ -83,7 +83,10 @@ export async function lookUpCharge(
   const path = `/v2/payments/captures/${encodeURIComponent(charge.captureRef)}`;
   const reply = await call({ method: 'GET', path, reply: captureReply });
   if (reply.kind !== 'answered') return outcomeOfFailedLookUp(reply);
-  return isCaptureOf(charge, reply.body) ? outcomeOfCapture(reply.body) : { kind: 'no_record' };
+  // We refund only a payment that has succeeded, so this one was repaid in PayPal and is not ours to repay again.
+  const repaid = ['REFUNDED', 'PARTIALLY_REFUNDED'].includes(reply.body.status);
+  if (repaid || !isCaptureOf(charge, reply.body)) return { kind: 'no_record' };
+  return outcomeOfCapture(reply.body);
 }
 
 async function lookUpOrder(
