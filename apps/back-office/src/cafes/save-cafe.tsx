@@ -36,8 +36,8 @@ function askAbout(
     body: (
       <Stack gap="xs">
         <Text>
-          Its hours are not saved yet. Cancelling tells each customer and refunds them in full,{' '}
-          {total} in all. Keep the orders if someone will be there to hand them over.
+          Its hours are not saved yet. Cancelling tells each customer and refunds them in full, up
+          to {total} in all. Keep the orders if someone will be there to hand them over.
         </Text>
         <Rows>
           {orders.map(({ id, number, customerName, pickupAt, totalCents }) => (
