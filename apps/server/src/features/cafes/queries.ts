@@ -44,8 +44,17 @@ const shareCafe = precompiled((db: Db, { id, version, menuVersion }: Slots<Editi
     .where('id', '=', id)
     .where('version', '=', version)
     .where('menuVersion', '=', menuVersion)
+    .where(sql<boolean>`pg_advisory_xact_lock_shared(hashtextextended(${id}, 0)) is not null`)
     .forShare(),
 );
+
+/**
+ * Comes before any change to a cafe's row. PostgreSQL lets those who share a row pass a writer that
+ * is waiting for it, so a rush would keep the change out. An advisory lock is given in turn.
+ */
+export async function takeTurnAtCafe(tx: Tx, cafeId: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${cafeId}, 0))`.execute(tx.db);
+}
 
 async function selectCafes(
   db: Db,

@@ -8,6 +8,7 @@ import { topics } from '../../platform/topics';
 import type { Tx } from '../../platform/transaction';
 import { describeChanges } from '../audit/describe-changes';
 import { type Actor, recordAudit } from '../audit/record-audit';
+import { takeTurnAtCafe } from './queries';
 
 export async function insertCafe(
   tx: Tx,
@@ -32,6 +33,7 @@ export async function insertCafe(
 
 /** Locks a cafe, provided that it is still as the editor saw it. */
 export async function lockCafeAt(tx: Tx, cafeId: string, version: number): Promise<Row<'cafes'>> {
+  await takeTurnAtCafe(tx, cafeId);
   const cafe = await tx.db
     .selectFrom('cafes')
     .selectAll()

@@ -3,6 +3,7 @@ import { later, MINUTE } from '@cafe/domain/duration';
 import type { RowChange } from '../../platform/database/schema';
 import { topics } from '../../platform/topics';
 import type { Tx } from '../../platform/transaction';
+import { takeTurnAtCafe } from '../cafes/queries';
 
 export function pauseOrders(tx: Tx, cafeId: string, forMinutes: number): Promise<void> {
   const pausedUntil = forMinutes > 0 ? later(tx.now, forMinutes * MINUTE) : null;
@@ -22,6 +23,7 @@ export function delayOrders(
 }
 
 async function setPace(tx: Tx, cafeId: string, change: RowChange<'cafes'>): Promise<void> {
+  await takeTurnAtCafe(tx, cafeId);
   await tx.db
     .updateTable('cafes')
     .set(change)

@@ -4,6 +4,7 @@ import type { Services } from '../../platform/services';
 import { topics } from '../../platform/topics';
 import { type Tx, transact } from '../../platform/transaction';
 import { type Actor, recordAudit } from '../audit/record-audit';
+import { takeTurnAtCafe } from '../cafes/queries';
 import { flagAllergenCorrections } from '../counter/allergen-corrections';
 import { menuChanged } from '../menu/queries';
 import { describeMenuChanges } from './describe-menu-changes';
@@ -26,12 +27,7 @@ export function editMenu(
   edit: (menu: AdminMenu, tx: Tx) => Edit | Promise<Edit>,
 ): Promise<Record<string, never>> {
   return transact(services, async (tx) => {
-    await tx.db
-      .selectFrom('cafes')
-      .select('id')
-      .where('id', '=', cafeId)
-      .forNoKeyUpdate()
-      .execute();
+    await takeTurnAtCafe(tx, cafeId);
     const before = await loadAdminMenu(tx.db, cafeId);
     const { menu: after, summary } = await edit(before, tx);
     if (isDeepStrictEqual(before, after)) return {};

@@ -4,6 +4,7 @@ import { anyOf, batched } from '../../platform/database/batched';
 import type { Db } from '../../platform/database/schema';
 import { topics } from '../../platform/topics';
 import type { Tx } from '../../platform/transaction';
+import { takeTurnAtCafe } from '../cafes/queries';
 
 export interface VersionedMenu extends Menu {
   version: number;
@@ -43,6 +44,7 @@ export const menuVersion = batched(async ({ db }, cafeIds) => {
 
 /** Every change to a menu calls this, which is what keeps each server's copy and each open app fresh. */
 export async function menuChanged(tx: Tx, cafeId: string): Promise<void> {
+  await takeTurnAtCafe(tx, cafeId);
   await tx.db
     .updateTable('cafes')
     .set({ menuVersion: sql`menu_version + 1` })
