@@ -3,6 +3,14 @@ import { configure } from '@testing-library/react-native';
 // The first render of a screen also compiles it.
 configure({ asyncUtilTimeout: 10_000 });
 
+// The boundary would hide a screen's crash from a test that only looks at the address.
+const complaints = jest.spyOn(console, 'error');
+afterEach(() => {
+  const crashes = complaints.mock.calls.filter((call) => /error boundary/.test(call.join()));
+  complaints.mockClear();
+  expect(crashes).toEqual([]);
+});
+
 // Hermes lacks these, so a screen that came to need one must fail here too.
 for (const part of ['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
   delete Intl[part];
@@ -24,6 +32,10 @@ jest.mock('expo-secure-store', () => {
     setItemAsync: async (key, value) => void items.set(key, value),
     deleteItemAsync: async (key) => void items.delete(key),
   };
+});
+jest.mock('expo-audio', () => {
+  const player = { seekTo: async () => {}, play: jest.fn() };
+  return { player, useAudioPlayer: () => player, setAudioModeAsync: async () => {} };
 });
 jest.mock('expo-linking', () => ({ createURL: (path) => `hospitalcafe:/${path}` }));
 jest.mock('expo/fetch', () => ({ fetch: (url, init) => globalThis.fetch(url, init) }));
