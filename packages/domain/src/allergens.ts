@@ -1,3 +1,15 @@
+const TREE_NUTS = [
+  'almond',
+  'Brazil nut',
+  'cashew',
+  'hazelnut',
+  'macadamia',
+  'pecan',
+  'pine nut',
+  'pistachio',
+  'walnut',
+] as const;
+
 /** The names that Australian food labels must use. */
 export const ALLERGENS = [
   'wheat',
@@ -14,15 +26,7 @@ export const ALLERGENS = [
   'crustacean',
   'mollusc',
   'sulphites',
-  'almond',
-  'Brazil nut',
-  'cashew',
-  'hazelnut',
-  'macadamia',
-  'pecan',
-  'pine nut',
-  'pistachio',
-  'walnut',
+  ...TREE_NUTS,
 ] as const;
 
 export type Allergen = (typeof ALLERGENS)[number];
@@ -37,18 +41,7 @@ export interface AllergenWarning {
 }
 
 /** What someone means by "a nut allergy": peanut and every tree nut. */
-export const NUTS: readonly Allergen[] = [
-  'peanut',
-  'almond',
-  'Brazil nut',
-  'cashew',
-  'hazelnut',
-  'macadamia',
-  'pecan',
-  'pine nut',
-  'pistachio',
-  'walnut',
-];
+export const NUTS: readonly Allergen[] = ['peanut', ...TREE_NUTS];
 
 const GLUTEN_CEREALS: readonly Allergen[] = ['wheat', 'barley', 'oats', 'rye'];
 
