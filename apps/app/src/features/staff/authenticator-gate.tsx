@@ -7,9 +7,8 @@ import { Form } from '../../platform/form';
 import { api } from '../../state/api';
 import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
-import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { describeError, EmptyState } from '../../ui/states';
+import { EmptyState, ErrorNotice } from '../../ui/states';
 import { useSubmit } from '../../ui/use-submit';
 
 const FRAME = { title: 'Staff queue', onBack: () => go('Account') };
@@ -52,7 +51,7 @@ function CodeForm({ onAccepted }: { onAccepted: () => Promise<unknown> }): React
           inputMode="numeric"
         />
       </Form>
-      {failure && <Notice tone="danger" message={describeError(failure)} />}
+      <ErrorNotice error={failure} />
     </Screen>
   );
 }
