@@ -1,6 +1,6 @@
 import { refusedField } from '@cafe/contract/refusals';
 import { slots } from '@cafe/domain/pickup';
-import { sql } from 'kysely';
+import { lockName } from '../../platform/database/named-lock';
 import type { Tx } from '../../platform/transaction';
 import { type CafeNow, fullSlots } from './queries';
 
@@ -13,9 +13,7 @@ export function checkSlot(cafe: CafeNow, slot: Date, now: Date): void {
 /** Holds a capped slot until this transaction ends, so that two people cannot take its last place. */
 export async function holdSlot(tx: Tx, cafe: CafeNow, slot: Date): Promise<void> {
   if (cafe.slotCap === null) return;
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`${cafe.id} ${slot.getTime()}`}, 0))`.execute(
-    tx.db,
-  );
+  await lockName(tx, `${cafe.id} ${slot.getTime()}`);
   if ((await fullSlots(tx.db, cafe, tx.now)).has(slot.getTime()))
     throw refusedField('slot_full', 'pickup');
 }

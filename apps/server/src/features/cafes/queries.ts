@@ -4,6 +4,7 @@ import { ABANDONED_AFTER, estimateMinutes, LATER_ORDER_HORIZON } from '@cafe/dom
 import { LAST_ORDER_NUMBER } from '@cafe/domain/order-status';
 import type { PickupConditions } from '@cafe/domain/pickup';
 import { type RawBuilder, sql } from 'kysely';
+import { lockKey, lockName } from '../../platform/database/named-lock';
 import { precompiled, type Slots } from '../../platform/database/precompiled';
 import type { Db, Row } from '../../platform/database/schema';
 import type { Tx } from '../../platform/transaction';
@@ -44,7 +45,7 @@ const shareCafe = precompiled((db: Db, { id, version, menuVersion }: Slots<Editi
     .where('id', '=', id)
     .where('version', '=', version)
     .where('menuVersion', '=', menuVersion)
-    .where(sql<boolean>`pg_advisory_xact_lock_shared(hashtextextended(${id}, 0)) is not null`)
+    .where(sql<boolean>`pg_advisory_xact_lock_shared(${lockKey(id)}) is not null`)
     .forShare(),
 );
 
@@ -53,7 +54,7 @@ const shareCafe = precompiled((db: Db, { id, version, menuVersion }: Slots<Editi
  * is waiting for it, so a rush would keep the change out. An advisory lock is given in turn.
  */
 export async function takeTurnAtCafe(tx: Tx, cafeId: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${cafeId}, 0))`.execute(tx.db);
+  await lockName(tx, cafeId);
 }
 
 async function selectCafes(

@@ -3,6 +3,7 @@ import { Refused, refusedField } from '@cafe/contract/refusals';
 import { describeDay, WEEKDAY_NAMES } from '@cafe/domain/week';
 import { sql } from 'kysely';
 import { json } from '../../platform/database/columns';
+import { lockName } from '../../platform/database/named-lock';
 import type { NewRow, Row } from '../../platform/database/schema';
 import { topics } from '../../platform/topics';
 import type { Tx } from '../../platform/transaction';
@@ -63,9 +64,7 @@ export async function updateCafe(
 }
 
 async function checkNameIsFree(tx: Tx, cafeId: string, name: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended('cafe ' || lower(${name}), 0))`.execute(
-    tx.db,
-  );
+  await lockName(tx, sql<string>`'cafe ' || lower(${name})`);
   const other = await tx.db
     .selectFrom('cafes')
     .select('id')
