@@ -1,15 +1,14 @@
 import type { PGlite } from '@electric-sql/pglite';
+import type { Db } from '../apps/server/src/platform/database/schema';
+import { tableNames } from '../apps/server/src/test/scratch-database';
 
 /**
  * Copies every table aside, and returns the function that puts the copies back, or leaves the tables
  * empty. That takes a fraction of the time of starting another database.
  */
-export async function keepRows(pglite: PGlite) {
-  const { rows } = await pglite.query<{ name: string }>(`
-    select quote_ident(tablename) as name from pg_tables
-    where schemaname = 'public' and tablename not like 'kysely%'`);
-  const forEachTable = (statement: (table: string) => string) =>
-    rows.map(({ name }) => statement(name)).join(';');
+export async function keepRows(pglite: PGlite, db: Db) {
+  const tables = await tableNames(db);
+  const forEachTable = (statement: (table: string) => string) => tables.map(statement).join(';');
   await pglite.exec(`create schema kept;
     ${forEachTable((table) => `create table kept.${table} as table ${table}`)}`);
 

@@ -78,7 +78,7 @@ export const test = base.extend<
       const site = await startDemo(database);
       await loadSampleSite(site.services);
       await site.stop();
-      const reset = await keepRows(pglite);
+      const reset = await keepRows(pglite, database.db);
       await use((sampleData) => reset(sampleData).then(() => database));
       await database.close();
     },

@@ -13,11 +13,16 @@ export async function createPostgresDatabase(clusterUrl: string): Promise<string
   return new URL(name, clusterUrl).href;
 }
 
-/** Far quicker than making and migrating another database. */
-export async function emptyTables(db: Db): Promise<void> {
+/** Quoted for SQL, and without the migrator's own. */
+export async function tableNames(db: Db): Promise<string[]> {
   const { rows } = await sql<{ name: string }>`
     select quote_ident(tablename) as name from pg_tables
     where schemaname = 'public' and tablename not like 'kysely%'`.execute(db);
-  if (rows.length > 0)
-    await sql.raw(`truncate ${rows.map(({ name }) => name).join()} restart identity`).execute(db);
+  return rows.map(({ name }) => name);
+}
+
+/** Far quicker than making and migrating another database. */
+export async function emptyTables(db: Db): Promise<void> {
+  const tables = await tableNames(db);
+  if (tables.length > 0) await sql.raw(`truncate ${tables.join()} restart identity`).execute(db);
 }
